@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import { AppText } from './AppText';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  errorMessage?: string;
+}
+
+export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
+  const { theme } = useUnistyles();
+  const hasError = errorMessage !== undefined;
+  return (
+    <View style={styles.field}>
+      <AppText variant="overline" color="textSecondary" aria-hidden>
+        {label}
+      </AppText>
+      <TextInput
+        accessibilityLabel={label}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={theme.colors.textSecondary}
+        cursorColor={theme.colors.accent}
+        {...inputProps}
+        style={styles.input(hasError)}
+      />
+      {hasError && (
+        <AppText variant="caption" color="accent" role="alert">
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  field: { gap: theme.spacing.xs },
+  input: (hasError: boolean) => ({
+    minHeight: theme.sizes.button,
+    paddingHorizontal: theme.spacing.lg,
+    borderWidth: 1,
+    borderColor: hasError ? theme.colors.accent : theme.colors.border,
+    borderRadius: theme.radii.field,
+    backgroundColor: theme.colors.surfaceMuted,
+    color: theme.colors.text,
+    fontFamily: theme.fonts.regular,
+    fontSize: theme.typography.body.fontSize,
+  }),
+}));

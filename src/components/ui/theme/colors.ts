@@ -1,0 +1,68 @@
+/** Colours of the instrument and of branded surfaces, which are the same in both schemes. */
+const fixedColors = {
+  heroStart: '#A2401F',
+  heroEnd: '#54190F',
+  onHero: '#FFF8F0',
+  onHeroSecondary: '#FBDCCB',
+  heroControl: 'rgba(255, 248, 240, 0.16)',
+  heroString: 'rgba(255, 226, 204, 0.32)',
+  varnishLight: '#B5532A',
+  varnish: '#8A3516',
+  varnishDark: '#5A1E0D',
+  ebony: '#2A221F',
+  ebonyLight: '#4D4039',
+  ebonyDark: '#1A0D08',
+  bone: '#D3C3AC',
+  steel: '#9A8E80',
+  onEbony: '#F6EEE3',
+  accentOnEbony: '#F0A48A',
+  inTuneOnEbony: '#56D497',
+  offPitchOnEbony: '#F7BE45',
+  tileGreen: '#35524A',
+  tileOchre: '#7A5423',
+  tileBlue: '#3C4666',
+  tilePlum: '#5C3550',
+  transparent: 'transparent',
+  scrim: 'rgba(12, 8, 6, 0.6)',
+};
+
+export const lightColors = {
+  ...fixedColors,
+  background: '#FAF6EF',
+  surface: '#FFFFFF',
+  surfaceMuted: '#F1E9DD',
+  border: '#E4DACB',
+  text: '#231A15',
+  textSecondary: '#6B5E54',
+  accent: '#8A2E1B',
+  accentMuted: '#FBEBE5',
+  onAccent: '#FFF8F0',
+  inTune: '#187346',
+  offPitch: '#C27400',
+  offPitchText: '#965700',
+  unsure: '#8A8A90',
+  unsureText: '#67676D',
+  /** Icons on a filled verdict colour. */
+  onVerdict: '#FFFFFF',
+};
+
+export const darkColors: typeof lightColors = {
+  ...fixedColors,
+  background: '#15100D',
+  surface: '#211A16',
+  surfaceMuted: '#2C231E',
+  border: '#3A2F28',
+  text: '#F6EEE3',
+  textSecondary: '#B3A496',
+  accent: '#F0A48A',
+  accentMuted: '#46322A',
+  onAccent: '#2A120A',
+  inTune: '#56D497',
+  offPitch: '#F7BE45',
+  offPitchText: '#F7BE45',
+  unsure: '#94949B',
+  unsureText: '#94949B',
+  onVerdict: '#15100D',
+};
+
+export type ColorName = keyof typeof lightColors;
