@@ -1,0 +1,41 @@
+import type { BowDirection, Note } from '../music/types';
+
+type FingerFields = Pick<Note, 'finger' | 'isThumb'>;
+
+const ORDINALS = ['1st', '2nd', '3rd', '4th', '5th', '6th', '7th'];
+const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh'];
+const BOW_LABELS: Record<BowDirection, string> = { down: 'Down-bow', up: 'Up-bow', none: '' };
+
+/** Returns "3rd finger", "thumb" or "open string"; empty when the note has no finger. */
+export function formatFingerLabel({ finger, isThumb }: FingerFields): string {
+  if (isThumb) {
+    return 'thumb';
+  }
+  if (finger === null) {
+    return '';
+  }
+  return finger === 0 ? 'open string' : `${ORDINALS[finger - 1]} finger`;
+}
+
+/** Returns "third finger", "thumb" or "open string", for use in a sentence. */
+export function formatFingerName(note: FingerFields): string {
+  return spellOutOrdinal(formatFingerLabel(note));
+}
+
+/** Turns a `Note.position` label into "First position" or "Upper second position". */
+export function formatPositionName(position: string): string {
+  const name = `${spellOutOrdinal(position)} position`;
+  return name[0].toUpperCase() + name.slice(1);
+}
+
+/** Returns "Down-bow" or "Up-bow"; empty for "none". */
+export function formatBowLabel(bow: BowDirection): string {
+  return BOW_LABELS[bow];
+}
+
+function spellOutOrdinal(label: string): string {
+  return label
+    .split(' ')
+    .map((word) => ORDINAL_WORDS[ORDINALS.indexOf(word)] ?? word)
+    .join(' ');
+}
