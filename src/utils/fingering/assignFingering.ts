@@ -1,6 +1,6 @@
 import type { Note } from '../music/types';
 import { getMovementFactor, getPlacementCost, getTransitionCost } from './costs';
-import { FIRST_POSITION_SHAPE } from './handShapes';
+import { FIRST_POSITION_SHAPE, type HandShape } from './handShapes';
 import { isPlayable, listPlacements, usesThumb, type Placement } from './placements';
 
 interface Candidate {
@@ -19,13 +19,15 @@ const MAX_PATH_COST_GAP = 5.5;
 /** Excludes placements that no context justifies, such as thumb position for a low note. */
 const MAX_CANDIDATE_COST_GAP = 2.5;
 
-/** Before the first note the hand is in first position and as free as on an open string. */
-const START_NODE: PathNode = {
-  placement: { string: 'D', stringIndex: 2, offset: 0, finger: 0, hand: FIRST_POSITION_SHAPE },
-  cost: 0,
-  noteIndex: -1,
-  previous: null,
+/** Every path starts and ends in first position, so leaving it always costs two shifts. */
+const REST_PLACEMENT: Placement = {
+  string: 'D',
+  stringIndex: 2,
+  offset: 0,
+  finger: 0,
+  hand: FIRST_POSITION_SHAPE,
 };
+const START_NODE: PathNode = { placement: REST_PLACEMENT, cost: 0, noteIndex: -1, previous: null };
 
 const candidateCache = new WeakMap<readonly Placement[], Candidate[]>();
 
@@ -44,11 +46,7 @@ export function assignFingering(notes: readonly Note[]): Note[] {
     }
   });
 
-  const fingeredNotes = [...notes];
-  for (let node = paths[0]; node.previous !== null; node = node.previous) {
-    fingeredNotes[node.noteIndex] = applyPlacement(notes[node.noteIndex], node.placement);
-  }
-  return fingeredNotes;
+  return applyPath(notes, findCheapestPredecessor(paths, REST_PLACEMENT, 1).previous);
 }
 
 /** Returns `note` with no string, finger, position, extension, thumb or harmonic. */
@@ -62,7 +60,6 @@ export function clearUnplayableFingerings(notes: readonly Note[]): Note[] {
   return notes.map((note) => (isPlayable(note) ? note : clearFingering(note)));
 }
 
-/** `paths` must be sorted by ascending cost. */
 function extendPaths(
   paths: readonly PathNode[],
   note: Note,
@@ -75,19 +72,29 @@ function extendPaths(
       extendedPaths.push(...extendWithOpenString(paths, placement, noteIndex));
       continue;
     }
-    let previous = paths[0];
-    let minCost = Infinity;
-    for (let index = 0; index < paths.length && paths[index].cost < minCost; index += 1) {
-      const path = paths[index];
-      const cost = path.cost + getTransitionCost(path.placement, placement, movementFactor);
-      if (cost < minCost) {
-        previous = path;
-        minCost = cost;
-      }
-    }
-    extendedPaths.push({ placement, cost: minCost + placementCost, noteIndex, previous });
+    const { previous, cost } = findCheapestPredecessor(paths, placement, movementFactor);
+    extendedPaths.push({ placement, cost: cost + placementCost, noteIndex, previous });
   }
   return extendedPaths;
+}
+
+/** `paths` must be sorted by ascending cost, so that the search can stop early. */
+function findCheapestPredecessor(
+  paths: readonly PathNode[],
+  placement: Placement,
+  movementFactor: number,
+): { previous: PathNode; cost: number } {
+  let previous = paths[0];
+  let minCost = Infinity;
+  for (let index = 0; index < paths.length && paths[index].cost < minCost; index += 1) {
+    const path = paths[index];
+    const cost = path.cost + getTransitionCost(path.placement, placement, movementFactor);
+    if (cost < minCost) {
+      previous = path;
+      minCost = cost;
+    }
+  }
+  return { previous, cost: minCost };
 }
 
 /** An open string needs no finger, so each path keeps its hand shape. */
@@ -141,8 +148,22 @@ function keepCheapest<Item extends Candidate>(items: readonly Item[], maxCostGap
     .sort((left, right) => left.cost - right.cost);
 }
 
-function applyPlacement(note: Note, placement: Placement): Note {
-  const { string, finger, offset, hand } = placement;
+function applyPath(notes: readonly Note[], lastNode: PathNode): Note[] {
+  const fingeredNotes = [...notes];
+  let hand = REST_PLACEMENT.hand;
+  for (let node = lastNode; node.previous !== null; node = node.previous) {
+    const note = notes[node.noteIndex];
+    // The hand shifts while an open string sounds, so that note shows the position that follows.
+    if (node.placement.offset > 0 || hasGivenPosition(note)) {
+      hand = node.placement.hand;
+    }
+    fingeredNotes[node.noteIndex] = applyPlacement(note, node.placement, hand);
+  }
+  return fingeredNotes;
+}
+
+function applyPlacement(note: Note, placement: Placement, hand: HandShape): Note {
+  const { string, finger, offset } = placement;
   const { position, positionOffset, extension } = hand;
   const fingeredNote: Note = { ...note, string, finger, position, positionOffset };
   if (extension && offset > 0) {

@@ -27,7 +27,7 @@ const SAME_FINGER_COSTS = [1.5, 0.6, 1.4, 1.6, 2];
 const CONTRARY_SHIFT_COST = 1;
 const RESHAPE_COST = 0.2;
 /** The hand opens or closes while neither finger can stay on the string as a pivot. */
-const UNANCHORED_RESHAPE_COST = 2;
+const UNANCHORED_RESHAPE_COST = 2.8;
 const CROSSING_COST_PER_STRING = 0.15;
 
 /** Factors on the cost of moving the hand, by the time that the music leaves for it. */
