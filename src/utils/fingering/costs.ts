@@ -25,6 +25,8 @@ const SHIFT_COST_PER_SEMITONE = 0.12;
 const SAME_FINGER_COSTS = [1.5, 0.6, 1.4, 1.6, 2];
 /** The hand moves one way while the melody moves the other on the same string. */
 const CONTRARY_SHIFT_COST = 1;
+/** A position is found with the first finger, so an upward shift is safest when it leads. */
+const UNGUIDED_SHIFT_COST = 0.8;
 const RESHAPE_COST = 0.2;
 /** The hand opens or closes while neither finger can stay on the string as a pivot. */
 const UNANCHORED_RESHAPE_COST = 2.8;
@@ -99,10 +101,12 @@ function getShiftCost(from: Placement, to: Placement): number {
   const semitones = to.hand.positionOffset - from.hand.positionOffset;
   const isContrary =
     from.offset > 0 && from.string === to.string && semitones * (to.offset - from.offset) < 0;
+  const isUnguided = semitones > 0 && to.finger > 1;
   return (
     SHIFT_COST +
     SHIFT_COST_PER_SEMITONE * Math.abs(semitones) +
-    (isContrary ? CONTRARY_SHIFT_COST : 0)
+    (isContrary ? CONTRARY_SHIFT_COST : 0) +
+    (isUnguided ? UNGUIDED_SHIFT_COST : 0)
   );
 }
 

@@ -1,9 +1,12 @@
+import { isOpenString } from '../music/score';
 import type { BowDirection, Note } from '../music/types';
+import type { FingeredNote } from './placements';
 
 type FingerFields = Pick<Note, 'finger' | 'isThumb'>;
 
 const ORDINALS = ['1st', '2nd', '3rd', '4th', '5th', '6th', '7th'];
 const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh'];
+const EXTENSION_LABELS = { backward: 'extended back', forward: 'extended forward' };
 const BOW_LABELS: Record<BowDirection, string> = { down: 'Down-bow', up: 'Up-bow', none: '' };
 
 /** Returns "3rd finger", "thumb" or "open string"; empty when the note has no finger. */
@@ -26,6 +29,25 @@ export function formatFingerName(note: FingerFields): string {
 export function formatPositionName(position: string): string {
   const name = `${spellOutOrdinal(position)} position`;
   return name[0].toUpperCase() + name.slice(1);
+}
+
+/** Returns "First position" or "First position, extended back"; empty without a position. */
+export function formatHandLabel({ position, extension }: FingeredNote): string {
+  if (position === null) {
+    return '';
+  }
+  const positionName = formatPositionName(position);
+  return extension ? `${positionName}, ${EXTENSION_LABELS[extension]}` : positionName;
+}
+
+/** Returns "D string · 3rd finger" or "Open D string". `noteName` replaces the string's name. */
+export function formatPlacementLabel(note: FingeredNote, noteName?: string): string {
+  if (isOpenString(note)) {
+    return `Open ${note.string} string`;
+  }
+  const subject = noteName ?? (note.string && `${note.string} string`);
+  const harmonicLabel = note.harmonicOffset !== undefined && 'harmonic';
+  return [subject, formatFingerLabel(note), harmonicLabel].filter(Boolean).join(' · ');
 }
 
 /** Returns "Down-bow" or "Up-bow"; empty for "none". */

@@ -28,7 +28,7 @@ export interface Placement {
   hand: HandShape;
 }
 
-const FINGERS: readonly Finger[] = [0, 1, 2, 3, 4];
+export const FINGERS: readonly Finger[] = [0, 1, 2, 3, 4];
 
 /** Bounded, because only playable notes are cached and there are finitely many of those. */
 const placementCache = new Map<string, readonly Placement[]>();
