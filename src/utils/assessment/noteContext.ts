@@ -1,0 +1,110 @@
+import type { PitchFrame } from '../pitch/types';
+import type { Onset } from './detectOnsets';
+import { computeUnambiguousCents } from './targetPitch';
+
+/** A note's sound is searched for this far before its start and after its end. */
+export const SEARCH_MARGIN_SEC = 0.3;
+
+/** Two notes are told apart only when their onsets are at least this far apart. */
+export const MIN_ONSET_INTERVAL_SEC = 0.08;
+
+/** A score note on the capture clock. */
+export interface ExpectedNote {
+  /** The start without latency. */
+  writtenStartSec: number;
+  targetHz: number;
+  startSec: number;
+  endSec: number;
+  isStaccato: boolean;
+}
+
+/** The sound before a note: as measured or, when it was unsure, as written. */
+export interface PreviousSound {
+  hz: number;
+  startSec: number;
+}
+
+export interface SignalHistory {
+  frames: PitchFrame[];
+  onsets: Onset[];
+}
+
+export interface NoteFrame {
+  timeSec: number;
+  levelDbfs: number;
+  /** From the note's target; null when the frame is unsure or ambiguous. */
+  cents: number | null;
+  /** True for a confident reading that is an octave or more from the target. */
+  isAmbiguous: boolean;
+}
+
+export type PitchedFrame = NoteFrame & { cents: number };
+
+/** Everything that the measurement of one note reads. Pitches are cents from its target. */
+export interface NoteContext {
+  note: ExpectedNote;
+  frames: NoteFrame[];
+  onsets: Onset[];
+  /** The earliest time at which this note can have started. */
+  searchStartSec: number;
+  /** Null without such a note, or when it is an octave or more away. */
+  previousCents: number | null;
+  nextCents: number | null;
+  /** Infinity for the last note. */
+  nextStartSec: number;
+}
+
+export function createNoteContext(
+  history: SignalHistory,
+  notes: { previous?: PreviousSound; note: ExpectedNote; next?: ExpectedNote },
+  acceptsAnyOctave: boolean,
+): NoteContext {
+  const { previous, note, next } = notes;
+  const convertToCents = (hz: number | null = null): number | null =>
+    hz === null ? null : computeUnambiguousCents(hz, note.targetHz, acceptsAnyOctave);
+  const searchStartSec = Math.max(
+    note.startSec - SEARCH_MARGIN_SEC,
+    previous ? previous.startSec + MIN_ONSET_INTERVAL_SEC : -Infinity,
+  );
+  const searchEndSec = note.endSec + SEARCH_MARGIN_SEC;
+  const frames = sliceByTime(history.frames, searchStartSec - MIN_ONSET_INTERVAL_SEC, searchEndSec);
+  return {
+    note,
+    frames: frames.map(({ timeSec, levelDbfs, hz }) => {
+      const cents = convertToCents(hz);
+      return { timeSec, levelDbfs, cents, isAmbiguous: hz !== null && cents === null };
+    }),
+    onsets: sliceByTime(history.onsets, searchStartSec, searchEndSec),
+    searchStartSec,
+    previousCents: convertToCents(previous?.hz),
+    nextCents: convertToCents(next?.targetHz),
+    nextStartSec: next?.startSec ?? Infinity,
+  };
+}
+
+export function isPitched(frame: NoteFrame): frame is PitchedFrame {
+  return frame.cents !== null;
+}
+
+/** Returns the events in [startSec, endSec). `events` are sorted by time. */
+export function sliceByTime<Event extends { timeSec: number }>(
+  events: readonly Event[],
+  startSec: number,
+  endSec: number,
+): Event[] {
+  return events.slice(countEventsBefore(events, startSec), countEventsBefore(events, endSec));
+}
+
+function countEventsBefore(events: readonly { timeSec: number }[], timeSec: number): number {
+  let lowIndex = 0;
+  let highIndex = events.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (events[middleIndex].timeSec < timeSec) {
+      lowIndex = middleIndex + 1;
+    } else {
+      highIndex = middleIndex;
+    }
+  }
+  return lowIndex;
+}
