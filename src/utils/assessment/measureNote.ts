@@ -13,6 +13,9 @@ import { isSameNote } from './targetPitch';
 
 const MIN_FRAME_COUNT = 3;
 
+/** A shorter note often leaves too few frames that hold nothing of its neighbours. */
+export const MIN_MEASURABLE_DURATION_SEC = 0.2;
+
 export type NoteMeasurement =
   | { kind: 'unsure' }
   | { kind: 'missed' }

@@ -1,0 +1,152 @@
+import type { SessionNoteResult } from '../assessment/types';
+import { formatFingerLabel } from '../fingering/labels';
+import { computeMedian } from '../math/statistics';
+import { isOpenString } from '../music/score';
+import { formatSpokenName, spellMidi } from '../music/spelling';
+import {
+  type Fault,
+  type FaultGroup,
+  getPitchFault,
+  getPlayedMidi,
+  getTimingFault,
+  isTimingFault,
+  needsTuning,
+  type SessionReview,
+} from './faultGroups';
+import { capitalizeText, formatSignedInteger } from './text';
+
+export interface FaultText {
+  /** What was heard: "Flat 6 times". */
+  title: string;
+  /** What to change: "3rd finger: toward the bridge". */
+  advice: string;
+  /** The median error, such as "−18 ¢"; empty for a missed note. */
+  amount: string;
+}
+
+/** One aspect of one note, in words. */
+export interface Finding {
+  label: string;
+  amount: string;
+  status: 'correct' | 'fault' | 'unassessed';
+}
+
+export function describeFaultGroup(group: FaultGroup, review: SessionReview): FaultText {
+  const { fault, results } = group;
+  const label = formatFaultLabel(fault, results[0], review);
+  const frequencies = [`in ${formatBarName(results[0].barNumber)}`, 'twice'];
+  return {
+    title: `${label} ${frequencies[results.length - 1] ?? `${results.length} times`}`,
+    advice: getAdvice(group, review),
+    amount: formatAmount(fault, results),
+  };
+}
+
+export function describePitch(result: SessionNoteResult, review: SessionReview): Finding {
+  if (result.verdict === 'unsure') {
+    return { label: 'Unclear', amount: 'Not counted', status: 'unassessed' };
+  }
+  const fault = getPitchFault(result);
+  return fault === null
+    ? { label: 'In tune', amount: formatCents(result.centsOff ?? 0), status: 'correct' }
+    : describeFault(fault, result, review);
+}
+
+export function describeTiming(result: SessionNoteResult, review: SessionReview): Finding {
+  const fault = result.verdict === 'missed' ? 'missed' : getTimingFault(result);
+  if (fault !== null) {
+    return describeFault(fault, result, review);
+  }
+  return result.onsetErrorMs === null
+    ? { label: 'Not timed', amount: 'Not counted', status: 'unassessed' }
+    : { label: 'On time', amount: formatMilliseconds(result.onsetErrorMs), status: 'correct' };
+}
+
+export function formatBarName(barNumber: number): string {
+  return barNumber === 0 ? 'the upbeat' : `bar ${barNumber}`;
+}
+
+/** Names a wrong note, with "natural" where only the accidental differs from the written one. */
+export function formatPlayedName(result: SessionNoteResult, { session }: SessionReview): string {
+  const playedName = formatSpokenName(spellMidi(getPlayedMidi(result), session.keySig));
+  const writtenLetter = spellMidi(result.midi, session.keySig)[0];
+  return playedName === writtenLetter ? `${playedName} natural` : playedName;
+}
+
+function describeFault(fault: Fault, result: SessionNoteResult, review: SessionReview): Finding {
+  const label = formatFaultLabel(fault, result, review);
+  return { label, amount: formatAmount(fault, [result]), status: 'fault' };
+}
+
+function formatFaultLabel(fault: Fault, result: SessionNoteResult, review: SessionReview): string {
+  return fault === 'wrongNote' ? `Played ${formatPlayedName(result, review)}` : capitalizeText(fault);
+}
+
+function getAdvice(group: FaultGroup, review: SessionReview): string {
+  switch (group.fault) {
+    case 'sharp':
+    case 'flat':
+      return getIntonationAdvice(group);
+    case 'wrongNote':
+      return getLocationAdvice(group.results[0]);
+    case 'wavered':
+      return 'Keep the bow’s speed and weight even';
+    case 'missed':
+      return 'The note before it was held on';
+    case 'early':
+      return 'Count on, and wait for its beat';
+    case 'late':
+      return getLatenessAdvice(group.results[0], review);
+  }
+}
+
+function getIntonationAdvice(group: FaultGroup): string {
+  const [result] = group.results;
+  if (needsTuning(group)) {
+    return `Tune the ${result.string} string`;
+  }
+  if (isOpenString(result) || result.isHarmonic) {
+    return 'Uneven bow weight can bend the pitch';
+  }
+  const direction = group.fault === 'flat' ? 'toward the bridge' : 'toward the scroll';
+  return `${capitalizeText(formatFingerLabel(result) || 'finger')}: ${direction}`;
+}
+
+function getLocationAdvice(result: SessionNoteResult): string {
+  if (result.string === null || result.finger === null) {
+    return 'Check the clef and the key signature';
+  }
+  return isOpenString(result)
+    ? `It is the open ${result.string} string`
+    : `It is ${formatFingerLabel(result)} on the ${result.string} string`;
+}
+
+function getLatenessAdvice({ noteIndex }: SessionNoteResult, { score }: SessionReview): string {
+  const previousNote = score?.notes[noteIndex - 1];
+  const note = score?.notes[noteIndex];
+  if (previousNote?.position && note?.position && previousNote.position !== note.position) {
+    return 'Start the shift sooner';
+  }
+  if (previousNote?.string && note?.string && previousNote.string !== note.string) {
+    return `Cross to the ${note.string} string sooner`;
+  }
+  return 'Have it ready just before the beat';
+}
+
+function formatAmount(fault: Fault, results: readonly SessionNoteResult[]): string {
+  const computeMedianOf = (field: 'centsOff' | 'onsetErrorMs' | 'inTuneFraction'): number =>
+    computeMedian(results.map((result) => result[field] ?? 0));
+  if (fault === 'missed') return '';
+  if (fault === 'wavered') return `${Math.round(100 * computeMedianOf('inTuneFraction'))}% held`;
+  return isTimingFault(fault)
+    ? formatMilliseconds(computeMedianOf('onsetErrorMs'))
+    : formatCents(computeMedianOf('centsOff'));
+}
+
+function formatCents(cents: number): string {
+  return `${formatSignedInteger(cents)} ¢`;
+}
+
+function formatMilliseconds(milliseconds: number): string {
+  return `${formatSignedInteger(milliseconds)} ms`;
+}
