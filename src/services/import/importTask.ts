@@ -1,0 +1,48 @@
+/**
+ * Longest run of parsing between two turns of the event loop. A React Native timer can wait a
+ * whole 16 ms frame, so a shorter slice would spend much of the import idle.
+ */
+const TIME_SLICE_MS = 50;
+
+export interface ImportTaskOptions {
+  signal?: Pick<AbortSignal, 'aborted'>;
+  /** Receives the completed fraction, in [0, 1]. */
+  onProgress?: (fraction: number) => void;
+}
+
+/** Lets a long import share the JavaScript thread with the screen. */
+export interface ImportTask {
+  /** True once the current time slice is used up. */
+  shouldYield(): boolean;
+  /** Reports `fraction` and lets the event loop run. Rejects when the import was cancelled. */
+  yieldProgress(fraction: number): Promise<void>;
+}
+
+export function createImportTask({ signal, onProgress }: ImportTaskOptions = {}): ImportTask {
+  let sliceStartMs = Date.now();
+  return {
+    shouldYield: () => Date.now() - sliceStartMs >= TIME_SLICE_MS,
+    async yieldProgress(fraction) {
+      onProgress?.(fraction);
+      // React Native's setImmediate is a microtask, so only a timer lets touches through.
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      if (signal?.aborted) {
+        throw new Error('import was aborted by its signal');
+      }
+      sliceStartMs = Date.now();
+    },
+  };
+}
+
+/** Returns a task whose progress in [0, 1] maps to [startFraction, endFraction] of `task`. */
+export function createSubtask(
+  task: ImportTask,
+  startFraction: number,
+  endFraction: number,
+): ImportTask {
+  return {
+    shouldYield: task.shouldYield,
+    yieldProgress: (fraction) =>
+      task.yieldProgress(startFraction + fraction * (endFraction - startFraction)),
+  };
+}

@@ -1,0 +1,106 @@
+import { DEFAULT_TIME_SIG } from '@/utils/arrangement/melody';
+import { computeSum } from '@/utils/math/statistics';
+import type { Clef } from '@/utils/music/types';
+
+import { normalizeTimeSig } from '../normalize';
+import {
+  findChild,
+  findChildren,
+  getChildNumber,
+  getChildText,
+  type XmlElement,
+} from './xmlElement';
+
+/** The interval from written to sounding pitch. */
+export interface Transposition {
+  semitones: number;
+  steps: number;
+}
+
+/** The values of `<attributes>` elements, each of which holds until it is changed. */
+export interface PartAttributes {
+  divisionsPerQuarter: number;
+  timeSig: string;
+  writtenFifths: number;
+  isMinor: boolean;
+  transposition: Transposition;
+  clefsByStaff: Map<number, Clef | undefined>;
+}
+
+const STEPS_PER_OCTAVE = 7;
+/** By sign and line; a sign with no line is on its usual one. */
+const CELLO_CLEFS: ReadonlyMap<string, Clef> = new Map([
+  ['F', 'bass'],
+  ['F4', 'bass'],
+  ['C4', 'tenor'],
+  ['G', 'treble'],
+  ['G2', 'treble'],
+]);
+
+export function createPartAttributes(): PartAttributes {
+  return {
+    divisionsPerQuarter: 1,
+    timeSig: DEFAULT_TIME_SIG,
+    writtenFifths: 0,
+    isMinor: false,
+    transposition: { semitones: 0, steps: 0 },
+    clefsByStaff: new Map(),
+  };
+}
+
+export function updateAttributes(attributes: PartAttributes, element: XmlElement): void {
+  const divisions = getChildNumber(element, 'divisions') ?? attributes.divisionsPerQuarter;
+  if (divisions <= 0) {
+    throw new RangeError(`<divisions> must be positive, got ${divisions}`);
+  }
+  attributes.divisionsPerQuarter = divisions;
+
+  const key = findChild(element, 'key');
+  if (key) {
+    attributes.writtenFifths = getChildNumber(key, 'fifths') ?? 0;
+    attributes.isMinor = ['minor', 'aeolian'].includes(getChildText(key, 'mode'));
+  }
+  const time = findChild(element, 'time');
+  if (time) {
+    attributes.timeSig = readTimeSig(time);
+  }
+  const transpose = findChild(element, 'transpose');
+  if (transpose) {
+    attributes.transposition = readTransposition(transpose);
+  }
+  for (const clef of findChildren(element, 'clef')) {
+    attributes.clefsByStaff.set(Number(clef.attributes.number ?? 1), readClef(clef));
+  }
+}
+
+/** Returns the sharps (positive) or flats (negative) of the key at sounding pitch. */
+export function getSoundingFifths({ writtenFifths, transposition }: PartAttributes): number {
+  return writtenFifths + STEPS_PER_OCTAVE * transposition.semitones - 12 * transposition.steps;
+}
+
+/** Adds up composite signatures: 3+2/8 is 5/8, and 2/4 + 3/8 is 7/8. */
+function readTimeSig(time: XmlElement): string {
+  const denominators = findChildren(time, 'beat-type').map(({ text }) => Number(text));
+  const commonDenominator = denominators.reduce((max, value) => Math.max(max, value), 1);
+  const numerators = findChildren(time, 'beats').map(
+    ({ text }, index) =>
+      (computeSum(text.split('+').map(Number)) * commonDenominator) / denominators[index],
+  );
+  return normalizeTimeSig(computeSum(numerators), commonDenominator);
+}
+
+function readTransposition(transpose: XmlElement): Transposition {
+  const semitones = getChildNumber(transpose, 'chromatic') ?? 0;
+  const steps = getChildNumber(transpose, 'diatonic') ?? (semitones * STEPS_PER_OCTAVE) / 12;
+  const octaves = getChildNumber(transpose, 'octave-change') ?? 0;
+  return {
+    semitones: Math.round(semitones + 12 * octaves),
+    steps: Math.round(steps + STEPS_PER_OCTAVE * octaves),
+  };
+}
+
+function readClef(clef: XmlElement): Clef | undefined {
+  return getChildNumber(clef, 'clef-octave-change')
+    ? undefined
+    : CELLO_CLEFS.get(getChildText(clef, 'sign') + getChildText(clef, 'line'));
+}

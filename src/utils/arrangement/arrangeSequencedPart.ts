@@ -1,0 +1,91 @@
+import { computeMedian } from '../math/statistics';
+import type { KeyChange } from '../music/types';
+import { createBarredMelody, type SourceLine } from './createBarredMelody';
+import { estimateKeySig } from './estimateKeySig';
+import { DEFAULT_KEY_SIG, DEFAULT_TIME_SIG } from './melody';
+import { quantizeFreeRhythm } from './quantizeFreeRhythm';
+import { classifyTiming, quantizeToGrid } from './quantizeToGrid';
+import { selectTopLine } from './selectTopLine';
+import { removeRedundantChanges } from './timeline';
+import type { Arrangement, SequencedPart, SourceNote } from './types';
+
+type Rhythm = Omit<SourceLine, 'keyChanges' | 'shouldKeepClefs'>;
+
+/** The tempo of a MIDI file that states none. */
+const MIDI_QUARTERS_PER_MINUTE = 120;
+/** A pianist's melody note leads the rest of its chord by up to about 50 ms. */
+const CHORD_SPREAD_SEC = 0.07;
+/** Keyboard legato holds a key for up to about 150 ms after the next is struck. */
+const LEGATO_OVERLAP_SEC = 0.2;
+
+export function arrangeSequencedPart(part: SequencedPart): Arrangement | null {
+  if (part.notes.length === 0) {
+    return null;
+  }
+  const quartersPerMinute = findPrevailingTempo(part);
+  const line = selectTopLine(part.notes, {
+    chordSpreadBeats: (CHORD_SPREAD_SEC * quartersPerMinute) / 60,
+    legatoOverlapBeats: (LEGATO_OVERLAP_SEC * quartersPerMinute) / 60,
+  });
+  const timing = classifyTiming(line);
+  const meterChanges = removeRedundantChanges(
+    [{ startBeat: 0, timeSig: DEFAULT_TIME_SIG }, ...part.meterChanges],
+    'timeSig',
+  );
+  const rhythm: Rhythm =
+    timing === 'free'
+      ? findFreeRhythm(line, quartersPerMinute)
+      : {
+          notes: quantizeToGrid(line, meterChanges, timing),
+          pickupBeats: 0,
+          quartersPerMinute,
+          meterChanges,
+        };
+  const { melody, omittedRestBarCount } = createBarredMelody({
+    ...rhythm,
+    // The file's beats mean nothing in free time, so only its opening key can be placed.
+    keyChanges: listKeys(timing === 'free' ? part.keyChanges.slice(0, 1) : part.keyChanges, part),
+    shouldKeepClefs: false,
+  });
+  const changes = {
+    omittedNoteCount: part.notes.length - melody.notes.length,
+    omittedGraceNoteCount: 0,
+    omittedRestBarCount,
+    roundedMicrotoneCount: 0,
+    hasExpandedRepeats: false,
+    isQuantized: timing !== 'exact',
+  };
+  return { melody, changes };
+}
+
+/** Returns the median of the tempos at the notes, which ignores a count-in and a ritardando. */
+function findPrevailingTempo({ notes, tempoChanges }: SequencedPart): number {
+  let nextIndex = 0;
+  const tempos = notes.map((note) => {
+    while (nextIndex < tempoChanges.length && tempoChanges[nextIndex].startBeat <= note.startBeat) {
+      nextIndex += 1;
+    }
+    return tempoChanges[nextIndex - 1]?.quartersPerMinute ?? MIDI_QUARTERS_PER_MINUTE;
+  });
+  return computeMedian(tempos);
+}
+
+function findFreeRhythm(line: readonly SourceNote[], fileQuartersPerMinute: number): Rhythm {
+  const secondsPerQuarter = 60 / fileQuartersPerMinute;
+  const { notes, pickupBeats, quartersPerMinute, timeSig } = quantizeFreeRhythm(
+    line.map(({ midi, startBeat, durationBeats }) => ({
+      midi,
+      onsetSec: startBeat * secondsPerQuarter,
+      offsetSec: (startBeat + durationBeats) * secondsPerQuarter,
+    })),
+  );
+  return { notes, pickupBeats, quartersPerMinute, meterChanges: [{ startBeat: 0, timeSig }] };
+}
+
+/** Sequencers write C major when no key was set, so that signature alone is not trusted. */
+function listKeys(keyChanges: readonly KeyChange[], part: SequencedPart): KeyChange[] {
+  if (keyChanges.every(({ keySig }) => keySig === DEFAULT_KEY_SIG)) {
+    return [{ startBeat: 0, keySig: estimateKeySig(part.notes) }];
+  }
+  return keyChanges.map((change, index) => (index === 0 ? { ...change, startBeat: 0 } : change));
+}

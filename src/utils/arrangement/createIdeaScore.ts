@@ -1,0 +1,44 @@
+import { addFingeringAndBowing } from '../fingering/addFingeringAndBowing';
+import { clearUnplayableFingerings } from '../fingering/assignFingering';
+import { createScore } from '../music/score';
+import type { Score } from '../music/types';
+import { chooseClefs } from './chooseClefs';
+import { chooseTempo } from './chooseTempo';
+import type { Melody } from './types';
+
+/** "auto" keeps the file's clefs where they suit a cellist, and otherwise chooses by register. */
+export type ClefChoice = 'auto' | 'bass' | 'tenor';
+
+export type IdeaDetails = Pick<Score, 'id' | 'title' | 'createdAt' | 'composer'>;
+
+/** Returns a score to engrave or play before saving. It has no identity and no added fingering. */
+export function createDraftScore(melody: Melody, clefChoice: ClefChoice = 'auto'): Score {
+  const { quartersPerMinute, ...notation } = melody;
+  return createScore({
+    ...notation,
+    ...chooseTempo(quartersPerMinute, melody.timeSig),
+    ...resolveClefs(melody, clefChoice),
+    id: '',
+    title: '',
+    createdAt: '',
+    kind: 'idea',
+    ownerCreated: true,
+  });
+}
+
+/** Completes a draft whose notes are in range. The file's fingerings stay where they are playable. */
+export function createIdeaScore(draft: Score, details: IdeaDetails): Score {
+  const notes = clearUnplayableFingerings(draft.notes);
+  return addFingeringAndBowing({ ...draft, ...details, notes });
+}
+
+function resolveClefs(melody: Melody, clefChoice: ClefChoice): Pick<Score, 'clef' | 'clefChanges'> {
+  if (clefChoice !== 'auto') {
+    return { clef: clefChoice, clefChanges: [] };
+  }
+  const clefChanges = melody.clefChanges.length > 0 ? melody.clefChanges : chooseClefs(melody);
+  const [{ clef }] = clefChanges;
+  return clefChanges.length > 1 || clef === 'treble'
+    ? { clef: 'mixed', clefChanges }
+    : { clef, clefChanges: [] };
+}
