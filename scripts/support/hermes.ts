@@ -1,10 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { transformAsync } from '@babel/core';
-import { build } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
 
 import { serializeInput } from './hermesInput';
 
@@ -24,6 +24,17 @@ const BABEL_TRANSFORMS = [
   'transform-named-capturing-groups-regex',
   'transform-unicode-property-regex',
 ];
+
+/** Metro applies a package's "react-native" file map; esbuild knows only its "browser" map. */
+const nativeVariantPlugin: Plugin = {
+  name: 'native-variant',
+  setup(bundler) {
+    bundler.onLoad({ filter: /\.browser\.js$/ }, (file) => {
+      const nativePath = file.path.replace(/\.browser\.js$/, '.native.js');
+      return existsSync(nativePath) ? { contents: readFileSync(nativePath) } : undefined;
+    });
+  },
+};
 
 /**
  * Bundles `entryPath` and calls its exported `measurePerformance(input)` on Hermes. The function
@@ -66,10 +77,10 @@ async function bundleEntry(entryPath: string): Promise<string> {
     format: 'iife',
     target: 'es2020',
     supported: { 'async-await': false, 'async-generator': false, 'for-await': false },
-    // Metro's resolution for a phone: the "browser" field applies, the "browser" condition does not.
     platform: 'browser',
     mainFields: ['react-native', 'browser', 'main'],
     conditions: ['react-native'],
+    plugins: [nativeVariantPlugin],
   });
   return outputFiles[0].text;
 }
