@@ -1,5 +1,6 @@
 import { Note as TonalNote } from 'tonal';
 
+import { findPartitionIndex } from '../math/search';
 import { BEAT_EPSILON } from './limits';
 import type { Clef, Score } from './types';
 
@@ -70,6 +71,6 @@ function findChangeAtBeat<Change extends { startBeat: number }>(
   changes: readonly Change[],
   beat: number,
 ): Change | undefined {
-  const nextIndex = changes.findIndex((change) => change.startBeat > beat + BEAT_EPSILON);
-  return changes[(nextIndex === -1 ? changes.length : nextIndex) - 1];
+  const nextIndex = findPartitionIndex(changes, (change) => change.startBeat < beat + BEAT_EPSILON);
+  return changes[nextIndex - 1];
 }

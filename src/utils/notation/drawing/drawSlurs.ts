@@ -1,0 +1,113 @@
+import { groupAdjacent } from '../groupAdjacent';
+import { NOTEHEAD_WIDTH } from '../metrics';
+import type { EngravedSign } from '../types';
+import { isSlurredFromPrevious, isSlurredToNext } from '../writing/eventLinks';
+import { drawCurve, fitCurve } from './curves';
+import { extendEdge } from './edges';
+import type { Point } from './paths';
+import { ABOVE, BELOW } from './types';
+import type { DrawnNote, Side } from './types';
+
+const SLUR_CLEARANCE = 4;
+
+/** Offsets of a tie's end from the centre of its notehead. */
+const TIE_OFFSET_X = 4;
+const TIE_OFFSET_Y = 6.5;
+/** A tie is flatter than a slur of the same width. */
+const MAX_TIE_HEIGHT = 6;
+
+/** How far before its first notehead a curve from the previous system starts. */
+const CONTINUATION_WIDTH = 18;
+/** From the left edge of an accidental to its tallest part. */
+const ACCIDENTAL_CENTER_OFFSET = 4;
+/** From the centre of a notehead to just past the end of its accidental. */
+const ACCIDENTAL_CLEARANCE = 17;
+
+export function drawTies(notes: readonly DrawnNote[]): void {
+  notes.forEach((current, index) => {
+    const next: DrawnNote | undefined = notes[index + 1];
+    if (index === 0 && current.note.isTiedFromPrevious) {
+      drawTie([current], current.head.x - CONTINUATION_WIDTH, current.head.x - TIE_OFFSET_X);
+    }
+    if (current.note.isTiedToNext) {
+      const endX = next ? next.head.x - TIE_OFFSET_X : current.right;
+      drawTie(next ? [current, next] : [current], current.head.x + TIE_OFFSET_X, endX);
+    }
+  });
+}
+
+/** Draws each slur, or the part of it that lies in this system. */
+export function drawSlurs(notes: readonly DrawnNote[], signs: readonly EngravedSign[]): void {
+  const groups = groupAdjacent(
+    notes,
+    (previous, next) => isSlurredToNext(previous.note) && isSlurredFromPrevious(next.note),
+  );
+  groups.forEach((group, index) => {
+    const first = group[0];
+    const last = group[group.length - 1];
+    const isOpenAtStart = index === 0 && isSlurredFromPrevious(first.note);
+    const isOpenAtEnd = index === groups.length - 1 && isSlurredToNext(last.note);
+    if (group.length === 1 && !isOpenAtStart && !isOpenAtEnd) {
+      return;
+    }
+    const side = chooseCurveSide(group);
+    const start = getAnchor(first, side);
+    const end = getAnchor(last, side);
+    if (isOpenAtStart) {
+      start.x = Math.min(first.head.x - CONTINUATION_WIDTH, first.bounds.left);
+    }
+    if (isOpenAtEnd) {
+      end.x = last.right;
+    }
+    const obstacles = [...listNoteObstacles(group, side), ...listSignObstacles(signs, side)];
+    drawCurve(first.bar.drawing, fitCurve(start, end, side, obstacles));
+  });
+}
+
+function drawTie(group: readonly DrawnNote[], startX: number, endX: number): void {
+  const side = chooseCurveSide(group);
+  const start = { x: startX, y: group[0].head.y + side * TIE_OFFSET_Y };
+  const end = { x: endX, y: group[group.length - 1].head.y + side * TIE_OFFSET_Y };
+  // A tie on the side of a stem starts after that stem.
+  if (group[0].stemSide === side) {
+    start.x += TIE_OFFSET_X;
+  }
+  const curve = fitCurve(start, end, side, []);
+  curve.height = Math.min(curve.height, MAX_TIE_HEIGHT);
+  drawCurve(group[0].bar.drawing, curve);
+  group.forEach((note) =>
+    extendEdge(note, side, note.head.y + side * (TIE_OFFSET_Y + curve.height)),
+  );
+}
+
+/** A curve lies opposite the stems, and above when they point both ways. */
+function chooseCurveSide(group: readonly DrawnNote[]): Side {
+  return group.every((note) => note.stemSide === ABOVE) ? BELOW : ABOVE;
+}
+
+function getAnchor(note: DrawnNote, side: Side): Point {
+  return {
+    x: note.stemSide === side ? note.stemX : note.head.x,
+    y: note.edges[side] + side * SLUR_CLEARANCE,
+  };
+}
+
+function listNoteObstacles(group: readonly DrawnNote[], side: Side): Point[] {
+  const accidentals = group
+    .filter(({ note }) => note.accidental !== null)
+    .map(({ bounds, head }) => ({
+      x: bounds.left + ACCIDENTAL_CENTER_OFFSET,
+      y: head.y + side * ACCIDENTAL_CLEARANCE,
+    }));
+  return [...group.map((note) => getAnchor(note, side)), ...accidentals];
+}
+
+/** A slur crosses barlines, but passes outside the wider signs, such as a change of clef. */
+function listSignObstacles(signs: readonly EngravedSign[], side: Side): Point[] {
+  return signs
+    .filter(({ drawing }) => drawing.bounds.right > NOTEHEAD_WIDTH)
+    .map(({ x, drawing: { bounds } }) => ({
+      x: x + bounds.right / 2,
+      y: (side === ABOVE ? bounds.top : bounds.bottom) + side * SLUR_CLEARANCE,
+    }));
+}

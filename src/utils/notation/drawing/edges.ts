@@ -1,0 +1,27 @@
+import { STAFF_HEIGHT } from '../metrics';
+import { ABOVE, BELOW } from './types';
+import type { DrawnEvent, Side } from './types';
+
+export function getOppositeSide(side: Side): Side {
+  return side === ABOVE ? BELOW : ABOVE;
+}
+
+export function getStaffEdge(side: Side): number {
+  return side === ABOVE ? 0 : STAFF_HEIGHT;
+}
+
+export function selectOutermost(side: Side, firstY: number, secondY: number): number {
+  return side === ABOVE ? Math.min(firstY, secondY) : Math.max(firstY, secondY);
+}
+
+/** Returns the outermost y of the staff and all `events` on one side. */
+export function findOuterEdge(events: readonly DrawnEvent[], side: Side): number {
+  return events.reduce(
+    (y, event) => selectOutermost(side, y, event.edges[side]),
+    getStaffEdge(side),
+  );
+}
+
+export function extendEdge(event: DrawnEvent, side: Side, y: number): void {
+  event.edges[side] = selectOutermost(side, event.edges[side], y);
+}
