@@ -1,12 +1,12 @@
 import { createLessonProgress } from '@/utils/course/lessonProgress';
 import type { CourseState } from '@/utils/course/lessonStatus';
-import type { Lesson, LessonProgress, Tier } from '@/utils/course/types';
+import type { LessonEntry, LessonProgress, Tier } from '@/utils/course/types';
 
 const UNIT_TIERS: Tier[] = ['free', 'free', 'pro'];
 const LESSONS_PER_UNIT = 3;
 
 /** Nine lessons with ids "1.1" to "3.3"; unit 3 is Pro. */
-const TEST_LESSONS: Lesson[] = UNIT_TIERS.flatMap((tier, unitIndex) =>
+const TEST_LESSONS: LessonEntry[] = UNIT_TIERS.flatMap((tier, unitIndex) =>
   Array.from({ length: LESSONS_PER_UNIT }, (_, lessonIndex) => ({
     id: `${unitIndex + 1}.${lessonIndex + 1}`,
     unitId: `unit-${unitIndex + 1}`,
@@ -14,7 +14,6 @@ const TEST_LESSONS: Lesson[] = UNIT_TIERS.flatMap((tier, unitIndex) =>
     numberInUnit: lessonIndex + 1,
     title: 'Test lesson',
     durationMin: 5,
-    steps: [],
     exerciseScoreId: 'test-score',
     exerciseText: 'Test exercise',
     usesSustainedRule: false,
@@ -22,7 +21,7 @@ const TEST_LESSONS: Lesson[] = UNIT_TIERS.flatMap((tier, unitIndex) =>
   })),
 );
 
-export function getTestLesson(lessonId: string): Lesson {
+export function getTestLesson(lessonId: string): LessonEntry {
   return TEST_LESSONS.find(({ id }) => id === lessonId)!;
 }
 

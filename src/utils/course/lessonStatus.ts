@@ -1,16 +1,16 @@
 import { isCompletedOrDeferred, isStarted } from './lessonProgress';
-import type { Lesson, LessonStatus, PlayerLevel, ProgressByLessonId } from './types';
+import type { LessonEntry, LessonStatus, PlayerLevel, ProgressByLessonId } from './types';
 
 export interface CourseState {
   /** Every lesson, in course order. */
-  lessons: readonly Lesson[];
+  lessons: readonly LessonEntry[];
   progressByLessonId: ProgressByLessonId;
   level: PlayerLevel;
   isPro: boolean;
 }
 
 /** The Pro lock comes first: it applies at every level, and to completed lessons too. */
-export function getLessonStatus(lesson: Lesson, course: CourseState): LessonStatus {
+export function getLessonStatus(lesson: LessonEntry, course: CourseState): LessonStatus {
   if (lesson.tier === 'pro' && !course.isPro) {
     return 'proLocked';
   }
@@ -21,7 +21,10 @@ export function getLessonStatus(lesson: Lesson, course: CourseState): LessonStat
 }
 
 /** Returns the nearest earlier lesson that the order lock leaves open; null if `lesson` is open. */
-export function findPrerequisiteLesson(lesson: Lesson, course: CourseState): Lesson | null {
+export function findPrerequisiteLesson(
+  lesson: LessonEntry,
+  course: CourseState,
+): LessonEntry | null {
   if (isUnlockedByOrder(lesson, course)) {
     return null;
   }
@@ -30,14 +33,14 @@ export function findPrerequisiteLesson(lesson: Lesson, course: CourseState): Les
 }
 
 export function countCompletedLessons(
-  lessons: readonly Lesson[],
+  lessons: readonly LessonEntry[],
   progressByLessonId: ProgressByLessonId,
 ): number {
   return lessons.filter(({ id }) => progressByLessonId[id]?.status === 'completed').length;
 }
 
 /** A started lesson stays open when the player's level is lowered afterwards. */
-function isUnlockedByOrder(lesson: Lesson, course: CourseState): boolean {
+function isUnlockedByOrder(lesson: LessonEntry, course: CourseState): boolean {
   const { lessons, level, progressByLessonId } = course;
   const previousLesson = lessons.find(({ order }) => order === lesson.order - 1);
   return (

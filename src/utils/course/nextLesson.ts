@@ -1,13 +1,13 @@
 import { isCompletedOrDeferred, isStarted } from './lessonProgress';
 import { getLessonStatus, type CourseState } from './lessonStatus';
-import type { Lesson } from './types';
+import type { LessonEntry } from './types';
 
 /**
  * Returns the lesson to suggest, or null when every lesson is completed. The search runs from the
  * most recently updated lesson to the end of the course, then over skipped lessons, then over
  * deferred ones. A Pro-locked lesson is returned only when no other lesson is available.
  */
-export function findNextLesson(course: CourseState): Lesson | null {
+export function findNextLesson(course: CourseState): LessonEntry | null {
   const { lessons, progressByLessonId } = course;
   const startIndex = findLatestLessonIndex(course);
   const rotatedLessons = [...lessons.slice(startIndex), ...lessons.slice(0, startIndex)];

@@ -31,7 +31,8 @@ export interface Unit {
   tier: Tier;
 }
 
-export interface Lesson {
+/** What a list needs to know about a lesson, without its steps. */
+export interface LessonEntry {
   id: string;
   unitId: string;
   /** 1-based position in the whole course. */
@@ -40,13 +41,16 @@ export interface Lesson {
   numberInUnit: number;
   title: string;
   durationMin: number;
-  steps: LessonStep[];
   exerciseScoreId: string;
   /** What to attend to in the exercise, shown on the last page of the lesson. */
   exerciseText: string;
   /** True when a note must be held in tune for most of its length to count as in tune. */
   usesSustainedRule: boolean;
   tier: Tier;
+}
+
+export interface Lesson extends LessonEntry {
+  steps: LessonStep[];
 }
 
 export interface LessonStep {
@@ -98,6 +102,7 @@ export interface StepExample {
   focusNoteIndex: number | null;
   showsStaff: boolean;
   showsFingerboard: boolean;
+  showsBowSigns: boolean;
 }
 
 export interface StepQuestion {

@@ -1,0 +1,8 @@
+/** Runs `operation` and rethrows its error with `location` in front of the message. */
+export function prefixErrors<T>(location: string, operation: () => T): T {
+  try {
+    return operation();
+  } catch (error) {
+    throw new Error(`${location}: ${(error as Error).message}`, { cause: error });
+  }
+}
