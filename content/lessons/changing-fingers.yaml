@@ -6,7 +6,7 @@ steps:
       To carry a scale past D, your first finger must take over on E. It is already on the string, on
       B, so this is the slide you know. Lift the other fingers as it passes beneath them.
     example:
-      abc: '"_A:1"C "_A:1"D "_A:4"E2 |'
+      abc: '"_A:1"!2!C !4!D "_A:4"!1!E2 |'
       key: G
       show: [staff, fingerboard]
       focus: 3
@@ -15,7 +15,7 @@ steps:
       Coming down from E to D, do not aim with the little finger. Slide the first finger back to B,
       then drop the fourth. B is your guide note. Play it aloud at first, as written here.
     example:
-      abc: '"_A:4"E "_A:1"B, "_A:1"D2 |'
+      abc: '"_A:4"!1!E "_A:1"!1!B, !4!D2 |'
       key: G
       show: [staff, fingerboard]
       focus: 2
@@ -24,7 +24,7 @@ steps:
       Make the B shorter each time, until the fourth finger falls just as the first arrives. The guide
       note disappears from the sound, but your arm still travels to it.
     example:
-      abc: '"_A:4"F "_A:4"E "_A:1"D2 |'
+      abc: '"_A:4"!3!F !1!E "_A:1"!4!D2 |'
       key: G
     selfCheck:
       - My first finger stays in touch with the string all the way.

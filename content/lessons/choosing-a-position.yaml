@@ -7,7 +7,7 @@ steps:
       is easy to find, but you make two long shifts for a single note, and the first falls in the middle
       of a slur, where it will be heard.
     example:
-      abc: '("_A:1"B, "_A:1"C) ("_A:1"D "_A:4"E) | "_A:1"D2 ("_A:1"C "_A:1"B,) |'
+      abc: '("_A:1"!1!B, !2!C) (!4!D "_A:4"!1!E) | "_A:1"!4!D2 (!2!C !1!B,) |'
       key: G
       show: [staff, fingerboard]
       focus: 4
@@ -16,7 +16,7 @@ steps:
       Now move to third position one note sooner. D, E and D all lie under the hand. Both shifts are
       shorter, and both are hidden by a change of bow. Play the two versions and compare them.
     example:
-      abc: '("_A:1"B, "_A:1"C) ("_A:3"D "_A:3"E) | "_A:3"D2 ("_A:1"C "_A:1"B,) |'
+      abc: '("_A:1"!1!B, !2!C) ("_A:3"!1!D !3!E) | !1!D2 ("_A:1"!2!C !1!B,) |'
       key: G
       show: [staff, fingerboard]
       focus: 3
@@ -31,7 +31,7 @@ steps:
   - title: Your choice
     text: Which position holds this whole bar on the A string, with no shift?
     example:
-      abc: '("_A:4"E "_A:4"F) "_A:4"G2 |'
+      abc: '("_A:4"!1!E !3!F) !4!G2 |'
       key: G
     question:
       choices: [Upper second, Third, Fourth]

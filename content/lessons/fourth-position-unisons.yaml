@@ -7,7 +7,7 @@ steps:
       This is a unison. Play the open A, then match it on the D string. The colour is warmer, but the
       pitch should not change at all.
     example:
-      abc: '!0!A,2 "_D:4"A,2 |'
+      abc: '!0!A,2 "_D:4"!1!A,2 |'
       key: G
       show: [staff, fingerboard]
       focus: 2
@@ -16,7 +16,7 @@ steps:
       From that A, the third finger gives B and the fourth gives middle C. They look just as they did
       on the A string, so the finger number is your clue. A 1 over this A can only mean the D string.
     example:
-      abc: '"_D:4"A, "_D:4"B, "_D:4"C2 |'
+      abc: '"_D:4"!1!A, !3!B, !4!C2 |'
       key: G
       show: [staff, fingerboard]
       focus: 2
@@ -25,7 +25,7 @@ steps:
       The same shape gives G, A and B flat on the C string, and D, E and F on the G string. Check each
       first finger against the open string next door before you go on.
     example:
-      abc: '"_C:4"G,, "_C:4"A,, "_C:4"B,,2 | "_G:4"D, "_G:4"E, "_G:4"F,2 |'
+      abc: '"_C:4"!1!G,, !3!A,, !4!B,,2 | "_G:4"!1!D, !3!E, !4!F,2 |'
       key: F
       show: [staff, fingerboard]
       focus: 4

@@ -8,7 +8,7 @@ steps:
       leaps up an octave.
     teaches: [harmonic:7]
     example:
-      abc: '"_D:4"A,2 !open!!1!"_D"A2 |'
+      abc: '"_D:4"!1!A,2 !open!!1!"_D"A2 |'
       key: G
       show: [staff, fingerboard]
       focus: 2

@@ -16,7 +16,7 @@ steps:
       written on the second ledger line. Necks differ a little, so notice exactly how E feels on yours.
     teaches: [position:4th, note:E4]
     example:
-      abc: 'A,2 "_A:4"E2 |'
+      abc: '!0!A,2 "_A:4"!1!E2 |'
       show: [staff, fingerboard]
       focus: 2
   - title: Four fingers, closer together
@@ -25,13 +25,13 @@ steps:
       string gets shorter, so draw your fingers a little closer than in first position.
     teaches: [note:F4, note:F#4, note:G4]
     example:
-      abc: '"_A:4"E "_A:4"F "_A:4"^F "_A:4"G |'
+      abc: '"_A:4"!1!E !2!F !3!^F !4!G |'
       show: [staff, fingerboard]
       focus: 4
   - title: Count the ledger lines
     text: The first ledger line above the staff is middle C. Name the note on the third.
     example:
-      abc: '"_A:4"G4 |'
+      abc: '"_A:4"!4!G4 |'
     question:
       choices: [E, F, G, A]
       answer: G

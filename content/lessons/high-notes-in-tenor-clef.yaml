@@ -6,20 +6,20 @@ steps:
       This is fourth position on the A string, followed by the halfway harmonic, as you have read them
       until now. Play them once to put the sounds in your ear.
     example:
-      abc: '"_A:4"E "_A:4"F "_A:4"G2 | !open!!3!"_A"A4 |'
+      abc: '"_A:4"!1!E !2!F !4!G2 | !open!!3!"_A"A4 |'
   - title: The ladder put away
     text: >-
       This is what tenor clef is for. E is now the top line, so think “top line, thumb at the heel”. F
       rests above it, G takes one ledger line, and the harmonic sits on top of that.
     example:
-      abc: '"_A:4"E "_A:4"F "_A:4"G2 | !open!!3!"_A"A4 |'
+      abc: '"_A:4"!1!E !2!F !4!G2 | !open!!3!"_A"A4 |'
       clef: tenor
       show: [staff, fingerboard]
       focus: 1
   - title: On the ledger line
     text: It looks like middle C in bass clef. What is it here?
     example:
-      abc: '"_A:4"G4 |'
+      abc: '"_A:4"!4!G4 |'
       clef: tenor
     question:
       choices: [C, E, F, G]
@@ -29,7 +29,7 @@ steps:
   - title: Time to shift?
     text: Which is the first note here that lies beyond first position?
     example:
-      abc: '"_A:1"C "_A:1"D "_A:4"E "_A:4"F |'
+      abc: '"_A:1"!2!C !4!D "_A:4"!1!E !2!F |'
       clef: tenor
     question:
       choices: [The second, The third, The fourth]

@@ -6,7 +6,7 @@ steps:
       In a flowing tune there is no time to work out every note. Know three at sight: open A on the middle
       line, middle C at the clef, and E on the top line. Every other note is a short way from one of them.
     example:
-      abc: 'A, "_A:1"C "_A:4"E2 |'
+      abc: '!0!A, "_A:1"!2!C "_A:4"!1!E2 |'
       clef: tenor
       key: G
       show: [staff, fingerboard]
@@ -37,7 +37,7 @@ steps:
       A long note is reading time. While you hold it, move your eyes to the next group and decide where
       your hand must be. Here the open A gives you time to see the top-line E coming.
     example:
-      abc: 'A,3/2 ("_A:4"E/"_A:4"F/"_A:4"G/) | "_A:4"E3 |'
+      abc: '!0!A,3/2 ("_A:4"!1!E/!3!F/!4!G/) | !1!E3 |'
       clef: tenor
       key: G
       meter: 6/8

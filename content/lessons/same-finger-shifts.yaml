@@ -7,7 +7,7 @@ steps:
       heel, and sink in again on E. Let yourself hear the slide for now, because it tells your arm how
       far it has come.
     example:
-      abc: '"_A:1"B,2 "_A:4"E2 | "_A:1"B,4 |'
+      abc: '"_A:1"!1!B,2 "_A:4"!1!E2 | "_A:1"!1!B,4 |'
       key: G
       show: [staff, fingerboard]
       focus: 2
@@ -16,7 +16,7 @@ steps:
       The same move of the arm takes your fourth finger from D to G. Let the hand close a little on the
       way, since the notes lie nearer together up there. An unchanged hand lands sharp.
     example:
-      abc: '"_A:1"D2 "_A:4"G2 | "_A:1"D4 |'
+      abc: '"_A:1"!4!D2 "_A:4"!4!G2 | "_A:1"!4!D4 |'
       key: G
       show: [staff, fingerboard]
       focus: 2

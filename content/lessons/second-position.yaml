@@ -8,7 +8,7 @@ steps:
       with the open string.
     teaches: [position:lower 2nd]
     example:
-      abc: '"_A:1"B, "_A:2"C "_A:2"D2 |'
+      abc: '"_A:1"!1!B, "_A:2"!1!C !3!D2 |'
       key: G
       show: [staff, fingerboard]
       focus: 2
@@ -18,7 +18,7 @@ steps:
       ringing D is under finger 2, and finger 4 reaches E.
     teaches: [position:upper 2nd]
     example:
-      abc: '"_A:1"B, "_A:2+"C "_A:2+"D "_A:2+"E |'
+      abc: '"_A:1"!1!B, "_A:2+"!1!C !2!D !4!E |'
       key: D
       show: [staff, fingerboard]
       focus: 2
@@ -27,7 +27,7 @@ steps:
       The distance is so short that it is tempting to reach and leave the thumb behind. Move the arm.
       On the D string, upper second position gives F sharp, G and an A that matches your open string.
     example:
-      abc: '"_D:1"E, "_D:2+"F, "_D:2+"G, "_D:2+"A, |'
+      abc: '"_D:1"!1!E, "_D:2+"!1!F, !2!G, !4!A, |'
       key: D
     selfCheck:
       - After the shift, my thumb is behind my second finger again.

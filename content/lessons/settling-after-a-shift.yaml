@@ -6,7 +6,7 @@ steps:
       A hurried shift overshoots, and the note wobbles while you pull it back. Move like a lift arriving
       at its floor: ease off before you get there, stop once, and stay.
     example:
-      abc: '"_A:1"B,4 | "_A:4"E4 |'
+      abc: '"_A:1"!1!B,4 | "_A:4"!1!E4 |'
       key: G
       show: [staff, fingerboard]
       focus: 2
@@ -21,7 +21,7 @@ steps:
       it here. If you already use it, Endpin judges the centre of the wave. Hold these two notes quite
       still first.
     example:
-      abc: '"_A:4"G4 | "_A:3"D4 |'
+      abc: '"_A:4"!4!G4 | "_A:3"!1!D4 |'
       key: G
     selfCheck:
       - My thumb and elbow arrive with the finger, so nothing moves afterwards.

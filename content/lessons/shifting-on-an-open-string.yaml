@@ -15,7 +15,7 @@ steps:
       A begins, and have your first finger waiting over E before its beat.
     teaches: [shift]
     example:
-      abc: '"_A:1"C "_A:1"B, A,2 | "_A:4"E4 |'
+      abc: '"_A:1"!2!C !1!B, !0!A,2 | "_A:4"!1!E4 |'
       show: [staff, fingerboard]
       focus: 4
   - title: The way home
@@ -24,7 +24,7 @@ steps:
       arm swing back, then play. If you miss, repeat the whole journey instead of sliding the finger
       into tune.
     example:
-      abc: '"_A:4"F "_A:4"E A,2 | "_A:1"D4 |'
+      abc: '"_A:4"!2!F !1!E !0!A,2 | "_A:1"!4!D4 |'
       show: [staff, fingerboard]
       focus: 4
 exercise:

@@ -18,7 +18,7 @@ steps:
       from the sign and easy to forget. Both take the third finger here.
     teaches: [tenorKey:G]
     example:
-      abc: '"_D:1"F, "_D:1"G, A,2 | "_A:4"E "_A:4"F "_A:4"G2 |'
+      abc: '"_D:1"!3!F, !4!G, !0!A,2 | "_A:4"!1!E !3!F !4!G2 |'
       clef: tenor
       key: G
       show: [staff, fingerboard]

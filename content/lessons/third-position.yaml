@@ -8,7 +8,7 @@ steps:
       you have it.
     teaches: [position:3rd]
     example:
-      abc: '"_A:1"D2 "_A:3"D2 |'
+      abc: '"_A:1"!4!D2 "_A:3"!1!D2 |'
       key: F
       show: [staff, fingerboard]
       focus: 2
@@ -17,7 +17,7 @@ steps:
       From here, your third finger plays E and your fourth plays F. Your thumb is behind the second
       finger as always, a little short of the heel. Do not let it drift on to rest there.
     example:
-      abc: '"_A:1"C "_A:3"D "_A:3"E "_A:3"F |'
+      abc: '"_A:1"!2!C "_A:3"!1!D !3!E !4!F |'
       key: F
       show: [staff, fingerboard]
       focus: 3
@@ -26,14 +26,14 @@ steps:
       The same fingers give G, A and B flat. That is useful in flat keys: B flat now lies under a closed
       hand, with no extension. Check the G against your open G string.
     example:
-      abc: '"_D:3"G, "_D:3"A, "_D:3"B,2 |'
+      abc: '"_D:3"!1!G, !3!A, !4!B,2 |'
       key: F
       show: [staff, fingerboard]
       focus: 3
   - title: Read the position
     text: Suppose this E has a 3 printed over it, on the A string. Where is your hand?
     example:
-      abc: '"_A:3"E4 |'
+      abc: '"_A:3"!3!E4 |'
       key: F
     question:
       choices: [First position, Third position, Fourth position]
