@@ -87,7 +87,7 @@ function listChords(events: readonly TimedEvent[]): Chord[] {
     }));
 }
 
-function mergeTies(events: readonly TimedEvent[]): TimedEvent[] {
+export function mergeTies(events: readonly TimedEvent[]): TimedEvent[] {
   const mergedEvents: TimedEvent[] = [];
   for (const event of events) {
     const previousEvent = mergedEvents.at(-1);
