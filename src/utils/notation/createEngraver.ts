@@ -28,6 +28,7 @@ const MAX_CACHED_SYSTEM_COUNT = 32;
 export interface Engraver {
   /** Breaks lines until there are `maxCount` systems or the score ends, and returns the count. */
   countSystems(maxCount: number): number;
+  hasSystem(systemIndex: number): boolean;
   /** Returns the index of the system in which a note starts. */
   findSystemIndex(noteIndex: number): number;
   /** Draws a system on first use. */
@@ -55,7 +56,13 @@ export function createEngraver(
     }
   }
 
+  function hasSystem(systemIndex: number): boolean {
+    planUntil((lastPlan) => lastPlan.index >= systemIndex);
+    return systemIndex in plans;
+  }
+
   return {
+    hasSystem,
     countSystems(maxCount) {
       planUntil(() => plans.length >= maxCount);
       return Math.min(plans.length, maxCount);
@@ -66,8 +73,7 @@ export function createEngraver(
       return Math.min(systemIndex, plans.length - 1);
     },
     getSystem(systemIndex) {
-      planUntil((lastPlan) => lastPlan.index >= systemIndex);
-      if (plans[systemIndex] === undefined) {
+      if (!hasSystem(systemIndex)) {
         throw new RangeError(`systemIndex must be in [0, ${plans.length - 1}], got ${systemIndex}`);
       }
       const system =

@@ -2,7 +2,7 @@ import { groupAdjacent } from '../groupAdjacent';
 import { NOTEHEAD_WIDTH } from '../metrics';
 import type { EngravedSign } from '../types';
 import { isSlurredFromPrevious, isSlurredToNext } from '../writing/eventLinks';
-import { drawCurve, fitCurve } from './curves';
+import { drawCurve, fitCurve, getCurveY } from './curves';
 import { extendEdge } from './edges';
 import type { Point } from './paths';
 import { ABOVE, BELOW } from './types';
@@ -60,7 +60,11 @@ export function drawSlurs(notes: readonly DrawnNote[], signs: readonly EngravedS
       end.x = last.right;
     }
     const obstacles = [...listNoteObstacles(group, side), ...listSignObstacles(signs, side)];
-    drawCurve(first.bar.drawing, fitCurve(start, end, side, obstacles));
+    const curve = fitCurve(start, end, side, obstacles);
+    drawCurve(first.bar.drawing, curve);
+    group.forEach((note) =>
+      extendEdge(note, side, getCurveY(curve, note.head.x) + side * SLUR_CLEARANCE),
+    );
   });
 }
 

@@ -6,8 +6,8 @@ import { estimateLabelWidth, getLabelHeight, STAFF_HEIGHT, STAFF_SPACE } from '.
 import type { Drawing, EngravedBar, EngravedSign, EngravedSystem, NotationOptions } from '../types';
 import { drawArticulations } from './drawArticulations';
 import { drawEvents } from './drawEvents';
-import { drawBowRow, drawChordRow, drawFingerRow, drawHarmonicRow } from './drawRowsAbove';
-import { drawNoteNameRow, drawPositionRows } from './drawRowsBelow';
+import { drawBowRow, drawChordRow, drawFingerRow, drawHarmonicRow } from './drawMarksAbove';
+import { drawNoteNameRow, drawPositionMarks } from './drawMarksBelow';
 import { drawSlurs, drawTies } from './drawSlurs';
 import { drawTuplets } from './drawTuplets';
 import { createDrawing } from './paths';
@@ -47,6 +47,7 @@ export function drawSystem(
   if (options.showFingers) top = drawFingerRow(onsets, top);
   top = drawHarmonicRow(onsets, top);
   if (options.showBows) top = drawBowRow(onsets, top);
+  if (options.showFingers) bottom = Math.max(bottom, drawPositionMarks(events, plan.width));
   if (options.showNoteNames) bottom = drawNoteNameRow(onsets, bottom);
   const cursorTop = top - CURSOR_PADDING;
   const cursorBottom = bottom + CURSOR_PADDING;
@@ -54,7 +55,6 @@ export function drawSystem(
   top = drawChordRow(events, top);
   if (options.showBarNumbers && plan.index > 0)
     top = Math.min(top, drawBarNumber(bars[0], signs[0]));
-  if (options.showFingers) bottom = drawPositionRows(onsets, bottom, plan.width);
   const verdictY = bottom + CURSOR_PADDING + VERDICT_ROW_HEIGHT / 2;
   if (options.hasVerdictRow) bottom += VERDICT_ROW_HEIGHT;
 

@@ -1,0 +1,40 @@
+import { memo, type ReactElement } from 'react';
+import { Text } from 'react-native-svg';
+import { useUnistyles } from 'react-native-unistyles';
+
+import type { ColorName } from '@/components/ui/theme';
+import { LABEL_FONT_SIZES } from '@/utils/notation/metrics';
+import type { Label, LabelKind } from '@/utils/notation/types';
+
+const LABEL_COLORS: Readonly<Record<LabelKind, ColorName>> = {
+  finger: 'text',
+  chord: 'accent',
+  noteName: 'accent',
+  position: 'textSecondary',
+  barNumber: 'textSecondary',
+};
+
+export const BarLabels = memo(function BarLabels({
+  labels,
+}: {
+  labels: readonly Label[];
+}): ReactElement {
+  const { theme } = useUnistyles();
+  return (
+    <>
+      {labels.map(({ kind, text, x, y }, index) => (
+        <Text
+          key={index}
+          x={x}
+          y={y}
+          textAnchor="middle"
+          fontFamily={theme.fonts.semibold}
+          fontSize={LABEL_FONT_SIZES[kind]}
+          fill={theme.colors[LABEL_COLORS[kind]]}
+        >
+          {text}
+        </Text>
+      ))}
+    </>
+  );
+});

@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useSystemList } from '@/hooks/useSystemList';
+import type { Score } from '@/utils/music/types';
+import { createEngraver, DEFAULT_NOTATION_OPTIONS } from '@/utils/notation/createEngraver';
+
+import { MeasuredView } from './MeasuredView';
+import { SystemView } from './SystemView';
+import type { ScoreOverlayProps } from './types';
+
+export interface ScoreViewProps extends ScoreOverlayProps {
+  /** A new object causes a new layout. */
+  score: Score;
+  showNoteNames?: boolean;
+}
+
+/** Systems are only ever appended, so the list needs no scroll anchoring. */
+const SCROLL_ANCHORING = { disabled: true };
+
+/** A whole score that fills its parent, scrolls, and follows the cursor. */
+export function ScoreView(props: ScoreViewProps): ReactElement {
+  return (
+    <MeasuredView style={styles.container}>
+      {(width) => <SystemList {...props} width={width} />}
+    </MeasuredView>
+  );
+}
+
+function SystemList({
+  score,
+  width,
+  showNoteNames = false,
+  ...overlayProps
+}: ScoreViewProps & { width: number }): ReactElement {
+  const engraver = useMemo(
+    () => createEngraver(score, width, { ...DEFAULT_NOTATION_OPTIONS, showNoteNames }),
+    [score, width, showNoteNames],
+  );
+  const listProps = useSystemList(engraver, overlayProps.cursorNoteIndex);
+
+  return (
+    <FlashList
+      {...listProps}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      // The key stops a recycled cell from animating verdicts that its new system already has.
+      renderItem={({ item: systemIndex }) => (
+        <SystemView key={systemIndex} system={engraver.getSystem(systemIndex)} {...overlayProps} />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

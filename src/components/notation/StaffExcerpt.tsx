@@ -1,0 +1,67 @@
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { Score } from '@/utils/music/types';
+import { engraveScore } from '@/utils/notation/createEngraver';
+
+import { MeasuredView } from './MeasuredView';
+import { SystemView } from './SystemView';
+import type { ScoreOverlayProps } from './types';
+
+export interface StaffExcerptProps extends ScoreOverlayProps {
+  /** A new object causes a new layout. */
+  score: Score;
+  showFingers?: boolean;
+  showBows?: boolean;
+  showMeter?: boolean;
+  showNoteNames?: boolean;
+  /** Replaces the list of note names, which would answer a reading question. */
+  accessibilityLabel?: string;
+}
+
+/** The height of a typical system, so that little moves when the first layout arrives. */
+const MIN_HEIGHT = 88;
+
+/** A few bars that wrap to the width of their parent and do not scroll. */
+export function StaffExcerpt({ accessibilityLabel, ...props }: StaffExcerptProps): ReactElement {
+  const hasOwnLabel = accessibilityLabel !== undefined;
+  return (
+    <MeasuredView
+      accessible={hasOwnLabel}
+      role={hasOwnLabel ? 'img' : undefined}
+      accessibilityLabel={accessibilityLabel}
+      style={styles.container}
+    >
+      {(width) => (
+        <View aria-hidden={hasOwnLabel}>
+          <ExcerptSystems {...props} width={width} />
+        </View>
+      )}
+    </MeasuredView>
+  );
+}
+
+function ExcerptSystems({
+  score,
+  width,
+  showFingers = true,
+  showBows = true,
+  showMeter = true,
+  showNoteNames = false,
+  ...overlayProps
+}: StaffExcerptProps & { width: number }): ReactElement[] {
+  const hasVerdictRow = overlayProps.verdicts !== undefined;
+  const systems = useMemo(() => {
+    const options = { showFingers, showBows, showMeter, showNoteNames, hasVerdictRow };
+    return engraveScore(score, width, { ...options, showBarNumbers: false });
+  }, [score, width, showFingers, showBows, showMeter, showNoteNames, hasVerdictRow]);
+
+  return systems.map((system, index) => (
+    <SystemView key={index} system={system} {...overlayProps} />
+  ));
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'stretch', justifyContent: 'center', minHeight: MIN_HEIGHT },
+});
