@@ -1,3 +1,5 @@
+import type { CooperativeTask } from '@/utils/arrangement/types';
+
 /**
  * Longest run of parsing between two turns of the event loop. A React Native timer can wait a
  * whole 16 ms frame, so a shorter slice would spend much of the import idle.
@@ -10,15 +12,7 @@ export interface ImportTaskOptions {
   onProgress?: (fraction: number) => void;
 }
 
-/** Lets a long import share the JavaScript thread with the screen. */
-export interface ImportTask {
-  /** True once the current time slice is used up. */
-  shouldYield(): boolean;
-  /** Reports `fraction` and lets the event loop run. Rejects when the import was cancelled. */
-  yieldProgress(fraction: number): Promise<void>;
-}
-
-export function createImportTask({ signal, onProgress }: ImportTaskOptions = {}): ImportTask {
+export function createImportTask({ signal, onProgress }: ImportTaskOptions = {}): CooperativeTask {
   let sliceStartMs = Date.now();
   return {
     shouldYield: () => Date.now() - sliceStartMs >= TIME_SLICE_MS,
@@ -36,10 +30,10 @@ export function createImportTask({ signal, onProgress }: ImportTaskOptions = {})
 
 /** Returns a task whose progress in [0, 1] maps to [startFraction, endFraction] of `task`. */
 export function createSubtask(
-  task: ImportTask,
+  task: CooperativeTask,
   startFraction: number,
   endFraction: number,
-): ImportTask {
+): CooperativeTask {
   return {
     shouldYield: task.shouldYield,
     yieldProgress: (fraction) =>

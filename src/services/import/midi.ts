@@ -2,12 +2,12 @@ import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
 
 import { assertNoteCount } from '@/utils/arrangement/limits';
 import { sortByStartBeat } from '@/utils/arrangement/timeline';
-import type { SequencedPart } from '@/utils/arrangement/types';
+import type { CooperativeTask, SequencedPart } from '@/utils/arrangement/types';
 
 import { ByteReader } from './byteReader';
 import { readFilePrefix } from './detectFormat';
 import { ImportError } from './importProblem';
-import { createSubtask, type ImportTask } from './importTask';
+import { createSubtask } from './importTask';
 import { type MidiChannel, type MidiTrack, readMidiTrack } from './midiTrack';
 import type { ScoreFile } from './types';
 
@@ -32,7 +32,7 @@ const INDEPENDENT_TRACKS_FORMAT = 2;
 const SMPTE_SECONDS_PER_QUARTER = 0.5;
 
 /** Opens a Standard MIDI File of format 0, 1 or 2, bare or in a RIFF container. */
-export async function openMidiFile(bytes: Uint8Array, task: ImportTask): Promise<ScoreFile> {
+export async function openMidiFile(bytes: Uint8Array, task: CooperativeTask): Promise<ScoreFile> {
   const reader = new ByteReader(bytes.subarray(readFilePrefix(bytes).indexOf('MThd')));
   const header = readHeader(reader);
   const tracks = await readTracks(reader, header, task);
@@ -79,7 +79,7 @@ function readHeader(reader: ByteReader): MidiHeader {
 async function readTracks(
   reader: ByteReader,
   header: MidiHeader,
-  task: ImportTask,
+  task: CooperativeTask,
 ): Promise<MidiTrack[]> {
   const fileByteCount = reader.offset + reader.remainingByteCount;
   const tracks: MidiTrack[] = [];

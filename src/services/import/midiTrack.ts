@@ -1,8 +1,7 @@
-import type { SequencedPart, SourceNote } from '@/utils/arrangement/types';
+import type { CooperativeTask, SequencedPart, SourceNote } from '@/utils/arrangement/types';
 import { MAX_NOTE_COUNT } from '@/utils/music/limits';
 
 import { ByteReader } from './byteReader';
-import type { ImportTask } from './importTask';
 import { createEventReader, type MidiEvent } from './midiEvents';
 import { normalizeKeySig, normalizeText, normalizeTimeSig } from './normalize';
 
@@ -30,7 +29,7 @@ const EVENTS_PER_CLOCK_CHECK = 512;
 export async function readMidiTrack(
   bytes: Uint8Array,
   ticksPerQuarter: number,
-  task: ImportTask,
+  task: CooperativeTask,
 ): Promise<MidiTrack> {
   const reader = new ByteReader(bytes);
   const readEvent = createEventReader(reader);

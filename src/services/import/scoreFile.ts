@@ -1,9 +1,9 @@
 import { arrangePart } from '@/utils/arrangement/arrangePart';
-import type { Arrangement } from '@/utils/arrangement/types';
+import type { Arrangement, CooperativeTask } from '@/utils/arrangement/types';
 
 import { detectFormat } from './detectFormat';
 import { getImportProblem, ImportError, type ImportProblem } from './importProblem';
-import { createImportTask, createSubtask, type ImportTask } from './importTask';
+import { createImportTask, createSubtask } from './importTask';
 import { MAX_FILE_BYTES } from './limits';
 import { openMidiFile } from './midi';
 import { extractScoreXml } from './musicXml/archive';
@@ -20,7 +20,7 @@ const DECOMPRESSION_FRACTION = 0.6;
 /** Identifies the format and lists the parts, of which at least one has notes. Never rejects. */
 export function openScoreFile(
   bytes: Uint8Array,
-  task: ImportTask = createImportTask(),
+  task: CooperativeTask = createImportTask(),
 ): Promise<ImportResult<ScoreFile>> {
   return catchImportProblem(async () => {
     const file = await openByFormat(bytes, task);
@@ -35,10 +35,11 @@ export function openScoreFile(
 export function importPart(
   file: ScoreFile,
   partIndex: number,
-  task: ImportTask = createImportTask(),
+  task: CooperativeTask = createImportTask(),
 ): Promise<ImportResult<Arrangement>> {
   return catchImportProblem(async () => {
-    const arrangement = arrangePart(await file.readPart(partIndex, task));
+    // Only one of the two steps is long: parsing for MusicXML, and arranging for MIDI.
+    const arrangement = await arrangePart(await file.readPart(partIndex, task), task);
     if (!arrangement) {
       throw new ImportError({ kind: 'noNotes' });
     }
@@ -56,7 +57,7 @@ export async function catchImportProblem<Value>(
   }
 }
 
-async function openByFormat(bytes: Uint8Array, task: ImportTask): Promise<ScoreFile> {
+async function openByFormat(bytes: Uint8Array, task: CooperativeTask): Promise<ScoreFile> {
   const format = detectFormat(bytes);
   if (bytes.length > MAX_FILE_BYTES) {
     throw new ImportError({ kind: 'fileTooLarge' });

@@ -1,6 +1,5 @@
-import type { SourcePart } from '@/utils/arrangement/types';
+import type { CooperativeTask, SourcePart } from '@/utils/arrangement/types';
 
-import type { ImportTask } from './importTask';
 
 export interface PartSummary {
   /** As written in the file; may be empty. */
@@ -18,5 +17,5 @@ export interface ScoreFile {
   /** Empty when the file has none. */
   composer: string;
   parts: PartSummary[];
-  readPart(partIndex: number, task: ImportTask): Promise<SourcePart>;
+  readPart(partIndex: number, task: CooperativeTask): Promise<SourcePart>;
 }

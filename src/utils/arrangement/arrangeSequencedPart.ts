@@ -3,11 +3,11 @@ import type { KeyChange } from '../music/types';
 import { createBarredMelody, type SourceLine } from './createBarredMelody';
 import { estimateKeySig } from './estimateKeySig';
 import { DEFAULT_KEY_SIG, DEFAULT_TIME_SIG } from './melody';
-import { quantizeFreeRhythm } from './quantizeFreeRhythm';
+import { quantizeFreeRhythmAsync } from './quantizeFreeRhythm';
 import { classifyTiming, quantizeToGrid } from './quantizeToGrid';
 import { selectTopLine } from './selectTopLine';
 import { removeRedundantChanges } from './timeline';
-import type { Arrangement, SequencedPart, SourceNote } from './types';
+import type { Arrangement, CooperativeTask, SequencedPart, SourceNote } from './types';
 
 type Rhythm = Omit<SourceLine, 'keyChanges' | 'shouldKeepClefs'>;
 
@@ -18,7 +18,7 @@ const CHORD_SPREAD_SEC = 0.07;
 /** Keyboard legato holds a key for up to about 150 ms after the next is struck. */
 const LEGATO_OVERLAP_SEC = 0.2;
 
-export function arrangeSequencedPart(part: SequencedPart): Arrangement | null {
+export async function arrangeSequencedPart(part: SequencedPart, task: CooperativeTask): Promise<Arrangement | null> {
   if (part.notes.length === 0) {
     return null;
   }
@@ -34,7 +34,7 @@ export function arrangeSequencedPart(part: SequencedPart): Arrangement | null {
   );
   const rhythm: Rhythm =
     timing === 'free'
-      ? findFreeRhythm(line, quartersPerMinute)
+      ? await findFreeRhythm(line, quartersPerMinute, task)
       : {
           notes: quantizeToGrid(line, meterChanges, timing),
           pickupBeats: 0,
@@ -70,14 +70,15 @@ function findPrevailingTempo({ notes, tempoChanges }: SequencedPart): number {
   return computeMedian(tempos);
 }
 
-function findFreeRhythm(line: readonly SourceNote[], fileQuartersPerMinute: number): Rhythm {
+async function findFreeRhythm(line: readonly SourceNote[], fileQuartersPerMinute: number, task: CooperativeTask): Promise<Rhythm> {
   const secondsPerQuarter = 60 / fileQuartersPerMinute;
-  const { notes, pickupBeats, quartersPerMinute, timeSig } = quantizeFreeRhythm(
+  const { notes, pickupBeats, quartersPerMinute, timeSig } = await quantizeFreeRhythmAsync(
     line.map(({ midi, startBeat, durationBeats }) => ({
       midi,
       onsetSec: startBeat * secondsPerQuarter,
       offsetSec: (startBeat + durationBeats) * secondsPerQuarter,
     })),
+ task,
   );
   return { notes, pickupBeats, quartersPerMinute, meterChanges: [{ startBeat: 0, timeSig }] };
 }

@@ -4,10 +4,10 @@ import { getEndBeat } from '../music/bars';
 import { BEAT_EPSILON } from '../music/limits';
 import { createNote } from '../music/score';
 import type { Note } from '../music/types';
+import { createBeatTracker, type TrackedOnset } from './createBeatTracker';
 import { createMelody } from './melody';
 import { quantizeDurations } from './quantizeDurations';
-import { trackBeats } from './trackBeats';
-import type { Melody } from './types';
+import type { CooperativeTask, Melody } from './types';
 
 export interface PerformedNote {
   midi: number;
@@ -37,7 +37,30 @@ const BARLINE_TIE_COST = 1;
  * every note. `performedNotes` must be sorted by onset and not empty. The key is left at C major.
  */
 export function quantizeFreeRhythm(performedNotes: readonly PerformedNote[]): Melody {
-  const onsets = trackBeats(performedNotes.map((note) => note.onsetSec));
+  const tracker = createBeatTracker();
+  performedNotes.forEach((note) => tracker.pushOnset(note.onsetSec));
+  return createTrackedMelody(performedNotes, tracker.listOnsets());
+}
+
+/** `quantizeFreeRhythm` for a line long enough to hold up the screen. */
+export async function quantizeFreeRhythmAsync(
+  performedNotes: readonly PerformedNote[],
+  task: CooperativeTask,
+): Promise<Melody> {
+  const tracker = createBeatTracker();
+  for (const [index, note] of performedNotes.entries()) {
+    tracker.pushOnset(note.onsetSec);
+    if (task.shouldYield()) {
+      await task.yieldProgress(index / performedNotes.length);
+    }
+  }
+  return createTrackedMelody(performedNotes, tracker.listOnsets());
+}
+
+function createTrackedMelody(
+  performedNotes: readonly PerformedNote[],
+  onsets: readonly TrackedOnset[],
+): Melody {
   const trackedNotes = performedNotes.map(({ midi, onsetSec, offsetSec }, index) => {
     const { secondsPerBeat } = onsets[index + 1] ?? onsets[index];
     const durationBeats = (offsetSec - onsetSec) / secondsPerBeat;

@@ -7,7 +7,8 @@ import type { Note } from '../music/types';
 import { applySlurs, isSlurredToNext } from './slurs';
 import type { Melody } from './types';
 
-export type RangeFix = 'moveNotes' | 'movePart' | 'removeNotes';
+export const RANGE_FIXES = ['moveNotes', 'movePart', 'removeNotes'] as const;
+export type RangeFix = (typeof RANGE_FIXES)[number];
 
 /** The whole-octave shifts that keep every note within C2 to A5. */
 export interface OctaveShiftRange {

@@ -81,3 +81,12 @@ export interface Arrangement {
   melody: Melody;
   changes: ArrangementChanges;
 }
+
+/** Lets long work share the JavaScript thread with the screen. */
+export interface CooperativeTask {
+  /** True once the current time slice is used up. */
+  shouldYield(): boolean;
+  /** Reports `fraction` and lets the event loop run. Rejects when the task was cancelled. */
+  yieldProgress(fraction: number): Promise<void>;
+}
+

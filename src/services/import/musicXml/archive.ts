@@ -1,9 +1,10 @@
 import JSZip from 'jszip';
 
+import type { CooperativeTask } from '@/utils/arrangement/types';
 import { computeSum } from '@/utils/math/statistics';
 
 import { ImportError, type NotationProgram } from '../importProblem';
-import { createSubtask, type ImportTask } from '../importTask';
+import { createSubtask } from '../importTask';
 import { MAX_DECOMPRESSED_BYTES } from '../limits';
 import { decodeXml } from './decodeXml';
 import { findDescendant, parseXmlDocument } from './xmlElement';
@@ -27,7 +28,7 @@ const PROJECT_PATHS: readonly [RegExp, NotationProgram][] = [
 ];
 
 /** Returns the undecoded score document of a compressed MusicXML (.mxl) file. */
-export async function extractScoreXml(bytes: Uint8Array, task: ImportTask): Promise<Uint8Array> {
+export async function extractScoreXml(bytes: Uint8Array, task: CooperativeTask): Promise<Uint8Array> {
   const archive = await JSZip.loadAsync(bytes);
   const program = PROJECT_PATHS.find(([path]) => archive.file(path).length > 0)?.[1];
   if (program) {
@@ -42,7 +43,7 @@ export async function extractScoreXml(bytes: Uint8Array, task: ImportTask): Prom
   return decompressEntry(entry, task);
 }
 
-async function readRootPath(archive: JSZip, task: ImportTask): Promise<string> {
+async function readRootPath(archive: JSZip, task: CooperativeTask): Promise<string> {
   const entry = archive.file(CONTAINER_PATH);
   if (!entry) {
     return '';
@@ -54,7 +55,7 @@ async function readRootPath(archive: JSZip, task: ImportTask): Promise<string> {
 }
 
 /** Streams the entry, because an archive can misstate its size and `async()` has no limit. */
-function decompressEntry(entry: JSZip.JSZipObject, task: ImportTask): Promise<Uint8Array> {
+function decompressEntry(entry: JSZip.JSZipObject, task: CooperativeTask): Promise<Uint8Array> {
   return new Promise((resolve, reject) => {
     const stream = entry.internalStream('uint8array');
     const chunks: Uint8Array[] = [];

@@ -1,5 +1,6 @@
+import type { CooperativeTask } from '@/utils/arrangement/types';
+
 import { ImportError } from '../importProblem';
-import type { ImportTask } from '../importTask';
 
 export interface IndexedPart {
   id: string;
@@ -38,7 +39,7 @@ const ID_ATTRIBUTE = /\sid\s*=\s*["']([^"']*)/;
  * Locates every measure of every part without parsing it, so that the XML parser, which is many
  * times slower, sees only the part that the player chooses.
  */
-export async function indexDocument(xml: string, task: ImportTask): Promise<DocumentIndex> {
+export async function indexDocument(xml: string, task: CooperativeTask): Promise<DocumentIndex> {
   const readTag = createTagReader(xml);
   const rootTag = readRootTag(readTag);
   // A partwise score nests measures in parts, and a timewise score parts in measures.

@@ -1,9 +1,8 @@
 import { assertBarCount, assertNoteCount } from '@/utils/arrangement/limits';
 import { countNotes } from '@/utils/arrangement/partNotes';
-import type { MeasureDirections, NotatedPart, SourceMeasure } from '@/utils/arrangement/types';
+import type { CooperativeTask, MeasureDirections, NotatedPart, SourceMeasure } from '@/utils/arrangement/types';
 
 import { ImportError } from '../importProblem';
-import type { ImportTask } from '../importTask';
 import { isCelloPart } from '../parts';
 import type { ScoreFile } from '../types';
 import { decodeXml } from './decodeXml';
@@ -22,7 +21,7 @@ interface PartSource {
 }
 
 /** Opens an uncompressed partwise or timewise MusicXML document. */
-export async function openMusicXmlFile(bytes: Uint8Array, task: ImportTask): Promise<ScoreFile> {
+export async function openMusicXmlFile(bytes: Uint8Array, task: CooperativeTask): Promise<ScoreFile> {
   const xml = decodeXml(bytes);
   const index = await indexDocument(xml, task);
   const { title, composer, instrumentsByPartId } = readHeader(parseXmlFragment(index.headerXml));
@@ -42,7 +41,7 @@ export async function openMusicXmlFile(bytes: Uint8Array, task: ImportTask): Pro
   };
 }
 
-async function readPart(source: PartSource, task: ImportTask): Promise<NotatedPart> {
+async function readPart(source: PartSource, task: CooperativeTask): Promise<NotatedPart> {
   const { xml, part, isCello } = source;
   const measureCount = part.measureRanges.length;
   assertBarCount(measureCount);

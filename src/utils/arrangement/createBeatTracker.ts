@@ -7,12 +7,25 @@ export interface TrackedOnset {
   secondsPerBeat: number;
 }
 
+export interface BeatTracker {
+  /** Adds the next onset, which must not precede the last. */
+  pushOnset(onsetSec: number): void;
+  /** Returns the best reading of the onsets so far, of which there must be at least one. */
+  listOnsets(): TrackedOnset[];
+}
+
 /** The last step of the cheapest path that reaches one tempo and one position within the beat. */
 interface PathNode {
   tick: number;
   tempoIndex: number;
   cost: number;
   previous: PathNode | null;
+}
+
+interface Beam {
+  nodesByState: Map<number, PathNode>;
+  /** Paths that cost more are dropped. */
+  maxCost: number;
 }
 
 // All costs are negative log probabilities.
@@ -54,14 +67,14 @@ const TEMPO_COSTS = BEAT_PERIODS_SEC.map(
 /** Standard deviation of a played interval: a fixed part, and a part that grows with its length. */
 const INTERVAL_DEVIATION_SEC = 0.025;
 const INTERVAL_DEVIATION_FRACTION = 0.06;
-/** Paths that trail the best by more than this are dropped. */
+/** How far a path may trail the best one. */
 const BEAM_WIDTH_COST = 14;
 
 /**
  * Finds the rhythm and drifting tempo that best explain onsets played without a metronome, by a
- * Viterbi search over tempo and position within the beat. `onsetsSec` must be ascending.
+ * Viterbi search over tempo and position within the beat.
  */
-export function trackBeats(onsetsSec: readonly number[]): TrackedOnset[] {
+export function createBeatTracker(): BeatTracker {
   let paths: PathNode[] = BEAT_PERIODS_SEC.flatMap((_, tempoIndex) =>
     PHASES.map(({ tick, cost }) => ({
       tick,
@@ -70,42 +83,47 @@ export function trackBeats(onsetsSec: readonly number[]): TrackedOnset[] {
       previous: null,
     })),
   );
-  for (let index = 1; index < onsetsSec.length; index++) {
-    paths = extendPaths(paths, onsetsSec[index] - onsetsSec[index - 1]);
-  }
+  let previousOnsetSec: number | null = null;
 
-  const onsets: TrackedOnset[] = [];
-  for (let node: PathNode | null = findCheapestPath(paths); node; node = node.previous) {
-    const secondsPerBeat = BEAT_PERIODS_SEC[node.tempoIndex];
-    onsets.push({ beat: node.tick / TICKS_PER_BEAT, secondsPerBeat });
-  }
-  return onsets.reverse();
+  return {
+    pushOnset(onsetSec) {
+      if (previousOnsetSec !== null) {
+        paths = extendPaths(paths, onsetSec - previousOnsetSec);
+      }
+      previousOnsetSec = onsetSec;
+    },
+    listOnsets() {
+      const onsets: TrackedOnset[] = [];
+      for (let node: PathNode | null = findCheapestPath(paths); node; node = node.previous) {
+        const secondsPerBeat = BEAT_PERIODS_SEC[node.tempoIndex];
+        onsets.push({ beat: node.tick / TICKS_PER_BEAT, secondsPerBeat });
+      }
+      return onsets.reverse();
+    },
+  };
 }
 
 function extendPaths(paths: readonly PathNode[], intervalSec: number): PathNode[] {
-  const nodesByState = new Map<number, PathNode>();
+  const beam: Beam = { nodesByState: new Map(), maxCost: Infinity };
   for (const previous of paths) {
     const lastTempoIndex = Math.min(previous.tempoIndex + 1, BEAT_PERIODS_SEC.length - 1);
     for (let index = Math.max(previous.tempoIndex - 1, 0); index <= lastTempoIndex; index++) {
-      extendPathAtTempo(nodesByState, previous, index, intervalSec);
+      extendPathAtTempo(beam, previous, index, intervalSec);
     }
   }
-  const nodes = Array.from(nodesByState.values());
-  const maxCost = findCheapestPath(nodes).cost + BEAM_WIDTH_COST;
-  return nodes.filter((node) => node.cost <= maxCost);
+  return Array.from(beam.nodesByState.values()).filter((node) => node.cost <= beam.maxCost);
 }
 
 /** Tries each phase for the next onset, and records it where it is the cheapest way there. */
 function extendPathAtTempo(
-  nodesByState: Map<number, PathNode>,
+  beam: Beam,
   previous: PathNode,
   tempoIndex: number,
   intervalSec: number,
 ): void {
   const tickSec = BEAT_PERIODS_SEC[tempoIndex] / TICKS_PER_BEAT;
   const playedTick = previous.tick + intervalSec / tickSec;
-  const deviationTicks =
-    (INTERVAL_DEVIATION_SEC + INTERVAL_DEVIATION_FRACTION * intervalSec) / tickSec;
+  const deviationTicks = (INTERVAL_DEVIATION_SEC + INTERVAL_DEVIATION_FRACTION * intervalSec) / tickSec;
   const stepCost = tempoIndex === previous.tempoIndex ? 0 : TEMPO_STEP_COST;
   const baseCost = previous.cost + stepCost + TEMPO_COSTS[tempoIndex];
 
@@ -114,11 +132,16 @@ function extendPathAtTempo(
     const nearestTick =
       phase.tick + TICKS_PER_BEAT * Math.round((playedTick - phase.tick) / TICKS_PER_BEAT);
     const tick = nearestTick > previous.tick ? nearestTick : nearestTick + TICKS_PER_BEAT;
-    const timingCost = ((tick - playedTick) / deviationTicks) ** 2 / 2;
-    const cost = baseCost + timingCost + phase.cost + computeRhythmCost(previous.tick, tick);
+    const deviation = (tick - playedTick) / deviationTicks;
+    const placementCost = baseCost + phase.cost + (deviation * deviation) / 2;
+    if (placementCost > beam.maxCost) {
+      continue;
+    }
+    const cost = placementCost + computeRhythmCost(previous.tick, tick);
     const state = tempoIndex * PHASES.length + phaseIndex;
-    if (cost < (nodesByState.get(state)?.cost ?? Infinity)) {
-      nodesByState.set(state, { tick, tempoIndex, cost, previous });
+    if (cost < (beam.nodesByState.get(state)?.cost ?? beam.maxCost)) {
+      beam.nodesByState.set(state, { tick, tempoIndex, cost, previous });
+      beam.maxCost = Math.min(beam.maxCost, cost + BEAM_WIDTH_COST);
     }
   }
 }
