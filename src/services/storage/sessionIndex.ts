@@ -1,0 +1,83 @@
+import type { SessionSummary } from '@/utils/assessment/types';
+import { type Activity, addSessionToActivity, EMPTY_ACTIVITY } from '@/utils/history/activity';
+
+import type { RecordStore } from './recordStore';
+import { activityRecord, monthIndexRecord, monthListRecord, sessionRecord } from './sessionRecords';
+
+/** A derived record that should exist is missing or invalid, so `rebuildIndex` must run. */
+export class DamagedIndexError extends Error {}
+
+export interface SessionQuery {
+  limit: number;
+  offset?: number;
+  /** ISO 8601 timestamp; older sessions are left out. */
+  startedSince?: string;
+}
+
+export async function readActivity(records: RecordStore): Promise<Activity> {
+  return requireRecord(await records.read(activityRecord), activityRecord.name);
+}
+
+/** Lists session ids, newest first, reading only as many months as the query needs. */
+export async function findSessionIds(records: RecordStore, { limit, offset = 0, startedSince = '' }: SessionQuery): Promise<string[]> {
+  const ids: string[] = [];
+  for (const month of (await readMonths(records)).reverse()) {
+    const entries = Object.entries(await readMonthIndex(records, month));
+    const matches = entries
+      .filter(([, startedAt]) => startedAt >= startedSince)
+      .sort(([, left], [, right]) => (left < right ? 1 : -1));
+    ids.push(...matches.map(([id]) => id));
+    if (ids.length >= offset + limit || matches.length < entries.length) {
+      break;
+    }
+  }
+  return ids.slice(offset, offset + limit);
+}
+
+/** Idempotent, so that it can be repeated after an interrupted write. */
+export async function addToIndex(records: RecordStore, sessions: readonly SessionSummary[]): Promise<void> {
+  await writeIndex(records, sessions, await readMonths(records), await readActivity(records));
+}
+
+export async function rebuildIndex(records: RecordStore): Promise<void> {
+  const { values } = await records.readMany(sessionRecord, await records.listIds(sessionRecord));
+  await writeIndex(records, values, [], EMPTY_ACTIVITY);
+}
+
+async function writeIndex(records: RecordStore, sessions: readonly SessionSummary[], indexedMonths: readonly string[], activity: Activity): Promise<void> {
+  const entriesByMonth = groupEntriesByMonth(sessions);
+  for (const [month, entries] of entriesByMonth) {
+    const indexedEntries = indexedMonths.includes(month) ? await readMonthIndex(records, month) : {};
+    await records.write(monthIndexRecord, { ...indexedEntries, ...entries }, month);
+  }
+  await records.write(monthListRecord, [...new Set([...indexedMonths, ...entriesByMonth.keys()])].sort());
+
+  const oldestFirst = [...sessions].sort((left, right) => (left.startedAt < right.startedAt ? -1 : 1));
+  await records.write(activityRecord, oldestFirst.reduce(addSessionToActivity, activity));
+}
+
+function groupEntriesByMonth(sessions: readonly SessionSummary[]): Map<string, Record<string, string>> {
+  const entriesByMonth = new Map<string, Record<string, string>>();
+  for (const { id, startedAt, localDate } of sessions) {
+    const month = localDate.slice(0, 'YYYY-MM'.length);
+    const entries = entriesByMonth.get(month) ?? {};
+    entries[id] = startedAt;
+    entriesByMonth.set(month, entries);
+  }
+  return entriesByMonth;
+}
+
+async function readMonths(records: RecordStore): Promise<string[]> {
+  return requireRecord(await records.read(monthListRecord), monthListRecord.name);
+}
+
+async function readMonthIndex(records: RecordStore, month: string): Promise<Record<string, string>> {
+  return requireRecord(await records.read(monthIndexRecord, month), monthIndexRecord.name);
+}
+
+function requireRecord<Value>(value: Value | null, recordName: string): Value {
+  if (value === null) {
+    throw new DamagedIndexError(`The ${recordName} record is missing or invalid`);
+  }
+  return value;
+}

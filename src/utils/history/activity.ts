@@ -1,0 +1,65 @@
+import type { SessionSummary } from '../assessment/types';
+import type { DateRange } from '../course/streak';
+import { shiftLocalDate } from '../time/localDate';
+
+export type LastSong = Pick<SessionSummary, 'scoreId' | 'scoreTitle' | 'keySig' | 'startedAt' | 'pitchAccuracy' | 'timingAccuracy'>;
+
+/** The digest of all practice sessions that Home and the lists show. Its size is bounded. */
+export interface Activity {
+  /** The most recent runs of practice days, oldest first. */
+  practiceDateRanges: DateRange[];
+  /** The latest session that was not an exercise. */
+  lastSong: LastSong | null;
+  /** Best exercise score by score id. Lessons keep theirs in `LessonProgress`. */
+  bestScores: Record<string, number | undefined>;
+}
+
+export const EMPTY_ACTIVITY: Activity = { practiceDateRanges: [], lastSong: null, bestScores: {} };
+
+/** More than the current streak and the current week can span. */
+const MAX_RANGE_COUNT = 8;
+
+/** Idempotent, so that a resumed session can be added again. */
+export function addSessionToActivity(activity: Activity, session: SessionSummary): Activity {
+  const practiceDateRanges = addDate(activity.practiceDateRanges, session.localDate);
+  if (session.scoreKind === 'exercise') {
+    return { ...activity, practiceDateRanges };
+  }
+  return {
+    practiceDateRanges,
+    lastSong: selectLastSong(activity.lastSong, session),
+    bestScores: addBestScore(activity.bestScores, session),
+  };
+}
+
+function addDate(ranges: DateRange[], date: string): DateRange[] {
+  if (ranges.some((range) => range.firstDate <= date && date <= range.lastDate)) {
+    return ranges;
+  }
+  const previousDate = shiftLocalDate(date, -1);
+  const nextDate = shiftLocalDate(date, 1);
+  const mergedRange = {
+    firstDate: ranges.find((range) => range.lastDate === previousDate)?.firstDate ?? date,
+    lastDate: ranges.find((range) => range.firstDate === nextDate)?.lastDate ?? date,
+  };
+  return [
+    ...ranges.filter((range) => range.lastDate < mergedRange.firstDate),
+    mergedRange,
+    ...ranges.filter((range) => range.firstDate > mergedRange.lastDate),
+  ].slice(-MAX_RANGE_COUNT);
+}
+
+function selectLastSong(lastSong: LastSong | null, session: SessionSummary): LastSong {
+  if (lastSong && lastSong.startedAt > session.startedAt) {
+    return lastSong;
+  }
+  const { scoreId, scoreTitle, keySig, startedAt, pitchAccuracy, timingAccuracy } = session;
+  return { scoreId, scoreTitle, keySig, startedAt, pitchAccuracy, timingAccuracy };
+}
+
+function addBestScore(bestScores: Activity['bestScores'], { scoreId, exerciseScore }: SessionSummary): Activity['bestScores'] {
+  if (exerciseScore === null || exerciseScore < (bestScores[scoreId] ?? 0)) {
+    return bestScores;
+  }
+  return { ...bestScores, [scoreId]: exerciseScore };
+}
