@@ -1,5 +1,11 @@
 /** Directories of pure TypeScript, tested without a React Native preset. */
-const PURE_DIRECTORIES = ['src/utils', 'src/services/import', 'scripts', 'test/content'];
+const PURE_DIRECTORIES = [
+  'src/utils',
+  'src/services/import',
+  'src/services/storage',
+  'scripts',
+  'test/content',
+];
 const SOURCE_ALIAS = { '^@/(.*)$': '<rootDir>/src/$1' };
 
 /** Packages that ship untranspiled code or only ES modules. */
@@ -8,7 +14,6 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@exodus/bytes',
   '@shopify/flash-list',
-  'lucide-react-native',
   'standard-navigation',
 ];
 
@@ -17,6 +22,25 @@ const commonOptions = {
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
 };
+
+function createPhoneProject(platform, testPatterns) {
+  return {
+    ...commonOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupNative.ts'],
+    moduleNameMapper: {
+      ...SOURCE_ALIAS,
+      // The preset transforms neither the .mjs icons nor the prebuilt Swipeable's worklets.
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}.test.{ts,tsx}`),
+    testPathIgnorePatterns: PURE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+  };
+}
 
 module.exports = {
   // A cold Babel transform of the route tree runs inside the first test of each screen suite.
@@ -30,5 +54,7 @@ module.exports = {
       sandboxInjectedGlobals: ['Math'],
       testMatch: PURE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
     },
+    createPhoneProject('ios', ['{src,dev,test}/**/*']),
+    createPhoneProject('android', ['test/acceptance/*', 'src/services/**/device*']),
   ],
 };

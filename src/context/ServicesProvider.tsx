@@ -36,6 +36,9 @@ export function useServices(): ServicesContextValue {
 }
 
 /** Subscribes to part of one store: `useAppStore('prefs', (state) => state.prefs.a4Hz)`. */
-export function useAppStore<Name extends keyof AppStates, Selection>(name: Name, selector: (state: AppStates[Name]) => Selection): Selection {
+export function useAppStore<Name extends keyof AppStates, Selection>(
+  name: Name,
+  selector: (state: AppStates[Name]) => Selection,
+): Selection {
   return useStore<StoreApi<AppStates[Name]>, Selection>(useServices().stores[name], selector);
 }

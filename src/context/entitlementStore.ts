@@ -26,7 +26,11 @@ export interface EntitlementState {
   restorePurchases(): Promise<boolean>;
 }
 
-export function createEntitlementStore(services: Pick<Services, 'entitlement' | 'network'>, cache: Repositories['entitlement'], runSave: RunSave): StoreApi<EntitlementState> {
+export function createEntitlementStore(
+  services: Pick<Services, 'entitlement' | 'network'>,
+  cache: Repositories['entitlement'],
+  runSave: RunSave,
+): StoreApi<EntitlementState> {
   /** Identifies the newest check, so that a slow answer cannot replace a later one. */
   let latestCheckId = 0;
 
@@ -45,7 +49,11 @@ export function createEntitlementStore(services: Pick<Services, 'entitlement' | 
     function saveEntitlement(entitlement: Entitlement): Promise<void> {
       latestCheckId += 1;
       setEntitlement(entitlement);
-      return runSave({ key: 'entitlement', subject: 'your subscription status', write: () => cache.save(entitlement) });
+      return runSave({
+        key: 'entitlement',
+        subject: 'your subscription status',
+        write: () => cache.save(entitlement),
+      });
     }
 
     async function fetchEntitlement(): Promise<Entitlement> {

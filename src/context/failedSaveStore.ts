@@ -20,7 +20,8 @@ export type RunSave = FailedSaveState['runSave'];
 
 export function createFailedSaveStore(): StoreApi<FailedSaveState> {
   return createStore<FailedSaveState>((set, get) => {
-    const listOtherTasks = (key: string): SaveTask[] => get().failedTasks.filter((task) => task.key !== key);
+    const listOtherTasks = (key: string): SaveTask[] =>
+      get().failedTasks.filter((task) => task.key !== key);
     return {
       failedTasks: [],
 

@@ -24,7 +24,10 @@ export function getMonthlyImportCount(importCount: ImportCount | null, now: Date
   return importCount?.month === formatLocalMonth(now) ? importCount.count : 0;
 }
 
-export function createIdeaStore(repositories: Repositories, createId: () => string): StoreApi<IdeaState> {
+export function createIdeaStore(
+  repositories: Repositories,
+  createId: () => string,
+): StoreApi<IdeaState> {
   const enqueue = createTaskQueue();
 
   return createStore<IdeaState>((set, get) => {
@@ -40,7 +43,8 @@ export function createIdeaStore(repositories: Repositories, createId: () => stri
       importCount: null,
       revision: 0,
 
-      loadImportCount: () => runMutation(async () => set({ importCount: await repositories.importCount.load() })),
+      loadImportCount: () =>
+        runMutation(async () => set({ importCount: await repositories.importCount.load() })),
 
       createIdea: (draft) =>
         runMutation(async () => {
@@ -64,7 +68,11 @@ export function createIdeaStore(repositories: Repositories, createId: () => stri
             throw new Error(`No readable idea has scoreId "${scoreId}"`);
           }
           const updatedAt = new Date().toISOString();
-          await repositories.ideas.saveIdea({ ...idea, updatedAt, score: { ...idea.score, title } });
+          await repositories.ideas.saveIdea({
+            ...idea,
+            updatedAt,
+            score: { ...idea.score, title },
+          });
         }),
 
       deleteIdea: (scoreId) => runMutation(() => repositories.ideas.deleteIdea(scoreId)),
@@ -72,7 +80,11 @@ export function createIdeaStore(repositories: Repositories, createId: () => stri
   });
 }
 
-function buildIdea(draft: IdeaDraft, scoreId: string, importCount: ImportCount | null): IdeaWithScore {
+function buildIdea(
+  draft: IdeaDraft,
+  scoreId: string,
+  importCount: ImportCount | null,
+): IdeaWithScore {
   const now = new Date();
   const createdAt = now.toISOString();
   return {
@@ -81,6 +93,13 @@ function buildIdea(draft: IdeaDraft, scoreId: string, importCount: ImportCount |
     importMonth: formatLocalMonth(now),
     importOrdinal: getMonthlyImportCount(importCount, now) + 1,
     updatedAt: createdAt,
-    score: { ...draft.score, id: scoreId, kind: 'idea', tier: 'free', ownerCreated: true, createdAt },
+    score: {
+      ...draft.score,
+      id: scoreId,
+      kind: 'idea',
+      tier: 'free',
+      ownerCreated: true,
+      createdAt,
+    },
   };
 }

@@ -11,13 +11,18 @@ export interface LessonProgressState {
   saveLessonProgress(progress: LessonProgress): Promise<void>;
 }
 
-export function createLessonProgressStore(repository: Repositories['lessonProgress'], runSave: RunSave): StoreApi<LessonProgressState> {
+export function createLessonProgressStore(
+  repository: Repositories['lessonProgress'],
+  runSave: RunSave,
+): StoreApi<LessonProgressState> {
   return createStore<LessonProgressState>((set, get) => ({
     progressByLessonId: {},
 
     async loadLessonProgress() {
       const entries = (await repository.load()) ?? [];
-      set({ progressByLessonId: Object.fromEntries(entries.map((entry) => [entry.lessonId, entry])) });
+      set({
+        progressByLessonId: Object.fromEntries(entries.map((entry) => [entry.lessonId, entry])),
+      });
     },
 
     saveLessonProgress(progress) {
@@ -25,7 +30,10 @@ export function createLessonProgressStore(repository: Repositories['lessonProgre
       return runSave({
         key: 'lessonProgress',
         subject: 'your lesson progress',
-        write: () => repository.save(Object.values(get().progressByLessonId).filter((entry) => entry !== undefined)),
+        write: () =>
+          repository.save(
+            Object.values(get().progressByLessonId).filter((entry) => entry !== undefined),
+          ),
       });
     },
   }));

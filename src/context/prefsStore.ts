@@ -11,7 +11,10 @@ export interface PrefsState {
   updatePrefs(changes: Partial<UserPrefs>): Promise<void>;
 }
 
-export function createPrefsStore(repository: Repositories['prefs'], runSave: RunSave): StoreApi<PrefsState> {
+export function createPrefsStore(
+  repository: Repositories['prefs'],
+  runSave: RunSave,
+): StoreApi<PrefsState> {
   return createStore<PrefsState>((set, get) => ({
     prefs: DEFAULT_PREFS,
 
@@ -21,7 +24,11 @@ export function createPrefsStore(repository: Repositories['prefs'], runSave: Run
       const { prefs } = get();
       const updatedAt = prefs.onboardingDone ? new Date().toISOString() : null;
       set({ prefs: { ...prefs, ...changes, updatedAt } });
-      return runSave({ key: 'prefs', subject: 'your settings', write: () => repository.save(get().prefs) });
+      return runSave({
+        key: 'prefs',
+        subject: 'your settings',
+        write: () => repository.save(get().prefs),
+      });
     },
   }));
 }

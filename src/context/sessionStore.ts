@@ -17,7 +17,10 @@ export interface SessionState {
   getSession(id: string): Promise<PracticeSession | null>;
 }
 
-export function createSessionStore(repository: SessionRepository, runSave: RunSave): StoreApi<SessionState> {
+export function createSessionStore(
+  repository: SessionRepository,
+  runSave: RunSave,
+): StoreApi<SessionState> {
   return createStore<SessionState>((set, get) => ({
     activity: EMPTY_ACTIVITY,
     latestSession: null,

@@ -12,7 +12,10 @@ export function useEntitlementRefresh(): void {
   useEffect(() => {
     void refreshEntitlement();
   }, [refreshEntitlement]);
-  useEffect(() => entitlement.addChangeListener(refreshEntitlement), [entitlement, refreshEntitlement]);
+  useEffect(
+    () => entitlement.addChangeListener(refreshEntitlement),
+    [entitlement, refreshEntitlement],
+  );
   useEffect(() => network.addChangeListener(refreshEntitlement), [network, refreshEntitlement]);
   useForegroundEffect(refreshEntitlement);
 }

@@ -8,11 +8,17 @@ import { useServices } from '@/context/ServicesProvider';
 import { type AsyncValue, useAsyncValue } from './useAsyncValue';
 
 /** Loads fonts and stored state behind the splash screen. It never waits for the app store. */
-export function useStartup(fontAssets: Record<string, number>): Pick<AsyncValue<void>, 'status' | 'retry'> {
+export function useStartup(
+  fontAssets: Record<string, number>,
+): Pick<AsyncValue<void>, 'status' | 'retry'> {
   const { stores } = useServices();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const storedState = useAsyncValue(
-    useCallback(() => Promise.all([loadUserData(stores), stores.entitlement.getState().loadCachedEntitlement()]), [stores]),
+    useCallback(
+      () =>
+        Promise.all([loadUserData(stores), stores.entitlement.getState().loadCachedEntitlement()]),
+      [stores],
+    ),
   );
 
   // After a font error the app is still usable in the system font.

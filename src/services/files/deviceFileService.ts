@@ -25,7 +25,9 @@ async function pickFile(maxByteCount: number): Promise<PickFileResult> {
       return { status: 'tooLarge', name };
     }
     const bytes = await cachedCopy.bytes();
-    return bytes.length > maxByteCount ? { status: 'tooLarge', name } : { status: 'picked', name, bytes };
+    return bytes.length > maxByteCount
+      ? { status: 'tooLarge', name }
+      : { status: 'picked', name, bytes };
   } finally {
     cachedCopy.delete();
   }

@@ -7,7 +7,8 @@ export function createDeviceNetworkService(): NetworkService {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     isOnline: async () => isConnected(await NetInfo.fetch()),
-    addChangeListener: (listener) => NetInfo.addEventListener((state) => listener(isConnected(state))),
+    addChangeListener: (listener) =>
+      NetInfo.addEventListener((state) => listener(isConnected(state))),
   };
 }
 

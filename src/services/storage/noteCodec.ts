@@ -16,17 +16,41 @@ interface Column {
  */
 const COLUMNS: readonly Column[] = [
   { field: 'midi', isValid: createIntegerValidator(0, 127), nullability: 'required' },
-  { field: 'startBeat', isValid: (value) => typeof value === 'number' && value >= 0, nullability: 'required' },
-  { field: 'durationBeats', isValid: (value) => typeof value === 'number' && value > 0, nullability: 'required' },
+  {
+    field: 'startBeat',
+    isValid: (value) => typeof value === 'number' && value >= 0,
+    nullability: 'required',
+  },
+  {
+    field: 'durationBeats',
+    isValid: (value) => typeof value === 'number' && value > 0,
+    nullability: 'required',
+  },
   { field: 'bow', isValid: createEnumValidator(['down', 'up', 'none']), nullability: 'required' },
   { field: 'finger', isValid: createIntegerValidator(0, 4), nullability: 'nullable' },
   { field: 'string', isValid: createEnumValidator(STRING_NAMES), nullability: 'nullable' },
   { field: 'position', isValid: (value) => typeof value === 'string', nullability: 'nullable' },
   { field: 'positionOffset', isValid: Number.isInteger, nullability: 'optional' },
-  { field: 'spelling', isValid: (value) => typeof value === 'string' && /^[A-G][#b]*-?\d$/.test(value), nullability: 'optional' },
-  { field: 'slur', isValid: createEnumValidator(['start', 'continue', 'stop']), nullability: 'optional' },
-  { field: 'articulation', isValid: createEnumValidator(['staccato', 'tenuto', 'accent']), nullability: 'optional' },
-  { field: 'extension', isValid: createEnumValidator(['forward', 'backward']), nullability: 'optional' },
+  {
+    field: 'spelling',
+    isValid: (value) => typeof value === 'string' && /^[A-G][#b]*-?\d$/.test(value),
+    nullability: 'optional',
+  },
+  {
+    field: 'slur',
+    isValid: createEnumValidator(['start', 'continue', 'stop']),
+    nullability: 'optional',
+  },
+  {
+    field: 'articulation',
+    isValid: createEnumValidator(['staccato', 'tenuto', 'accent']),
+    nullability: 'optional',
+  },
+  {
+    field: 'extension',
+    isValid: createEnumValidator(['forward', 'backward']),
+    nullability: 'optional',
+  },
   { field: 'isThumb', isValid: (value) => typeof value === 'boolean', nullability: 'optional' },
   { field: 'harmonicOffset', isValid: Number.isInteger, nullability: 'optional' },
 ];
@@ -57,7 +81,8 @@ export function decodeNote(row: unknown): Note {
 }
 
 function createIntegerValidator(min: number, max: number): Validator {
-  return (value) => typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max;
+  return (value) =>
+    typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max;
 }
 
 function createEnumValidator(allowedValues: readonly unknown[]): Validator {

@@ -38,7 +38,9 @@ export function encodeNoteResults(results: readonly SessionNoteResult[]): string
 export function decodeNoteResults(text: string): SessionNoteResult[] {
   const codes = decode(text);
   if (codes.length % FIELDS_PER_RESULT !== 0) {
-    throw new RangeError(`text must hold a multiple of ${FIELDS_PER_RESULT} integers, got ${codes.length}`);
+    throw new RangeError(
+      `text must hold a multiple of ${FIELDS_PER_RESULT} integers, got ${codes.length}`,
+    );
   }
 
   const results: SessionNoteResult[] = [];
@@ -57,7 +59,9 @@ function readResult(readCode: () => number, previous: typeof DELTA_ORIGIN): Sess
   const barNumber = previous.barNumber + readCode();
   const midi = previous.midi + readCode();
   if (noteIndex < 0 || barNumber < 0 || midi < 0 || midi > 127) {
-    throw new RangeError(`Invalid result: noteIndex ${noteIndex}, barNumber ${barNumber}, midi ${midi}`);
+    throw new RangeError(
+      `Invalid result: noteIndex ${noteIndex}, barNumber ${barNumber}, midi ${midi}`,
+    );
   }
   const string = lookUpCode(STRINGS, readCode());
   const finger = lookUpCode(FINGERS, readCode());

@@ -45,7 +45,9 @@ export function encodeEnvelope<Value>(type: RecordType<Value>, value: Value): En
 
 export function decodeEnvelope<Value>(type: RecordDecoder<Value>, envelope: Envelope): Value {
   if (envelope.version !== type.version) {
-    throw new RangeError(`${type.name} record must have version ${type.version}, got ${envelope.version}`);
+    throw new RangeError(
+      `${type.name} record must have version ${type.version}, got ${envelope.version}`,
+    );
   }
   return type.decode(envelope.data);
 }

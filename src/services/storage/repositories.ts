@@ -8,7 +8,14 @@ import { createIdeaRepository, type IdeaRepository } from './ideaRepository';
 import type { KeyValueStore } from './keyValueStore';
 import { createRecordStore, type RecordStore, type RecordType } from './recordStore';
 import { createSessionRepository, type SessionRepository } from './sessionRepository';
-import { drillRecord, entitlementRecord, type ImportCount, importCountRecord, lessonProgressRecord, prefsRecord } from './singletonRecords';
+import {
+  drillRecord,
+  entitlementRecord,
+  type ImportCount,
+  importCountRecord,
+  lessonProgressRecord,
+  prefsRecord,
+} from './singletonRecords';
 
 export interface SingletonRepository<Value> {
   /** Resolves to null when the record is missing or invalid. */
@@ -42,7 +49,10 @@ export function createRepositories(storage: KeyValueStore): Repositories {
   };
 }
 
-function createSingletonRepository<Value>(records: RecordStore, type: RecordType<Value>): SingletonRepository<Value> {
+function createSingletonRepository<Value>(
+  records: RecordStore,
+  type: RecordType<Value>,
+): SingletonRepository<Value> {
   const enqueue = createTaskQueue();
   return {
     load: () => enqueue(() => records.read(type)),

@@ -12,7 +12,9 @@ export const monthField = timestampField.matches(/^\d{4}-\d{2}$/);
 export const countField = number().integer().min(0).required();
 export const nullableFractionField = number().min(0).max(1).nullable().defined();
 export const keySigField = string().oneOf(KEY_SIGS).required();
-export const scoreKindField = string().oneOf(['repertoire', 'harmonyChart', 'idea', 'exercise']).required();
+export const scoreKindField = string()
+  .oneOf(['repertoire', 'harmonyChart', 'idea', 'exercise'])
+  .required();
 
 /** Validates without casting, so that "440" is not accepted as 440. */
 export function validateStrictly<Value>(schema: Schema<Value>, data: unknown): Value {
@@ -21,5 +23,10 @@ export function validateStrictly<Value>(schema: Schema<Value>, data: unknown): V
 
 /** Defines version 1 of a record that is stored in the shape in which the app uses it. */
 export function defineRecord<Value>(name: string, schema: Schema<Value>): RecordType<Value> {
-  return { name, version: 1, encode: (value) => value, decode: (data) => validateStrictly(schema, data) };
+  return {
+    name,
+    version: 1,
+    encode: (value) => value,
+    decode: (data) => validateStrictly(schema, data),
+  };
 }

@@ -7,7 +7,9 @@ import { decodeNote, encodeNote } from './noteCodec';
 import { keySigField, scoreKindField, timestampField, validateStrictly } from './schemaFields';
 
 const beatField = number().min(0).required();
-const timeSigField = string().matches(/^[1-9]\d*\/[1-9]\d*$/).required();
+const timeSigField = string()
+  .matches(/^[1-9]\d*\/[1-9]\d*$/)
+  .required();
 
 /** Validates everything but the contents of `notes`, which `decodeNote` checks. */
 export const storedScoreSchema = object({
@@ -20,17 +22,23 @@ export const storedScoreSchema = object({
   tempo: number().min(MIN_TEMPO_BPM).max(MAX_TEMPO_BPM).required(),
   beatUnit: number().positive().required(),
   pickupBeats: beatField,
-  clefChanges: array(object({ startBeat: beatField, clef: string().oneOf(['bass', 'tenor', 'treble']).required() })).required(),
+  clefChanges: array(
+    object({ startBeat: beatField, clef: string().oneOf(['bass', 'tenor', 'treble']).required() }),
+  ).required(),
   keyChanges: array(object({ startBeat: beatField, keySig: keySigField })).required(),
   meterChanges: array(object({ startBeat: beatField, timeSig: timeSigField })).required(),
   notes: array().min(1).max(MAX_NOTE_COUNT).required(),
-  chords: array(object({ symbol: string().required(), startBeat: beatField, durationBeats: beatField })).nullable().defined(),
+  chords: array(
+    object({ symbol: string().required(), startBeat: beatField, durationBeats: beatField }),
+  )
+    .nullable()
+    .defined(),
   tier: string().oneOf(['free', 'pro']).required(),
   ownerCreated: boolean().required(),
   createdAt: timestampField,
   composer: string(),
   compositionDate: string(),
-  level: string().oneOf(['beginner', 'intermediate', 'advanced']),
+  level: string().oneOf(['beginner', 'intermediate', 'advanced'] as const),
   description: string(),
   editionNote: string(),
 });

@@ -19,7 +19,10 @@ export async function readActivity(records: RecordStore): Promise<Activity> {
 }
 
 /** Lists session ids, newest first, reading only as many months as the query needs. */
-export async function findSessionIds(records: RecordStore, { limit, offset = 0, startedSince = '' }: SessionQuery): Promise<string[]> {
+export async function findSessionIds(
+  records: RecordStore,
+  { limit, offset = 0, startedSince = '' }: SessionQuery,
+): Promise<string[]> {
   const ids: string[] = [];
   for (const month of (await readMonths(records)).reverse()) {
     const entries = Object.entries(await readMonthIndex(records, month));
@@ -35,7 +38,10 @@ export async function findSessionIds(records: RecordStore, { limit, offset = 0, 
 }
 
 /** Idempotent, so that it can be repeated after an interrupted write. */
-export async function addToIndex(records: RecordStore, sessions: readonly SessionSummary[]): Promise<void> {
+export async function addToIndex(
+  records: RecordStore,
+  sessions: readonly SessionSummary[],
+): Promise<void> {
   await writeIndex(records, sessions, await readMonths(records), await readActivity(records));
 }
 
@@ -44,19 +50,33 @@ export async function rebuildIndex(records: RecordStore): Promise<void> {
   await writeIndex(records, values, [], EMPTY_ACTIVITY);
 }
 
-async function writeIndex(records: RecordStore, sessions: readonly SessionSummary[], indexedMonths: readonly string[], activity: Activity): Promise<void> {
+async function writeIndex(
+  records: RecordStore,
+  sessions: readonly SessionSummary[],
+  indexedMonths: readonly string[],
+  activity: Activity,
+): Promise<void> {
   const entriesByMonth = groupEntriesByMonth(sessions);
   for (const [month, entries] of entriesByMonth) {
-    const indexedEntries = indexedMonths.includes(month) ? await readMonthIndex(records, month) : {};
+    const indexedEntries = indexedMonths.includes(month)
+      ? await readMonthIndex(records, month)
+      : {};
     await records.write(monthIndexRecord, { ...indexedEntries, ...entries }, month);
   }
-  await records.write(monthListRecord, [...new Set([...indexedMonths, ...entriesByMonth.keys()])].sort());
+  await records.write(
+    monthListRecord,
+    [...new Set([...indexedMonths, ...entriesByMonth.keys()])].sort(),
+  );
 
-  const oldestFirst = [...sessions].sort((left, right) => (left.startedAt < right.startedAt ? -1 : 1));
+  const oldestFirst = [...sessions].sort((left, right) =>
+    left.startedAt < right.startedAt ? -1 : 1,
+  );
   await records.write(activityRecord, oldestFirst.reduce(addSessionToActivity, activity));
 }
 
-function groupEntriesByMonth(sessions: readonly SessionSummary[]): Map<string, Record<string, string>> {
+function groupEntriesByMonth(
+  sessions: readonly SessionSummary[],
+): Map<string, Record<string, string>> {
   const entriesByMonth = new Map<string, Record<string, string>>();
   for (const { id, startedAt, localDate } of sessions) {
     const month = localDate.slice(0, 'YYYY-MM'.length);
@@ -71,7 +91,10 @@ async function readMonths(records: RecordStore): Promise<string[]> {
   return requireRecord(await records.read(monthListRecord), monthListRecord.name);
 }
 
-async function readMonthIndex(records: RecordStore, month: string): Promise<Record<string, string>> {
+async function readMonthIndex(
+  records: RecordStore,
+  month: string,
+): Promise<Record<string, string>> {
   return requireRecord(await records.read(monthIndexRecord, month), monthIndexRecord.name);
 }
 

@@ -5,7 +5,17 @@ import type { Activity } from '@/utils/history/activity';
 
 import { decodeNoteResults, encodeNoteResults } from './noteResultCodec';
 import type { RecordType } from './recordStore';
-import { countField, defineRecord, keySigField, localDateField, monthField, nullableFractionField, scoreKindField, timestampField, validateStrictly } from './schemaFields';
+import {
+  countField,
+  defineRecord,
+  keySigField,
+  localDateField,
+  monthField,
+  nullableFractionField,
+  scoreKindField,
+  timestampField,
+  validateStrictly,
+} from './schemaFields';
 
 const lastSongSchema = object({
   scoreId: string().required(),
@@ -42,7 +52,7 @@ export const sessionRecord: RecordType<PracticeSession> = {
 // The records below are derived from the sessions and can be rebuilt from them.
 
 /** Maps the id of each session in one month to its `startedAt`. The record's id is the month. */
-export const monthIndexRecord = defineRecord(
+export const monthIndexRecord = defineRecord<Record<string, string>>(
   'session-month',
   mixed((data): data is Record<string, string> => hasValuesOfType(data, 'string')).required(),
 );
@@ -53,15 +63,26 @@ export const monthListRecord = defineRecord('session-months', array(monthField).
 export const activityRecord = defineRecord<Activity>(
   'activity',
   object({
-    practiceDateRanges: array(object({ firstDate: localDateField, lastDate: localDateField })).required(),
+    practiceDateRanges: array(
+      object({ firstDate: localDateField, lastDate: localDateField }),
+    ).required(),
     lastSong: lastSongSchema.nullable().defined(),
-    bestScores: mixed((data): data is Activity['bestScores'] => hasValuesOfType(data, 'number')).required(),
+    bestScores: mixed((data): data is Activity['bestScores'] =>
+      hasValuesOfType(data, 'number'),
+    ).required(),
   }),
 );
 
 /** Write-ahead list of the sessions that the derived records may not include yet. */
-export const unindexedIdsRecord = defineRecord('unindexed-session-ids', array(string().required()).required());
+export const unindexedIdsRecord = defineRecord(
+  'unindexed-session-ids',
+  array(string().required()).required(),
+);
 
 function hasValuesOfType(data: unknown, type: 'string' | 'number'): boolean {
-  return typeof data === 'object' && data !== null && Object.values(data).every((value) => typeof value === type);
+  return (
+    typeof data === 'object' &&
+    data !== null &&
+    Object.values(data).every((value) => typeof value === type)
+  );
 }

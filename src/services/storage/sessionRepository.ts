@@ -3,7 +3,14 @@ import { createTaskQueue } from '@/utils/async/createTaskQueue';
 import { type Activity, EMPTY_ACTIVITY } from '@/utils/history/activity';
 
 import type { RecordStore } from './recordStore';
-import { addToIndex, DamagedIndexError, findSessionIds, readActivity, rebuildIndex, type SessionQuery } from './sessionIndex';
+import {
+  addToIndex,
+  DamagedIndexError,
+  findSessionIds,
+  readActivity,
+  rebuildIndex,
+  type SessionQuery,
+} from './sessionIndex';
 import { activityRecord, sessionRecord, unindexedIdsRecord } from './sessionRecords';
 
 export interface SessionPage {
@@ -56,7 +63,10 @@ export function createSessionRepository(records: RecordStore): SessionRepository
     saveSessions: (sessions) =>
       runWithIndex(async () => {
         await indexPendingSessions();
-        await records.write(unindexedIdsRecord, sessions.map((session) => session.id));
+        await records.write(
+          unindexedIdsRecord,
+          sessions.map((session) => session.id),
+        );
         for (const session of sessions) {
           await records.write(sessionRecord, session, session.id);
         }
@@ -69,8 +79,15 @@ export function createSessionRepository(records: RecordStore): SessionRepository
     listSessions: ({ limit, offset = 0, startedSince }) =>
       runWithIndex(async () => {
         const ids = await findSessionIds(records, { limit: limit + 1, offset, startedSince });
-        const { values, unreadableCount } = await records.readMany(sessionRecord, ids.slice(0, limit));
-        return { sessions: values, unreadableCount, nextOffset: ids.length > limit ? offset + limit : null };
+        const { values, unreadableCount } = await records.readMany(
+          sessionRecord,
+          ids.slice(0, limit),
+        );
+        return {
+          sessions: values,
+          unreadableCount,
+          nextOffset: ids.length > limit ? offset + limit : null,
+        };
       }),
 
     getActivity: () =>

@@ -6,7 +6,13 @@ import type { Score } from '@/utils/music/types';
 import { userPrefsSchema } from '@/utils/prefs/userPrefs';
 
 import type { RecordType } from './recordStore';
-import { countField, defineRecord, monthField, nullableFractionField, timestampField } from './schemaFields';
+import {
+  countField,
+  defineRecord,
+  monthField,
+  nullableFractionField,
+  timestampField,
+} from './schemaFields';
 import { decodeScore, encodeScore } from './scoreCodec';
 
 export interface ImportCount {
@@ -32,7 +38,10 @@ export const lessonProgressRecord = defineRecord<LessonProgress[]>(
   ).required(),
 );
 
-export const importCountRecord = defineRecord<ImportCount>('import-count', object({ month: monthField, count: countField }));
+export const importCountRecord = defineRecord<ImportCount>(
+  'import-count',
+  object({ month: monthField, count: countField }),
+);
 
 export const entitlementRecord = defineRecord<Entitlement>(
   'entitlement',
@@ -46,4 +55,9 @@ export const entitlementRecord = defineRecord<Entitlement>(
 );
 
 /** Only the latest drill is stored. */
-export const drillRecord: RecordType<Score> = { name: 'drill', version: 1, encode: encodeScore, decode: decodeScore };
+export const drillRecord: RecordType<Score> = {
+  name: 'drill',
+  version: 1,
+  encode: encodeScore,
+  decode: decodeScore,
+};

@@ -2,7 +2,10 @@ import type { SessionSummary } from '../assessment/types';
 import type { DateRange } from '../course/streak';
 import { shiftLocalDate } from '../time/localDate';
 
-export type LastSong = Pick<SessionSummary, 'scoreId' | 'scoreTitle' | 'keySig' | 'startedAt' | 'pitchAccuracy' | 'timingAccuracy'>;
+export type LastSong = Pick<
+  SessionSummary,
+  'scoreId' | 'scoreTitle' | 'keySig' | 'startedAt' | 'pitchAccuracy' | 'timingAccuracy'
+>;
 
 /** The digest of all practice sessions that Home and the lists show. Its size is bounded. */
 export interface Activity {
@@ -57,7 +60,10 @@ function selectLastSong(lastSong: LastSong | null, session: SessionSummary): Las
   return { scoreId, scoreTitle, keySig, startedAt, pitchAccuracy, timingAccuracy };
 }
 
-function addBestScore(bestScores: Activity['bestScores'], { scoreId, exerciseScore }: SessionSummary): Activity['bestScores'] {
+function addBestScore(
+  bestScores: Activity['bestScores'],
+  { scoreId, exerciseScore }: SessionSummary,
+): Activity['bestScores'] {
   if (exerciseScore === null || exerciseScore < (bestScores[scoreId] ?? 0)) {
     return bestScores;
   }

@@ -4,7 +4,11 @@ import type { PlayerLevel } from '../course/types';
 import { MAX_A4_HZ, MIN_A4_HZ } from '../music/limits';
 import { DEFAULT_TUNING } from '../music/tuning';
 import type { Tuning } from '../music/types';
-import { DEFAULT_CONFIDENCE_THRESHOLD, MAX_CONFIDENCE_THRESHOLD, MIN_CONFIDENCE_THRESHOLD } from '../pitch/thresholds';
+import {
+  DEFAULT_CONFIDENCE_THRESHOLD,
+  MAX_CONFIDENCE_THRESHOLD,
+  MIN_CONFIDENCE_THRESHOLD,
+} from '../pitch/thresholds';
 
 export interface UserPrefs extends Tuning {
   level: PlayerLevel;
@@ -42,7 +46,10 @@ export const userPrefsSchema: ObjectSchema<UserPrefs> = object({
   level: string().oneOf(['new', 'returning', 'experienced']).required(),
   showNoteNames: boolean().required(),
   fingerHelperDefault: boolean().required(),
-  confidenceThreshold: number().min(MIN_CONFIDENCE_THRESHOLD).max(MAX_CONFIDENCE_THRESHOLD).required(),
+  confidenceThreshold: number()
+    .min(MIN_CONFIDENCE_THRESHOLD)
+    .max(MAX_CONFIDENCE_THRESHOLD)
+    .required(),
   onboardingDone: boolean().required(),
   updatedAt: string().nullable().defined(),
 });

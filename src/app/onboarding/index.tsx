@@ -1,0 +1,40 @@
+import { useRouter } from 'expo-router';
+import Ear from 'lucide-react-native/icons/ear';
+import Gauge from 'lucide-react-native/icons/gauge';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { HeroScreen } from '@/components/ui/HeroScreen';
+import { FeatureList } from '@/components/onboarding/FeatureList';
+
+const FEATURES = [
+  {
+    icon: Gauge,
+    title: 'A tuner made for the cello',
+    subtitle: 'It hears your low C, and tells you whether to use the peg or the fine tuner.',
+  },
+  {
+    icon: GraduationCap,
+    title: 'Lessons in your clef',
+    subtitle: 'From open strings and bow hold to shifts and tenor clef, one step at a time.',
+  },
+  {
+    icon: Ear,
+    title: 'Honest feedback',
+    subtitle: 'When it isn’t sure what it heard, it says so and never marks the note wrong.',
+  },
+];
+
+export default function WelcomeScreen(): ReactElement {
+  const router = useRouter();
+  return (
+    <HeroScreen overline="Welcome to Endpin" title={'Tune, learn and\npractise the cello'}>
+      <FeatureList features={FEATURES} />
+      <View>
+        <Button label="Get started" onPress={() => router.navigate('/onboarding/pitch')} />
+      </View>
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,8 @@
+import 'react-native-unistyles/mocks';
+import '@/components/ui/theme';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
