@@ -61,6 +61,9 @@ async function runStream(
   options: StreamOptions,
   signal: AbortSignal,
 ): Promise<void> {
+  if (AppState.currentState === 'background') {
+    options.onStop('backgrounded');
+  }
   if (signal.aborted) {
     return;
   }

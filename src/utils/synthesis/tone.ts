@@ -4,6 +4,8 @@ import { createWavetable, readWavetable } from './wavetable';
 export const VIBRATO_RATE_HZ = 5.5;
 export const TONE_ATTACK_SEC = 0.04;
 export const TONE_RELEASE_SEC = 0.07;
+/** Leaves time to render the first tone before it is due. */
+export const PLAYBACK_DELAY_SEC = 0.15;
 
 const TIMBRE_SETTINGS: Readonly<Record<Timbre, { gain: number; vibratoCents: number }>> = {
   // Consecutive notes overlap during the release, so two together must stay below full scale.
