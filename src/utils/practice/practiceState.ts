@@ -1,0 +1,203 @@
+import { mergeNoteResults } from '../assessment/practiceSession';
+import type { NoteResult, TimingMode } from '../assessment/types';
+import { clampValue } from '../math/statistics';
+import { listBars } from '../music/bars';
+import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../music/limits';
+import type { Score } from '../music/types';
+import {
+  clampBarNumber,
+  clampBarRange,
+  getActiveRange,
+  getFullRange,
+  getNoteBarNumber,
+} from './barRange';
+import type {
+  Activity,
+  BarRange,
+  BarredScore,
+  MicrophoneProblem,
+  PassResult,
+  PracticeMode,
+} from './types';
+
+/** The playing that is saved as one practice session, across pauses and passes of a loop. */
+export interface PracticeAttempt {
+  id: string;
+  startedAt: Date;
+  durationSec: number;
+  /** The slowest tempo used, so that the record never overstates. */
+  tempo: number;
+  noteResults: readonly NoteResult[];
+  timingMode: TimingMode;
+  isPartial: boolean;
+}
+
+export interface PracticeState extends BarredScore {
+  mode: PracticeMode;
+  tempo: number;
+  hasClicks: boolean;
+  /** Where the player chose to begin. */
+  originBar: number;
+  /** Where the next run begins: `originBar`, or the bar of the last pause. */
+  startBar: number;
+  loopRange: BarRange | null;
+  /** Null between runs. */
+  activity: Activity | null;
+  attempt: PracticeAttempt | null;
+  /** True once the end was reached, or the player chose to finish. */
+  isFinished: boolean;
+  problem: MicrophoneProblem | null;
+}
+
+export type PracticeAction =
+  | { type: 'modeSelected'; mode: PracticeMode }
+  | { type: 'tempoChanged'; tempo: number }
+  | { type: 'clicksChanged'; hasClicks: boolean }
+  | { type: 'barSelected'; barNumber: number }
+  | { type: 'loopChanged'; loopRange: BarRange | null }
+  | { type: 'restarted' }
+  | { type: 'playingStarted' }
+  | { type: 'listeningStarted' }
+  | { type: 'passEnded'; result: PassResult; attemptId: string; startedAt: Date }
+  | { type: 'runStopped'; problem?: MicrophoneProblem | null }
+  | { type: 'finishRequested' }
+  | { type: 'permissionChecked'; isGranted: boolean };
+
+type PassEndedAction = Extract<PracticeAction, { type: 'passEnded' }>;
+
+export interface PracticeOptions extends Partial<BarRange> {
+  tempo?: number;
+}
+
+export function createPracticeState(score: Score, options: PracticeOptions = {}): PracticeState {
+  const bars = listBars(score);
+  const { fromBar, toBar = Infinity, tempo = score.tempo } = options;
+  const loopRange = fromBar === undefined ? null : clampBarRange({ fromBar, toBar }, bars);
+  const startBar = getActiveRange({ bars, loopRange }).fromBar;
+  return {
+    score,
+    bars,
+    mode: 'metronome',
+    tempo: clampTempo(tempo),
+    hasClicks: true,
+    originBar: startBar,
+    startBar,
+    loopRange,
+    activity: null,
+    attempt: null,
+    isFinished: false,
+    problem: null,
+  };
+}
+
+export function reducePracticeState(state: PracticeState, action: PracticeAction): PracticeState {
+  switch (action.type) {
+    case 'modeSelected':
+      return selectMode(state, action.mode);
+    case 'tempoChanged':
+      return { ...state, tempo: clampTempo(action.tempo) };
+    case 'clicksChanged':
+      return { ...state, hasClicks: action.hasClicks };
+    case 'barSelected':
+      return selectBar(state, action.barNumber);
+    case 'loopChanged':
+      return restart({
+        ...state,
+        loopRange: action.loopRange && clampBarRange(action.loopRange, state.bars),
+      });
+    case 'restarted':
+      return restart(state);
+    case 'playingStarted':
+      return {
+        ...(state.isFinished ? restart(state) : state),
+        activity: state.mode,
+        problem: null,
+      };
+    case 'listeningStarted':
+      return { ...state, activity: 'listen' };
+    case 'passEnded':
+      return endPass(state, action);
+    case 'runStopped':
+      return { ...state, activity: null, problem: action.problem ?? state.problem };
+    case 'finishRequested':
+      return { ...state, isFinished: true };
+    case 'permissionChecked':
+      return applyPermission(state, action.isGranted);
+  }
+}
+
+function clampTempo(tempo: number): number {
+  return clampValue(Math.round(tempo), MIN_TEMPO_BPM, MAX_TEMPO_BPM);
+}
+
+/** The next pass starts a new practice session; the current one was saved after its last pass. */
+function closeAttempt(state: PracticeState, startBar: number): PracticeState {
+  const problem = state.problem === 'interrupted' ? null : state.problem;
+  return { ...state, problem, attempt: null, isFinished: false, originBar: startBar, startBar };
+}
+
+function restart(state: PracticeState): PracticeState {
+  return closeAttempt(state, getActiveRange(state).fromBar);
+}
+
+function selectMode(state: PracticeState, mode: PracticeMode): PracticeState {
+  return mode === state.mode
+    ? state
+    : {
+        ...closeAttempt(state, state.startBar),
+        mode,
+        hasClicks: mode !== 'reading',
+        problem: null,
+      };
+}
+
+/** A bar outside the loop ends the loop. A stray touch during a run changes nothing. */
+function selectBar(state: PracticeState, barNumber: number): PracticeState {
+  const startBar = clampBarNumber(barNumber, getFullRange(state.bars));
+  if (state.activity !== null || startBar === state.startBar) {
+    return state;
+  }
+  const isInRange = clampBarNumber(startBar, getActiveRange(state)) === startBar;
+  return { ...closeAttempt(state, startBar), loopRange: isInRange ? state.loopRange : null };
+}
+
+function endPass(state: PracticeState, action: PassEndedAction): PracticeState {
+  const { resumeNoteIndex, noteResults } = action.result;
+  return {
+    ...state,
+    attempt: noteResults.length > 0 ? addPass(state, action) : state.attempt,
+    isFinished: resumeNoteIndex === null && state.loopRange === null,
+    startBar:
+      resumeNoteIndex === null
+        ? getActiveRange(state).fromBar
+        : getNoteBarNumber(state, resumeNoteIndex),
+  };
+}
+
+function addPass(
+  { attempt, tempo }: PracticeState,
+  { result, attemptId, startedAt }: PassEndedAction,
+): PracticeAttempt {
+  const isPartial = result.resumeNoteIndex !== null;
+  const durationSec = (attempt?.durationSec ?? 0) + result.durationSec;
+  // A loop is always stopped in mid-pass; its last complete pass is the one that counts.
+  if (isPartial && attempt?.isPartial === false) {
+    return { ...attempt, durationSec };
+  }
+  return {
+    id: attempt?.id ?? attemptId,
+    startedAt: attempt?.startedAt ?? startedAt,
+    durationSec,
+    tempo: Math.min(attempt?.tempo ?? tempo, tempo),
+    noteResults: mergeNoteResults(attempt?.noteResults ?? [], result.noteResults),
+    timingMode: attempt?.timingMode === 'steadiness' ? 'steadiness' : result.timingMode,
+    isPartial,
+  };
+}
+
+function applyPermission(state: PracticeState, isGranted: boolean): PracticeState {
+  if (isGranted || state.mode === 'reading') {
+    return state.problem === 'denied' ? { ...state, problem: null } : state;
+  }
+  return { ...state, problem: 'denied' };
+}

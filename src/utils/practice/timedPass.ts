@@ -1,0 +1,81 @@
+import type { Assessor } from '../assessment/assessor';
+import { createPracticeAssessor } from '../assessment/practiceAssessor';
+import { getBeatTimeSec } from '../synthesis/melody';
+import type { Passage } from './barRange';
+import {
+  applyAssessorUpdate,
+  createInitialProgress,
+  getAssessorOptions,
+  getNextNoteIndex,
+  type Pass,
+} from './pass';
+import type { Timeline } from './timeline';
+import type { RunSettings } from './types';
+
+/** A shorter note is over before the player could read a trace and correct it. */
+const MIN_TRACED_NOTE_SEC = 1.2;
+
+/** A pass whose cursor follows the clock. It is assessed if it receives samples. */
+export function createTimedPass(settings: RunSettings, passage: Passage, timeline: Timeline): Pass {
+  const { notes, firstNoteIndex } = passage;
+  const { beats, secondsPerQuarter, firstBeat, firstBeatTimeSec } = timeline;
+  const noteTimesSec = notes.map((note) => getBeatTimeSec(timeline, note.startBeat));
+  let progress = createInitialProgress(settings, passage);
+  let assessor: Assessor | null = null;
+  let currentTimeSec = 0;
+  let startedBeatCount = 0;
+  let startedNoteCount = 0;
+
+  function startNextNote(): void {
+    const durationSec = notes[startedNoteCount].durationBeats * secondsPerQuarter;
+    const isAssessing = assessor !== null;
+    const trace = isAssessing && durationSec >= MIN_TRACED_NOTE_SEC ? [] : null;
+    progress = { ...progress, noteIndex: firstNoteIndex + startedNoteCount, isAssessing, trace };
+    startedNoteCount += 1;
+  }
+
+  return {
+    getProgress: () => progress,
+
+    advanceTo(timeSec) {
+      currentTimeSec = timeSec;
+      while (beats[startedBeatCount]?.timeSec <= timeSec) {
+        progress = { ...progress, beat: beats[startedBeatCount] };
+        startedBeatCount += 1;
+      }
+      while (noteTimesSec[startedNoteCount] <= timeSec) {
+        startNextNote();
+      }
+    },
+
+    pushSamples(samples, sampleRateHz, firstSampleTimeSec) {
+      assessor ??= createPracticeAssessor({
+        ...getAssessorOptions(settings, passage, sampleRateHz),
+        secondsPerQuarter,
+        firstBeat,
+        firstBeatTimeSec,
+        firstSampleTimeSec,
+        countInClickTimesSec: beats.filter((beat) => beat.isCountIn).map((beat) => beat.timeSec),
+        isSustained: settings.isSustained,
+      });
+      progress = applyAssessorUpdate(progress, assessor.pushSamples(samples), settings);
+    },
+
+    // The last note reaches the microphone after its written end, by the device's latency.
+    isComplete: () =>
+      currentTimeSec >= timeline.endTimeSec &&
+      (assessor === null || progress.noteResults.length === notes.length),
+
+    getResult() {
+      const { noteResults = [], timingMode = 'untimed' } = assessor?.getAssessment() ?? {};
+      const endedNoteCount =
+        currentTimeSec >= timeline.endTimeSec ? notes.length : Math.max(0, startedNoteCount - 1);
+      return {
+        noteResults,
+        timingMode,
+        durationSec: Math.max(0, Math.min(currentTimeSec, timeline.endTimeSec) - firstBeatTimeSec),
+        resumeNoteIndex: getNextNoteIndex(passage, assessor ? noteResults.length : endedNoteCount),
+      };
+    },
+  };
+}
