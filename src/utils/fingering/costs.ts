@@ -6,7 +6,7 @@ import { FIRST_POSITION_OFFSET, type HandShape } from './handShapes';
 import { usesThumb, type Placement } from './placements';
 
 /** Per note, indexed by `positionOffset - 1`. The neck's heel makes 4th the easiest to find. */
-const POSITION_COSTS = [1, 0, 0.8, 0.9, 0.7, 1, 0.6, 1.3, 1.3, 1.4, 1.5, 1.4];
+const POSITION_COSTS = [0.8, 0, 0.5, 0.55, 0.5, 0.8, 0.5, 1.3, 1.3, 1.4, 1.5, 1.4];
 /** The thumb is most secure on the harmonic at the middle of the string. */
 const BASIC_THUMB_OFFSET = 12;
 const BASIC_THUMB_POSITION_COST = 1.8;
@@ -16,17 +16,21 @@ const THUMB_NOTE_COST = 0.3;
 const EXTENSION_COST = 0.35;
 const UPPER_FOURTH_FINGER_COST = 4;
 /** Above first position, lower strings sound duller and are harder to reach past the shoulder. */
-const NECK_STRING_COSTS: Record<StringName, number> = { A: 0, D: 0.2, G: 0.3, C: 0.4 };
+const NECK_STRING_COSTS: Record<StringName, number> = { A: 0, D: 0.3, G: 0.8, C: 0.9 };
 const UPPER_STRING_COSTS: Record<StringName, number> = { A: 0, D: 0.6, G: 2, C: 3 };
 
-const SHIFT_COST = 2.6;
-const SHIFT_COST_PER_SEMITONE = 0.12;
+const SHIFT_COST = 2.4;
+const SHIFT_COST_PER_SEMITONE = 0.18;
+/** The hand travels closed, so this applies to each end of a shift that is extended. */
+const EXTENDED_SHIFT_COST = 0.5;
+/** Added to a shift that directly follows another, which leaves the hand no time to arrive. */
+const CONSECUTIVE_SHIFT_COST = 1.5;
 /** Two different notes in a row with one finger, indexed by finger; the first slides best. */
 const SAME_FINGER_COSTS = [1.5, 0.6, 1.4, 1.6, 2];
 /** The hand moves one way while the melody moves the other on the same string. */
 const CONTRARY_SHIFT_COST = 1;
 /** A position is found with the first finger, so an upward shift is safest when it leads. */
-const UNGUIDED_SHIFT_COST = 0.8;
+const UNGUIDED_SHIFT_COST = 0.6;
 const RESHAPE_COST = 0.2;
 /** The hand opens or closes while neither finger can stay on the string as a pivot. */
 const UNANCHORED_RESHAPE_COST = 2.8;
@@ -80,21 +84,33 @@ export function getMovementFactor(previousNote: Note, note: Note): number {
   return previousNote.durationBeats >= LONG_NOTE_BEATS ? LONG_NOTE_FACTOR : 1;
 }
 
-/** Returns the cost, never negative, of playing `to` directly after `from`. */
-export function getTransitionCost(from: Placement, to: Placement, movementFactor: number): number {
+/**
+ * Returns the cost, never negative, of playing `to` directly after `from`.
+ * `followsShift` says that the hand reached `from` by a shift.
+ */
+export function getTransitionCost(
+  from: Placement,
+  to: Placement,
+  movementFactor: number,
+  followsShift: boolean,
+): number {
   const crossingCost = CROSSING_COST_PER_STRING * Math.abs(to.stringIndex - from.stringIndex);
   if (from.hand === to.hand) {
     return crossingCost;
   }
-  const isShift =
-    from.hand.positionOffset !== to.hand.positionOffset || from.hand.region !== to.hand.region;
-  const movementCost = isShift ? getShiftCost(from, to) : getReshapeCost(from, to);
+  const movementCost = isShift(from.hand, to.hand)
+    ? getShiftCost(from, to) + (followsShift ? CONSECUTIVE_SHIFT_COST : 0)
+    : getReshapeCost(from, to);
   if (from.offset === 0) {
     return crossingCost + FREE_HAND_FACTOR * movementCost;
   }
   const isSlide = from.finger === to.finger && from.offset !== to.offset;
   const slideCost = isSlide ? SAME_FINGER_COSTS[to.finger] : 0;
   return crossingCost + movementFactor * (movementCost + slideCost);
+}
+
+export function isShift(from: HandShape, to: HandShape): boolean {
+  return from.positionOffset !== to.positionOffset || from.region !== to.region;
 }
 
 function getShiftCost(from: Placement, to: Placement): number {
@@ -105,6 +121,8 @@ function getShiftCost(from: Placement, to: Placement): number {
   return (
     SHIFT_COST +
     SHIFT_COST_PER_SEMITONE * Math.abs(semitones) +
+    (from.hand.extension ? EXTENDED_SHIFT_COST : 0) +
+    (to.hand.extension ? EXTENDED_SHIFT_COST : 0) +
     (isContrary ? CONTRARY_SHIFT_COST : 0) +
     (isUnguided ? UNGUIDED_SHIFT_COST : 0)
   );

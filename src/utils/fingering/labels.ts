@@ -1,5 +1,6 @@
 import { isOpenString } from '../music/score';
 import type { BowDirection, Note } from '../music/types';
+import { capitalizeText } from '../summary/text';
 import type { FingeredNote } from './placements';
 
 type FingerFields = Pick<Note, 'finger' | 'isThumb'>;
@@ -27,8 +28,7 @@ export function formatFingerName(note: FingerFields): string {
 
 /** Turns a `Note.position` label into "First position" or "Upper second position". */
 export function formatPositionName(position: string): string {
-  const name = `${spellOutOrdinal(position)} position`;
-  return name[0].toUpperCase() + name.slice(1);
+  return capitalizeText(`${spellOutOrdinal(position)} position`);
 }
 
 /** Returns "First position" or "First position, extended back"; empty without a position. */
