@@ -1,3 +1,4 @@
+import { canOpenTier } from '../entitlement/accessPolicy';
 import { isCompletedOrDeferred, isStarted } from './lessonProgress';
 import type { LessonEntry, LessonStatus, PlayerLevel, ProgressByLessonId } from './types';
 
@@ -11,7 +12,7 @@ export interface CourseState {
 
 /** The Pro lock comes first: it applies at every level, and to completed lessons too. */
 export function getLessonStatus(lesson: LessonEntry, course: CourseState): LessonStatus {
-  if (lesson.tier === 'pro' && !course.isPro) {
+  if (!canOpenTier(lesson.tier, course.isPro)) {
     return 'proLocked';
   }
   if (course.progressByLessonId[lesson.id]?.status === 'completed') {

@@ -1,4 +1,8 @@
-import { addDays, differenceInCalendarDays, formatISO, parseISO, startOfISOWeek } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+import { formatLocalDate, shiftLocalDate } from '../time/localDate';
 
 const DAYS_PER_WEEK = 7;
 
@@ -20,8 +24,8 @@ export interface WeekDay {
  * is not over. So is one that reaches tomorrow, which happens after travelling west.
  */
 export function countStreakDays(ranges: readonly DateRange[], today: string): number {
-  const yesterday = shiftDate(today, -1);
-  const tomorrow = shiftDate(today, 1);
+  const yesterday = shiftLocalDate(today, -1);
+  const tomorrow = shiftLocalDate(today, 1);
   const dayCounts = ranges
     .filter(({ firstDate, lastDate }) => firstDate <= tomorrow && lastDate >= yesterday)
     .map(countRangeDays);
@@ -30,9 +34,9 @@ export function countStreakDays(ranges: readonly DateRange[], today: string): nu
 
 /** Lists the week that contains `today`, from Monday to Sunday. */
 export function listWeekDays(ranges: readonly DateRange[], today: string): WeekDay[] {
-  const monday = formatDate(startOfISOWeek(parseISO(today)));
+  const monday = formatLocalDate(startOfISOWeek(parseISO(today)));
   return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
-    const date = shiftDate(monday, dayIndex);
+    const date = shiftLocalDate(monday, dayIndex);
     const hasPractice = ranges.some((range) => range.firstDate <= date && date <= range.lastDate);
     return { date, isToday: date === today, hasPractice };
   });
@@ -40,12 +44,4 @@ export function listWeekDays(ranges: readonly DateRange[], today: string): WeekD
 
 function countRangeDays({ firstDate, lastDate }: DateRange): number {
   return differenceInCalendarDays(parseISO(lastDate), parseISO(firstDate)) + 1;
-}
-
-function shiftDate(date: string, dayCount: number): string {
-  return formatDate(addDays(parseISO(date), dayCount));
-}
-
-function formatDate(date: Date): string {
-  return formatISO(date, { representation: 'date' });
 }
