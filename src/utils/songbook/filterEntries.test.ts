@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listFacetOptions } from './facetOptions';
 import { createSearchIndex, EMPTY_FILTER, filterEntries } from './filterEntries';
