@@ -15,7 +15,8 @@ export interface AnalyzedPart {
   error?: string;
 }
 
-export type ImportAnalysis = { parts: AnalyzedPart[]; defaultPartIndex: number } | { error: string };
+export type ImportAnalysis =
+  { parts: AnalyzedPart[]; defaultPartIndex: number } | { error: string };
 
 export async function analyzeFile(filePath: string): Promise<ImportAnalysis> {
   const result = await openScoreFile(readFileSync(filePath));

@@ -27,7 +27,12 @@ export async function printEvaluation(directory: string): Promise<void> {
 
   const sources = [...new Set(results.map((result) => result.source))];
   printTable('Import', [
-    ...sources.map((source) => summarizeResults(source, results.filter((result) => result.source === source))),
+    ...sources.map((source) =>
+      summarizeResults(
+        source,
+        results.filter((result) => result.source === source),
+      ),
+    ),
     summarizeResults('All', results),
   ]);
   printTable('Import differences', results.flatMap(listDifferences));
@@ -54,10 +59,14 @@ async function evaluateSource(expectedPath: string): Promise<FileResult[]> {
 function summarizeResults(source: string, results: readonly FileResult[]): TableRow {
   const comparisons = results.flatMap((result) => result.comparisons);
   const listMatches = (hasExpectedNotes: boolean): boolean[] =>
-    comparisons.filter((part) => part.hasExpectedNotes === hasExpectedNotes).map((part) => part.isMatch);
+    comparisons
+      .filter((part) => part.hasExpectedNotes === hasExpectedNotes)
+      .map((part) => part.isMatch);
   return {
     Source: source,
-    'Files that import, validate and engrave': formatPassCount(results.map((result) => result.ideaFailures.length === 0)),
+    'Files that import, validate and engrave': formatPassCount(
+      results.map((result) => result.ideaFailures.length === 0),
+    ),
     'Parts with the expected notes': formatPassCount(listMatches(true)),
     'Other parts with the expected count': formatPassCount(listMatches(false)),
   };
@@ -68,6 +77,11 @@ function formatPassCount(outcomes: readonly boolean[]): string {
 }
 
 function listDifferences({ fileName, comparisons, ideaFailures }: FileResult): TableRow[] {
-  const mismatches = comparisons.filter((part) => !part.isMatch).map((part) => `notes of "${part.name}" differ`);
-  return [...mismatches, ...ideaFailures].map((message) => ({ File: fileName, Difference: message }));
+  const mismatches = comparisons
+    .filter((part) => !part.isMatch)
+    .map((part) => `notes of "${part.name}" differ`);
+  return [...mismatches, ...ideaFailures].map((message) => ({
+    File: fileName,
+    Difference: message,
+  }));
 }

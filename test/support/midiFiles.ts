@@ -59,7 +59,10 @@ function encodeVariableLength(value: number): number[] {
 }
 
 function encodeUnsigned(value: number, byteCount: number): number[] {
-  return Array.from({ length: byteCount }, (_, index) => (value >> (8 * (byteCount - 1 - index))) & 0xff);
+  return Array.from(
+    { length: byteCount },
+    (_, index) => (value >> (8 * (byteCount - 1 - index))) & 0xff,
+  );
 }
 
 function encodeAscii(text: string): number[] {

@@ -63,7 +63,9 @@ export function encodeUtf8(text: string): Uint8Array {
 
 /** Returns a one-part MusicXML file for a melody whose measures are separated by " | ". */
 export function createMusicXmlFile(melody: string, header = ''): Uint8Array {
-  return encodeUtf8(formatScoreXml([{ measures: melody.split(' | ').map(formatNotesXml) }], header));
+  return encodeUtf8(
+    formatScoreXml([{ measures: melody.split(' | ').map(formatNotesXml) }], header),
+  );
 }
 
 export function createZipFile(entries: Record<string, string | Uint8Array>): Promise<Uint8Array> {

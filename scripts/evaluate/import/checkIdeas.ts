@@ -2,7 +2,12 @@ import { readFileSync } from 'node:fs';
 
 import { importPart, openScoreFile } from '@/services/import/scoreFile';
 import { createDraftScore, createIdeaScore } from '@/utils/arrangement/createIdeaScore';
-import { applyRangeFix, canApplyRangeFix, listOutOfRangeIndices, RANGE_FIXES } from '@/utils/arrangement/range';
+import {
+  applyRangeFix,
+  canApplyRangeFix,
+  listOutOfRangeIndices,
+  RANGE_FIXES,
+} from '@/utils/arrangement/range';
 import type { Melody } from '@/utils/arrangement/types';
 import { validateScore } from '@/utils/music/validateScore';
 import { engraveScore } from '@/utils/notation/createEngraver';
@@ -39,7 +44,9 @@ function assertPlayable(melody: Melody): void {
   const fixedMelodies =
     listOutOfRangeIndices(melody.notes).length === 0
       ? [melody]
-      : RANGE_FIXES.filter((fix) => canApplyRangeFix(melody, fix)).map((fix) => applyRangeFix(melody, fix));
+      : RANGE_FIXES.filter((fix) => canApplyRangeFix(melody, fix)).map((fix) =>
+          applyRangeFix(melody, fix),
+        );
   engraveScore(createDraftScore(melody), STAFF_WIDTH_POINTS);
   for (const fixedMelody of fixedMelodies) {
     const score = createIdeaScore(createDraftScore(fixedMelody), IDEA_DETAILS);

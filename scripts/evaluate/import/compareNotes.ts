@@ -38,13 +38,16 @@ export async function compareParts(
       const notes = parts[index]?.notes ?? [];
       const expectedNotes = expected.notes ?? expected.polyphonic_notes;
       const isMatch =
-        notes.length === expected.note_count && (!expectedNotes || areNotesEqual(notes, expectedNotes));
+        notes.length === expected.note_count &&
+        (!expectedNotes || areNotesEqual(notes, expectedNotes));
       return { name: expected.name, hasExpectedNotes: expectedNotes !== undefined, isMatch };
     });
 }
 
 function areNotesEqual(notes: AnalyzedPart['notes'], expectedNotes: ExpectedNote[]): boolean {
-  const values = sortNotes(notes.map((note) => [note.midi, note.startBeat, note.durationBeats])).flat();
+  const values = sortNotes(
+    notes.map((note) => [note.midi, note.startBeat, note.durationBeats]),
+  ).flat();
   return sortNotes(expectedNotes)
     .flat()
     .every((expectedValue, index) => Math.abs(expectedValue - values[index]) < BEAT_EPSILON);

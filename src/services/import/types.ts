@@ -1,6 +1,5 @@
 import type { CooperativeTask, SourcePart } from '@/utils/arrangement/types';
 
-
 export interface PartSummary {
   /** As written in the file; may be empty. */
   name: string;

@@ -10,13 +10,13 @@ import { selectTopLine } from './selectTopLine';
 import type { Arrangement, NotatedPart, SourceMeasure, SourceNote } from './types';
 
 /** Divisions of a quarter note that written rhythms use, simplest first. */
-const BEAT_DIVISIONS = [1, 2, 4, 3, 8, 6, 5, 16, 12, 7, 10, 24];
+const BEAT_DIVISIONS = [1, 2, 4, 3, 8, 6, 5, 16, 12, 7, 9, 10, 24, 32];
 /** Sibelius writes a triplet eighth as 85 of 256 divisions, and the error adds up over a bar. */
 const ROUNDING_TOLERANCE_BEATS = 0.008;
 /** Any other position moves to the nearest 64th note. */
 const FALLBACK_BEAT_DIVISION = 16;
-/** A 64th-note triplet. */
-const MIN_NOTE_BEATS = 1 / 24;
+/** A 128th note, the shortest that is engraved. */
+const MIN_NOTE_BEATS = 1 / 32;
 /** A staff with a smaller share of the part's notes is an ossia or a stray, not the melody. */
 const MIN_STAFF_NOTE_FRACTION = 0.15;
 
@@ -75,10 +75,16 @@ function snapMeasure(measure: SourceMeasure): SourceMeasure {
 
 function snapBeat(beat: number): number {
   const division =
-    BEAT_DIVISIONS.find(
-      (count) => Math.abs(Math.round(beat * count) / count - beat) < ROUNDING_TOLERANCE_BEATS,
-    ) ?? FALLBACK_BEAT_DIVISION;
+    findBeatDivision(beat, BEAT_EPSILON) ??
+    findBeatDivision(beat, ROUNDING_TOLERANCE_BEATS) ??
+    FALLBACK_BEAT_DIVISION;
   return Math.round(beat * division) / division;
+}
+
+function findBeatDivision(beat: number, toleranceBeats: number): number | undefined {
+  return BEAT_DIVISIONS.find(
+    (division) => Math.abs(Math.round(beat * division) / division - beat) < toleranceBeats,
+  );
 }
 
 function isWritable(note: SourceNote): boolean {

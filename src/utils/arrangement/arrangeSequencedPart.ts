@@ -1,5 +1,6 @@
 import { computeMedian } from '../math/statistics';
-import type { KeyChange } from '../music/types';
+import { getBarDurationBeats } from '../music/bars';
+import type { KeyChange, MeterChange } from '../music/types';
 import { createBarredMelody, type SourceLine } from './createBarredMelody';
 import { estimateKeySig } from './estimateKeySig';
 import { DEFAULT_KEY_SIG, DEFAULT_TIME_SIG } from './melody';
@@ -18,7 +19,10 @@ const CHORD_SPREAD_SEC = 0.07;
 /** Keyboard legato holds a key for up to about 150 ms after the next is struck. */
 const LEGATO_OVERLAP_SEC = 0.2;
 
-export async function arrangeSequencedPart(part: SequencedPart, task: CooperativeTask): Promise<Arrangement | null> {
+export async function arrangeSequencedPart(
+  part: SequencedPart,
+  task: CooperativeTask,
+): Promise<Arrangement | null> {
   if (part.notes.length === 0) {
     return null;
   }
@@ -37,9 +41,8 @@ export async function arrangeSequencedPart(part: SequencedPart, task: Cooperativ
       ? await findFreeRhythm(line, quartersPerMinute, task)
       : {
           notes: quantizeToGrid(line, meterChanges, timing),
-          pickupBeats: 0,
           quartersPerMinute,
-          meterChanges,
+          ...extractPickup(meterChanges),
         };
   const { melody, omittedRestBarCount } = createBarredMelody({
     ...rhythm,
@@ -70,7 +73,11 @@ function findPrevailingTempo({ notes, tempoChanges }: SequencedPart): number {
   return computeMedian(tempos);
 }
 
-async function findFreeRhythm(line: readonly SourceNote[], fileQuartersPerMinute: number, task: CooperativeTask): Promise<Rhythm> {
+async function findFreeRhythm(
+  line: readonly SourceNote[],
+  fileQuartersPerMinute: number,
+  task: CooperativeTask,
+): Promise<Rhythm> {
   const secondsPerQuarter = 60 / fileQuartersPerMinute;
   const { notes, pickupBeats, quartersPerMinute, timeSig } = await quantizeFreeRhythmAsync(
     line.map(({ midi, startBeat, durationBeats }) => ({
@@ -78,9 +85,19 @@ async function findFreeRhythm(line: readonly SourceNote[], fileQuartersPerMinute
       onsetSec: startBeat * secondsPerQuarter,
       offsetSec: (startBeat + durationBeats) * secondsPerQuarter,
     })),
- task,
+    task,
   );
   return { notes, pickupBeats, quartersPerMinute, meterChanges: [{ startBeat: 0, timeSig }] };
+}
+
+/** MIDI has no pickup, so notation programs export one as a single short bar in its own meter. */
+function extractPickup(meterChanges: MeterChange[]): Pick<Rhythm, 'pickupBeats' | 'meterChanges'> {
+  const [opening, next, ...laterChanges] = meterChanges;
+  const openingBeats = getBarDurationBeats(opening.timeSig);
+  if (next?.startBeat !== openingBeats || openingBeats >= getBarDurationBeats(next.timeSig)) {
+    return { pickupBeats: 0, meterChanges };
+  }
+  return { pickupBeats: openingBeats, meterChanges: [{ ...next, startBeat: 0 }, ...laterChanges] };
 }
 
 /** Sequencers write C major when no key was set, so that signature alone is not trusted. */

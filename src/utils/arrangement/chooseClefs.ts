@@ -23,6 +23,8 @@ const CLEF_RANGES: Readonly<Record<Clef, { minMidi: number; maxMidi: number; not
 const CLEFS: readonly Clef[] = ['bass', 'tenor', 'treble'];
 /** One or two high notes are easier on ledger lines than behind a clef change. */
 const CLEF_CHANGE_COST = 6;
+/** For opening in any clef but bass. Below CLEF_CHANGE_COST, so that no change falls on beat 0. */
+const OPENING_CLEF_COST = 3;
 
 /** Chooses a clef for each bar, with few ledger lines and few changes. The first is at beat 0. */
 export function chooseClefs(melody: Melody): ClefChange[] {
@@ -33,7 +35,7 @@ export function chooseClefs(melody: Melody): ClefChange[] {
   }
 
   let paths: ClefPath[] = CLEFS.map((clef) => ({
-    cost: 0,
+    cost: clef === 'bass' ? 0 : OPENING_CLEF_COST,
     change: { startBeat: 0, clef },
     previous: null,
   }));

@@ -81,12 +81,12 @@ function listSourceBars({ notes, pickupBeats, meterChanges }: SourceLine): Bar[]
 
 function markKeptBars(bars: readonly Bar[], notes: readonly SourceNote[]): boolean[] {
   const isBarKept = bars.map(() => false);
-  notes.forEach((note, index) => {
-    const restBarCount = index === 0 ? 0 : MAX_REST_BAR_COUNT;
-    const firstIndex = Math.max(0, findBarIndex(bars, note.startBeat) - restBarCount);
+  const openingIndex = findBarIndex(bars, notes[0].startBeat);
+  for (const note of notes) {
+    const firstIndex = findBarIndex(bars, note.startBeat) - MAX_REST_BAR_COUNT;
     const lastIndex = findBarIndex(bars, getEndBeat(note) - 2 * BEAT_EPSILON);
-    isBarKept.fill(true, firstIndex, lastIndex + 1);
-  });
+    isBarKept.fill(true, Math.max(openingIndex, firstIndex), lastIndex + 1);
+  }
   return isBarKept;
 }
 

@@ -35,16 +35,16 @@ const TICKS_PER_BEAT = 12;
 /** Where in a beat an onset may fall, and how unusual each position is. */
 const PHASES = [
   { tick: 0, cost: 0 },
-  { tick: 6, cost: 0.7 },
+  { tick: 6, cost: 0.5 },
   { tick: 9, cost: 1.8 },
   { tick: 3, cost: 2.2 },
-  { tick: 4, cost: 2.4 },
-  { tick: 8, cost: 2.4 },
+  { tick: 4, cost: 2 },
+  { tick: 8, cost: 2 },
 ];
 /** An off-beat note that is held across the next beat. */
 const SYNCOPATION_COST = 2;
 /** Each beat with no onset; without it, doubling every note value would be free. */
-const EMPTY_BEAT_COST = 0.4;
+const EMPTY_BEAT_COST = 0.15;
 /** Beyond this a gap is a pause, whose length says little about the tempo. */
 const MAX_COSTED_EMPTY_BEAT_COUNT = 3;
 
@@ -58,17 +58,17 @@ const BEAT_PERIODS_SEC = Array.from(
 /** The tempo moves by at most one step per note. */
 const TEMPO_STEP_COST = 0.8;
 /** Per note and squared octave from the preferred tempo; settles half against double time. */
-const TEMPO_PRIOR_COST = 0.4;
-const PREFERRED_BEAT_PERIOD_SEC = 60 / 95;
+const TEMPO_PRIOR_COST = 0.9;
+const PREFERRED_BEAT_PERIOD_SEC = 60 / 88;
 const TEMPO_COSTS = BEAT_PERIODS_SEC.map(
   (periodSec) => TEMPO_PRIOR_COST * Math.log2(periodSec / PREFERRED_BEAT_PERIOD_SEC) ** 2,
 );
 
 /** Standard deviation of a played interval: a fixed part, and a part that grows with its length. */
 const INTERVAL_DEVIATION_SEC = 0.025;
-const INTERVAL_DEVIATION_FRACTION = 0.06;
+const INTERVAL_DEVIATION_FRACTION = 0.05;
 /** How far a path may trail the best one. */
-const BEAM_WIDTH_COST = 14;
+const BEAM_WIDTH_COST = 10;
 
 /**
  * Finds the rhythm and drifting tempo that best explain onsets played without a metronome, by a
@@ -123,7 +123,8 @@ function extendPathAtTempo(
 ): void {
   const tickSec = BEAT_PERIODS_SEC[tempoIndex] / TICKS_PER_BEAT;
   const playedTick = previous.tick + intervalSec / tickSec;
-  const deviationTicks = (INTERVAL_DEVIATION_SEC + INTERVAL_DEVIATION_FRACTION * intervalSec) / tickSec;
+  const deviationTicks =
+    (INTERVAL_DEVIATION_SEC + INTERVAL_DEVIATION_FRACTION * intervalSec) / tickSec;
   const stepCost = tempoIndex === previous.tempoIndex ? 0 : TEMPO_STEP_COST;
   const baseCost = previous.cost + stepCost + TEMPO_COSTS[tempoIndex];
 

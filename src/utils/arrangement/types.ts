@@ -89,4 +89,3 @@ export interface CooperativeTask {
   /** Reports `fraction` and lets the event loop run. Rejects when the task was cancelled. */
   yieldProgress(fraction: number): Promise<void>;
 }
-

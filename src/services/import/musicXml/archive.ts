@@ -28,7 +28,10 @@ const PROJECT_PATHS: readonly [RegExp, NotationProgram][] = [
 ];
 
 /** Returns the undecoded score document of a compressed MusicXML (.mxl) file. */
-export async function extractScoreXml(bytes: Uint8Array, task: CooperativeTask): Promise<Uint8Array> {
+export async function extractScoreXml(
+  bytes: Uint8Array,
+  task: CooperativeTask,
+): Promise<Uint8Array> {
   const archive = await JSZip.loadAsync(bytes);
   const program = PROJECT_PATHS.find(([path]) => archive.file(path).length > 0)?.[1];
   if (program) {

@@ -1,6 +1,11 @@
 import { assertBarCount, assertNoteCount } from '@/utils/arrangement/limits';
 import { countNotes } from '@/utils/arrangement/partNotes';
-import type { CooperativeTask, MeasureDirections, NotatedPart, SourceMeasure } from '@/utils/arrangement/types';
+import type {
+  CooperativeTask,
+  MeasureDirections,
+  NotatedPart,
+  SourceMeasure,
+} from '@/utils/arrangement/types';
 
 import { ImportError } from '../importProblem';
 import { isCelloPart } from '../parts';
@@ -21,7 +26,10 @@ interface PartSource {
 }
 
 /** Opens an uncompressed partwise or timewise MusicXML document. */
-export async function openMusicXmlFile(bytes: Uint8Array, task: CooperativeTask): Promise<ScoreFile> {
+export async function openMusicXmlFile(
+  bytes: Uint8Array,
+  task: CooperativeTask,
+): Promise<ScoreFile> {
   const xml = decodeXml(bytes);
   const index = await indexDocument(xml, task);
   const { title, composer, instrumentsByPartId } = readHeader(parseXmlFragment(index.headerXml));

@@ -1,0 +1,204 @@
+import {
+  formatMelody,
+  getImportedValue,
+  importDefaultPart,
+} from '../../../test/support/importParts';
+import {
+  encodeUtf8,
+  formatNotesXml,
+  formatNoteXml,
+  formatScoreXml,
+} from '../../../test/support/musicXmlFiles';
+import { listBars } from '../music/bars';
+
+const REPEAT_START = '<barline location="left"><repeat direction="forward"/></barline>';
+const REPEAT_END = '<barline><repeat direction="backward"/></barline>';
+const FINAL_BARLINE = '<barline><bar-style>light-heavy</bar-style></barline>';
+
+const formatEnding = (number, type) =>
+  `<barline><ending number="${number}" type="${type}"/></barline>`;
+const formatSlur = (type) => `<notations><slur type="${type}"/></notations>`;
+const formatClef = (sign, line) =>
+  `<attributes><clef><sign>${sign}</sign><line>${line}</line></clef></attributes>`;
+const formatBar = (name) => formatNoteXml(name, 4);
+
+const arrangeXml = async (xml) => getImportedValue(await importDefaultPart(encodeUtf8(xml)));
+const arrangeMeasures = (...measures) => arrangeXml(formatScoreXml([{ measures }]));
+const listPitches = ({ melody }) => melody.notes.map((note) => note.spelling).join(' ');
+const listBarLengths = ({ melody }) => listBars(melody).map((bar) => bar.durationBeats);
+
+describe('playing order', () => {
+  test('a repeat with two endings is written out', async () => {
+    const arrangement = await arrangeMeasures(
+      formatBar('C3'),
+      formatEnding(1, 'start') + formatBar('D3'),
+      formatBar('E3') + formatEnding(1, 'stop') + REPEAT_END,
+      formatEnding(2, 'start') + formatBar('F3') + formatEnding(2, 'discontinue'),
+    );
+
+    expect(listPitches(arrangement)).toBe('C3 D3 E3 C3 F3');
+  });
+
+  test('a D.C. returns to the start of its own movement', async () => {
+    const arrangement = await arrangeMeasures(
+      formatBar('C3') + FINAL_BARLINE,
+      `${formatBar('D3')}<sound fine="yes"/>${FINAL_BARLINE}`,
+      `${formatBar('E3')}<sound dacapo="yes"/>`,
+      formatBar('F3'),
+    );
+
+    expect(listPitches(arrangement)).toBe('C3 D3 E3 D3 F3');
+  });
+
+  test('a tempo and a jump in the top part apply to the cello', async () => {
+    const arrangement = await arrangeXml(
+      formatScoreXml([
+        {
+          name: 'Violin',
+          measures: [`<sound tempo="54"/>${formatBar('E5')}<sound dacapo="yes"/>`],
+        },
+        { name: 'Cello', measures: [formatBar('C3')] },
+      ]),
+    );
+
+    expect(listPitches(arrangement)).toBe('C3 C3');
+    expect(arrangement.melody.quartersPerMinute).toBe(54);
+  });
+
+  test('a repeat restores the key of its first bar', async () => {
+    const keyChange = '<attributes><key><fifths>2</fifths></key></attributes>';
+
+    const { melody } = await arrangeMeasures(
+      formatBar('C3'),
+      keyChange + formatBar('D3') + REPEAT_END,
+    );
+
+    expect(melody.keyChanges.map(({ startBeat, keySig }) => [startBeat, keySig])).toEqual([
+      [4, 'D'],
+      [8, 'C'],
+      [12, 'D'],
+    ]);
+  });
+});
+
+describe('bars', () => {
+  test('a short first measure is a pickup without implicit="yes"', async () => {
+    const { melody } = await arrangeMeasures(formatNoteXml('G2'), formatBar('C3'));
+
+    expect(melody.pickupBeats).toBe(1);
+  });
+
+  test('a bar that a repeat sign splits is joined', async () => {
+    const arrangement = await arrangeMeasures(
+      formatNoteXml('G2'),
+      formatNoteXml('C3', 3) + REPEAT_END,
+      REPEAT_START + formatNoteXml('D3'),
+      formatBar('E3'),
+    );
+
+    expect(listBarLengths(arrangement)).toEqual([1, 4, 4, 4]);
+  });
+
+  test('later barlines stay in place after an overfull measure', async () => {
+    const arrangement = await arrangeMeasures(formatNotesXml('C3:4 D3:2'), formatBar('E3'));
+
+    expect(listBarLengths(arrangement)).toEqual([4, 2, 4]);
+  });
+
+  test('an additive meter change is summed', async () => {
+    const meter =
+      '<attributes><time><beats>3+2</beats><beat-type>8</beat-type></time></attributes>';
+
+    const { melody } = await arrangeMeasures(formatBar('C3'), meter + formatNoteXml('D3', 2.5));
+
+    expect(melody.meterChanges).toEqual([{ startBeat: 4, timeSig: '5/8' }]);
+  });
+
+  test('opening bars of rest are dropped and long rests shortened', async () => {
+    const rests = new Array(6).fill(formatBar('r'));
+
+    const { melody, changes } = await arrangeMeasures(
+      ...rests,
+      formatNotesXml('r C3:3'),
+      ...rests,
+      formatBar('D3'),
+    );
+
+    expect(formatMelody(melody.notes)).toBe('r C3:3 r:16 D3:4');
+    expect(changes.omittedRestBarCount).toBe(8);
+  });
+
+  test('triplets rounded to whole divisions become exact', async () => {
+    const xml = formatScoreXml([{ measures: [formatNotesXml('C3 D3 E3')] }])
+      .replace('<divisions>12', '<divisions>256')
+      .replaceAll('<duration>12', '<duration>85');
+
+    expect(formatMelody((await arrangeXml(xml)).melody.notes)).toBe('C3:0.333 D3:0.333 E3:0.333');
+  });
+});
+
+describe('one line', () => {
+  test('a chord keeps its top note and counts the others', async () => {
+    const { melody, changes } = await arrangeMeasures(formatNotesXml('G2+D3+B3:2 A3:2'));
+
+    expect(formatMelody(melody.notes)).toBe('B3:2 A3:2');
+    expect(changes.omittedNoteCount).toBe(2);
+  });
+
+  test('a moving lower voice does not interrupt a held note', async () => {
+    const backup = '<backup><duration>48</duration></backup>';
+
+    const { melody } = await arrangeMeasures(
+      formatBar('A3') + backup + formatNotesXml('r D3 E3 F3'),
+    );
+
+    expect(formatMelody(melody.notes)).toBe('A3:4');
+  });
+
+  test('the lower staff does not fill the rests of the upper one', async () => {
+    const measure =
+      formatNoteXml('C3', 1, '<staff>2</staff>') + formatNoteXml('E4', 3, '<staff>1</staff>');
+
+    expect(formatMelody((await arrangeMeasures(measure)).melody.notes)).toBe('r E4:3');
+  });
+});
+
+describe('markings', () => {
+  const listSlurs = ({ melody }) => melody.notes.map((note) => note.slur);
+
+  test('a slur on the lowest note of a chord passes to the top note', async () => {
+    const chord = formatNoteXml('G2', 1, formatSlur('start')) + formatNoteXml('D3', 1, '<chord/>');
+
+    const arrangement = await arrangeMeasures(
+      chord + formatNoteXml('E3') + formatNoteXml('F3', 1, formatSlur('stop')),
+    );
+
+    expect(listSlurs(arrangement)).toEqual(['start', 'continue', 'stop']);
+  });
+
+  test('a slur that never stops is dropped', async () => {
+    const arrangement = await arrangeMeasures(
+      formatNoteXml('C3', 1, formatSlur('start')) + formatNoteXml('D3'),
+    );
+
+    expect(listSlurs(arrangement)).toEqual([undefined, undefined]);
+  });
+
+  test('clef changes are kept', async () => {
+    const { melody } = await arrangeMeasures(
+      formatClef('F', 4) + formatBar('C3'),
+      formatClef('C', 4) + formatBar('E4'),
+    );
+
+    expect(melody.clefChanges).toEqual([
+      { startBeat: 0, clef: 'bass' },
+      { startBeat: 4, clef: 'tenor' },
+    ]);
+  });
+
+  test("a viola's alto clef is not kept", async () => {
+    expect(
+      (await arrangeMeasures(formatClef('C', 3) + formatBar('C3'))).melody.clefChanges,
+    ).toEqual([]);
+  });
+});

@@ -1,0 +1,50 @@
+import { createImportTask } from '@/services/import/importTask';
+import { findDefaultPartIndex } from '@/services/import/parts';
+import { importPart, type ImportResult, openScoreFile } from '@/services/import/scoreFile';
+import type { ScoreFile } from '@/services/import/types';
+import { listPartNotes } from '@/utils/arrangement/partNotes';
+import type { Arrangement, CooperativeTask, SourceNote } from '@/utils/arrangement/types';
+import { spellMidi } from '@/utils/music/spelling';
+
+export function getImportedValue<Value>(result: ImportResult<Value>): Value {
+  if (result.status === 'failed') {
+    throw new Error(`expected the import to succeed, got "${result.problem.kind}"`);
+  }
+  return result.value;
+}
+
+export async function openValidFile(bytes: Uint8Array): Promise<ScoreFile> {
+  return getImportedValue(await openScoreFile(bytes));
+}
+
+/** Opens a file and arranges its default part, as Import review does. */
+export async function importDefaultPart(
+  bytes: Uint8Array,
+  task?: CooperativeTask,
+): Promise<ImportResult<Arrangement>> {
+  const result = await openScoreFile(bytes, task);
+  return result.status === 'ok'
+    ? importPart(result.value, findDefaultPartIndex(result.value.parts), task)
+    : result;
+}
+
+/** Returns the notes of a part as the file has them, before any arrangement. */
+export async function readPartNotes(bytes: Uint8Array, partIndex = 0): Promise<SourceNote[]> {
+  const file = await openValidFile(bytes);
+  return listPartNotes(await file.readPart(partIndex, createImportTask()));
+}
+
+/** The inverse of `parseNotes`: "D3 r:0.5 F#3:2". */
+export function formatMelody(notes: readonly SourceNote[]): string {
+  const formatToken = (name: string, beats: number): string =>
+    `${name}:${Number(beats.toFixed(3))}`.replace(/:1$/, '');
+  let endBeat = 0;
+  return notes
+    .flatMap(({ midi, spelling = spellMidi(midi, 'C'), startBeat, durationBeats }) => {
+      const restBeats = startBeat - endBeat;
+      endBeat = startBeat + durationBeats;
+      const token = formatToken(spelling, durationBeats);
+      return Math.abs(restBeats) > 1e-6 ? [formatToken('r', restBeats), token] : token;
+    })
+    .join(' ');
+}
