@@ -3,8 +3,8 @@ import { type RefObject, useCallback, useEffect, useMemo, useRef, useState } fro
 import { type SharedValue, useAnimatedReaction, useReducedMotion } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Engraver } from '@/utils/notation/createEngraver';
 import { computeScrollInset } from '@/utils/notation/computeScrollInset';
+import { type Engraver, SYSTEM_BATCH_SIZE } from '@/utils/notation/createEngraver';
 
 interface SystemListProps {
   ref: RefObject<FlashListRef<number> | null>;
@@ -16,8 +16,6 @@ interface SystemListProps {
   onScrollBeginDrag: () => void;
 }
 
-/** More than a tablet's screen holds. */
-const SYSTEM_BATCH_SIZE = 12;
 const PREFETCH_SCREEN_COUNT = 1;
 
 /** Returns FlashList props that extend the list as it scrolls and keep the cursor in view. */

@@ -15,6 +15,9 @@ export const DEFAULT_NOTATION_OPTIONS: NotationOptions = {
   hasVerdictRow: true,
 };
 
+/** How many line breaks a view asks for at a time: more than a tablet's screen holds. */
+export const SYSTEM_BATCH_SIZE = 12;
+
 /** In staff units: the header and two bars of quarter notes, or one bar of sixteenths. */
 const PREFERRED_SYSTEM_WIDTH = 375;
 

@@ -28,6 +28,8 @@ const MAX_BEAM_SLOPE = 0.12;
 /** An even count, so that a level beam is among the slopes tried. */
 const BEAM_SLOPE_STEP_COUNT = 8;
 
+const LEDGER_LINE_OVERHANG = 2;
+
 interface EventSymbol {
   placed: BarEvent;
   staveNote: StaveNote;
@@ -60,7 +62,13 @@ function createStaveNote({ note, value, staff }: WrittenEvent): StaveNote {
   const pitch = note && TonalNote.get(note.spelling);
   const staveNote = new StaveNote(
     pitch
-      ? { keys: [`${pitch.letter}/${pitch.oct}`], duration, clef: staff.clef, auto_stem: true }
+      ? {
+          keys: [`${pitch.letter}/${pitch.oct}`],
+          duration,
+          clef: staff.clef,
+          auto_stem: true,
+          stroke_px: LEDGER_LINE_OVERHANG,
+        }
       : { keys: ['r/4'], duration: `${duration}r` },
   );
   if (note?.accidental) {

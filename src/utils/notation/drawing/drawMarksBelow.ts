@@ -1,6 +1,6 @@
 import { formatPitchClass } from '../../music/spelling';
 import { estimateLabelWidth, getLabelHeight, STAFF_HEIGHT } from '../metrics';
-import type { Bounds } from '../types';
+import type { Bounds, EngravedSign } from '../types';
 import { BELOW } from './types';
 import type { DrawnEvent, DrawnNote } from './types';
 
@@ -16,12 +16,19 @@ export function drawNoteNameRow(onsets: readonly DrawnNote[], bottom: number): n
   return onsets.length > 0 ? y : bottom;
 }
 
-/** Puts each mark just below the notes and marks that it spans, and returns the lowest baseline. */
-export function drawPositionMarks(events: readonly DrawnEvent[], systemWidth: number): number {
-  const obstacles: Omit<Bounds, 'top'>[] = events.map(({ bounds, edges }) => ({
-    ...bounds,
-    bottom: Math.max(bounds.bottom, edges[BELOW]),
-  }));
+/** Puts each mark just below whatever it spans, and returns the lowest baseline. */
+export function drawPositionMarks(
+  events: readonly DrawnEvent[],
+  signs: readonly EngravedSign[],
+  systemWidth: number,
+): number {
+  const obstacles: Omit<Bounds, 'top'>[] = [
+    ...events.map(({ bounds, edges }) => ({
+      ...bounds,
+      bottom: Math.max(bounds.bottom, edges[BELOW]),
+    })),
+    ...signs.map(({ x, drawing: { bounds } }) => ({ ...bounds, left: x, right: x + bounds.right })),
+  ];
   let lowestY = STAFF_HEIGHT;
   for (const { note, head, bar } of events) {
     if (!note?.positionMark) {

@@ -1,3 +1,4 @@
+import { clampValue } from '../../math/statistics';
 import { groupAdjacent } from '../groupAdjacent';
 import { NOTEHEAD_WIDTH } from '../metrics';
 import type { EngravedSign } from '../types';
@@ -51,11 +52,10 @@ export function drawSlurs(notes: readonly DrawnNote[], signs: readonly EngravedS
       return;
     }
     const side = chooseCurveSide(group);
-    const start = getAnchor(first, side);
     const end = getAnchor(last, side);
-    if (isOpenAtStart) {
-      start.x = Math.min(first.head.x - CONTINUATION_WIDTH, first.bounds.left);
-    }
+    const start = isOpenAtStart
+      ? getContinuationAnchor(first, side)
+      : getStartAnchor(first, side, end);
     if (isOpenAtEnd) {
       end.x = last.right;
     }
@@ -94,6 +94,24 @@ function getAnchor(note: DrawnNote, side: Side): Point {
     x: note.stemSide === side ? note.stemX : note.head.x,
     y: note.edges[side] + side * SLUR_CLEARANCE,
   };
+}
+
+/** Above a bare upward stem, a slur starts beside the stem, as nearly level as it can. */
+function getStartAnchor(note: DrawnNote, side: Side, end: Point): Point {
+  const anchor = getAnchor(note, side);
+  const hasBareStem = [2, 4].includes(note.event.value.denominator) && !note.note.isTiedToNext;
+  if (side === BELOW || note.stemSide === BELOW || !hasBareStem) {
+    return anchor;
+  }
+  return {
+    x: anchor.x + SLUR_CLEARANCE,
+    y: clampValue(end.y, anchor.y, (anchor.y + note.head.y) / 2),
+  };
+}
+
+function getContinuationAnchor(note: DrawnNote, side: Side): Point {
+  const x = Math.min(note.head.x - CONTINUATION_WIDTH, note.bounds.left);
+  return { x, y: getAnchor(note, side).y };
 }
 
 function listNoteObstacles(group: readonly DrawnNote[], side: Side): Point[] {

@@ -47,7 +47,7 @@ export function drawSystem(
   if (options.showFingers) top = drawFingerRow(onsets, top);
   top = drawHarmonicRow(onsets, top);
   if (options.showBows) top = drawBowRow(onsets, top);
-  if (options.showFingers) bottom = Math.max(bottom, drawPositionMarks(events, plan.width));
+  if (options.showFingers) bottom = Math.max(bottom, drawPositionMarks(events, signs, plan.width));
   if (options.showNoteNames) bottom = drawNoteNameRow(onsets, bottom);
   const cursorTop = top - CURSOR_PADDING;
   const cursorBottom = bottom + CURSOR_PADDING;

@@ -12,6 +12,9 @@ import type { Column, SystemPlan } from './types';
 /** A system is scaled down by at most this factor to keep a dense bar in one piece. */
 const MIN_WHOLE_BAR_SCALE = 0.87;
 
+/** A system that is less full than this takes another bar even if that needs tight spacing. */
+const SPARSE_SYSTEM_FRACTION = 0.6;
+
 /** Cost of a break inside a beam or tuplet, in staff units of imbalance between the parts. */
 const GROUP_BREAK_COST = 1000;
 
@@ -42,12 +45,10 @@ export function createSystemPlanner(
       return takeBarPart(pendingColumns, availableWidth);
     }
     const columns: Column[] = [];
-    let usedWidth = sumNaturalWidths(pendingColumns);
     do {
       columns.push(...pendingColumns);
       pendingColumns = measureNextBar();
-      usedWidth += sumNaturalWidths(pendingColumns);
-    } while (pendingColumns.length > 0 && usedWidth <= availableWidth);
+    } while (pendingColumns.length > 0 && canAppendBar(columns, pendingColumns, availableWidth));
     return columns;
   }
 
@@ -70,6 +71,16 @@ export function createSystemPlanner(
       endNoteIndex,
     };
   };
+}
+
+function canAppendBar(
+  columns: readonly Column[],
+  barColumns: readonly Column[],
+  availableWidth: number,
+): boolean {
+  const isSparse = sumNaturalWidths(columns) < SPARSE_SYSTEM_FRACTION * availableWidth;
+  const sumWidths = isSparse ? sumMinWidths : sumNaturalWidths;
+  return sumWidths(columns) + sumWidths(barColumns) <= availableWidth;
 }
 
 /** Removes and returns the first part of a bar that needs more than one system. */

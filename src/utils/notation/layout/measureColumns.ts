@@ -14,7 +14,8 @@ export const SIGN_GAP = 6;
 /** From the last sign of a group to the next note. */
 export const SIGN_CLEARANCE = 8;
 
-const NOTE_GAP = 4;
+/** Keeps the ledger lines of neighbouring notes apart. */
+const NOTE_GAP = 5;
 const LABEL_GAP = 2;
 const CHORD_GAP = 6;
 const WHOLE_NOTE_WIDTH = 18;

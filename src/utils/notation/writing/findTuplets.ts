@@ -47,14 +47,20 @@ function findTupletCount(cell: MeterCell, innerBeats: readonly number[]): number
   if (!cellValue) {
     return undefined;
   }
-  // A dotted cell divides in three without a tuplet.
-  const counts = TUPLET_COUNTS.filter((count) => !cellValue.isDotted || count % 3 !== 0);
+  const offsets = innerBeats.map((beat) => beat - cell.startBeat);
+  const counts = TUPLET_COUNTS.filter(
+    (count) =>
+      // A dotted cell divides in three without a tuplet.
+      !(cellValue.isDotted && count % 3 === 0) &&
+      // With no note on its main divisions, a tuplet belongs to a shorter cell.
+      offsets.some((offset) => isOnGrid(offset, getDuration(cell) / count)),
+  );
   const maxSubdivision = cell.beatCount === 1 ? MAX_SUBDIVISION : 1;
   for (let subdivision = 1; subdivision <= maxSubdivision; subdivision *= 2) {
     const matchingCount = counts.find((count) => {
       const gridBeats = getDuration(cell) / count / subdivision;
       const isPrintable = 2 * gridBeats > MIN_VALUE_BEATS;
-      return isPrintable && innerBeats.every((beat) => isOnGrid(beat - cell.startBeat, gridBeats));
+      return isPrintable && offsets.every((offset) => isOnGrid(offset, gridBeats));
     });
     if (matchingCount !== undefined) {
       return matchingCount;

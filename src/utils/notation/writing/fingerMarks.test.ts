@@ -1,0 +1,35 @@
+import { createPositionMarker, formatFingerMark } from './fingerMarks';
+
+it.each([
+  ['a closed finger', { finger: 3 }, '3'],
+  ['an open string', { finger: 0 }, '0'],
+  ['the thumb', { finger: 0, isThumb: true }, null],
+  ['a first finger extended back', { finger: 1, extension: 'backward' }, 'x1'],
+  ['a fourth finger extended forward', { finger: 4, extension: 'forward' }, 'x4'],
+  ['a finger that an extension does not move', { finger: 1, extension: 'forward' }, '1'],
+])('formats the mark for %s', (_, note, expectedMark) => {
+  expect(formatFingerMark(note)).toBe(expectedMark);
+});
+
+describe('position marks', () => {
+  const listMarks = (...placements) =>
+    placements
+      .map(([string, position, finger = 1]) => ({ string, position, finger }))
+      .map(createPositionMarker());
+
+  it('marks nothing in first position', () => {
+    expect(listMarks(['D', '1st'], ['A', '1st'])).toEqual([null, null]);
+  });
+
+  it('marks a shift and the return', () => {
+    expect(listMarks(['D', '4th'], ['D', '4th'], ['D', '1st'])).toEqual(['II 4th', null, '1st']);
+  });
+
+  it('marks a string crossing above first position', () => {
+    expect(listMarks(['D', '4th'], ['A', '4th'])).toEqual(['II 4th', 'I']);
+  });
+
+  it('defers a shift made on an open string to the next stopped note', () => {
+    expect(listMarks(['A', 'upper 2nd', 0], ['A', 'upper 2nd'])).toEqual([null, 'I 2nd']);
+  });
+});
