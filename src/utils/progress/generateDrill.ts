@@ -1,0 +1,117 @@
+import { addFingeringAndBowing } from '../fingering/addFingeringAndBowing';
+import { createSeededRandom } from '../math/random';
+import { createNote, createScore } from '../music/score';
+import type { Clef, Note, Score } from '../music/types';
+import { CLOSING_PHRASES, OPENING_PHRASES, type PhraseNote } from './drillPhrases';
+import { assignRoles, listLocationPlacements } from './drillRoles';
+import { selectDrillTargets } from './drillTargets';
+import type { LocationStatistics } from './intonation';
+import { getLocationKeySig } from './locationKey';
+
+interface Section {
+  startBeat: number;
+  keySig: string;
+  clef: Clef;
+  notes: Note[];
+}
+
+const DRILL_ID_PREFIX = 'drill-';
+/** Four sections of eight bars at this tempo last exactly two minutes. */
+const SECTION_COUNT = 4;
+const SECTION_BEATS = 32;
+const DRILL_TEMPO_BPM = 64;
+/** A4, the middle of the A string: the course teaches every note up to it before tenor clef. */
+const MAX_BASS_CLEF_MIDI = 69;
+/** E5, above the third ledger line of the tenor staff. */
+const MAX_TENOR_CLEF_MIDI = 76;
+
+/** `localDate` is YYYY-MM-DD. */
+export function getDrillId(localDate: string): string {
+  return DRILL_ID_PREFIX + localDate;
+}
+
+export function isDrillId(scoreId: string): boolean {
+  return scoreId.startsWith(DRILL_ID_PREFIX);
+}
+
+/**
+ * Writes the drill of `localDate` (YYYY-MM-DD) around the weakest locations, or returns null when
+ * none has been played enough. The date selects the phrases, so the tune changes from day to day.
+ */
+export function generateDrill(
+  locations: readonly LocationStatistics[],
+  localDate: string,
+): Score | null {
+  const targets = selectDrillTargets(locations).filter(
+    (target) => listLocationPlacements(target).length > 0,
+  );
+  if (targets.length === 0) {
+    return null;
+  }
+
+  const sections = selectPhrases(localDate).map((phrase, index) =>
+    createSection(phrase, targets[index % targets.length], locations, index * SECTION_BEATS),
+  );
+  const keyChanges = listChanges(sections, 'keySig');
+  const clefChanges = listChanges(sections, 'clef');
+  const openingClef = sections[0].clef;
+  const isMixedClef = clefChanges.length > 1 || openingClef === 'treble';
+
+  return addFingeringAndBowing(
+    createScore({
+      id: getDrillId(localDate),
+      title: 'Daily drill',
+      kind: 'exercise',
+      tier: 'pro',
+      tempo: DRILL_TEMPO_BPM,
+      clef: isMixedClef ? 'mixed' : openingClef,
+      clefChanges: isMixedClef
+        ? clefChanges.map(({ startBeat, clef }) => ({ startBeat, clef }))
+        : [],
+      keySig: sections[0].keySig,
+      keyChanges: keyChanges.slice(1).map(({ startBeat, keySig }) => ({ startBeat, keySig })),
+      notes: sections.flatMap((section) => section.notes),
+      createdAt: `${localDate}T00:00:00.000Z`,
+    }),
+  );
+}
+
+function createSection(
+  phrase: readonly PhraseNote[],
+  target: LocationStatistics,
+  locations: readonly LocationStatistics[],
+  startBeat: number,
+): Section {
+  const keySig = getLocationKeySig(target);
+  const notesByRole = assignRoles(target, locations, keySig);
+  const notes: Note[] = [];
+  let nextBeat = startBeat;
+  for (const { role, ...rhythm } of phrase) {
+    notes.push(createNote({ ...notesByRole[role], ...rhythm, startBeat: nextBeat }));
+    nextBeat += rhythm.durationBeats;
+  }
+  return { startBeat, keySig, clef: selectClef(target.midi), notes };
+}
+
+function selectClef(targetMidi: number): Clef {
+  if (targetMidi <= MAX_BASS_CLEF_MIDI) {
+    return 'bass';
+  }
+  return targetMidi <= MAX_TENOR_CLEF_MIDI ? 'tenor' : 'treble';
+}
+
+/** Returns the first section and each one whose `field` differs from the previous section's. */
+function listChanges(sections: readonly Section[], field: 'keySig' | 'clef'): Section[] {
+  return sections.filter((section, index) => section[field] !== sections[index - 1]?.[field]);
+}
+
+/** Each section is an opening phrase and a closing phrase; no phrase is used twice. */
+function selectPhrases(localDate: string): PhraseNote[][] {
+  const random = createSeededRandom(Number(localDate.replace(/-/g, '')));
+  const openingIndex = Math.floor(random() * OPENING_PHRASES.length);
+  const closingIndex = Math.floor(random() * CLOSING_PHRASES.length);
+  return Array.from({ length: SECTION_COUNT }, (_, index) => [
+    ...OPENING_PHRASES[(openingIndex + index) % OPENING_PHRASES.length],
+    ...CLOSING_PHRASES[(closingIndex + index) % CLOSING_PHRASES.length],
+  ]);
+}

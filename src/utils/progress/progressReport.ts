@@ -1,0 +1,35 @@
+import type { PracticeSession } from '../assessment/types';
+import { shiftLocalDate } from '../time/localDate';
+import { listDailyTotals, type DailyTotal } from './dailyTotals';
+import { analyzeIntonation, type LocationStatistics } from './intonation';
+import { listMistunedStrings, type MistunedString } from './openStrings';
+import { findTimingTendency, type TimingTendency } from './timingTendency';
+
+export const PROGRESS_DAY_COUNT = 30;
+
+export interface ProgressReport {
+  sessionCount: number;
+  locations: LocationStatistics[];
+  mistunedStrings: MistunedString[];
+  timingTendency: TimingTendency;
+  dailyTotals: DailyTotal[];
+}
+
+/** Returns the first day, as YYYY-MM-DD, of the report that ends on `lastDate`. */
+export function getFirstReportDate(lastDate: string): string {
+  return shiftLocalDate(lastDate, 1 - PROGRESS_DAY_COUNT);
+}
+
+/** `sessions` are those of the `PROGRESS_DAY_COUNT` days that end on `today` (YYYY-MM-DD). */
+export function createProgressReport(
+  sessions: readonly PracticeSession[],
+  today: string,
+): ProgressReport {
+  return {
+    sessionCount: sessions.length,
+    locations: analyzeIntonation(sessions),
+    mistunedStrings: listMistunedStrings(sessions),
+    timingTendency: findTimingTendency(sessions),
+    dailyTotals: listDailyTotals(sessions, today, PROGRESS_DAY_COUNT),
+  };
+}

@@ -1,0 +1,82 @@
+import { clampValue, computeMean, computeMedian } from '../math/statistics';
+import type { StringSamples } from './pitchSamples';
+
+interface OpenStringError {
+  meanCents: number;
+  standardErrorCents: number;
+}
+
+/** A generous bound on the scatter of an open string, whose pitch varies with bow weight. */
+const OPEN_STRING_SCATTER_CENTS = 12;
+/** An open-string error counts from this many standard errors. */
+const MIN_STANDARD_SCORE = 2.5;
+/** With no open string to go by, an error this large at every location may be the string's. */
+const MIN_SHARED_ERROR_CENTS = 5;
+
+/**
+ * Returns, for each practice session, the cents by which the tuning of one string moved the notes
+ * stopped on it. A session has its own estimate only when its open string clearly differs from
+ * the usual one, because an estimate from a few notes would add more error than it removes.
+ */
+export function estimateTuningErrors(sessionSamples: readonly StringSamples[]): number[] {
+  const usualOpenCents = measureOpenString(sessionSamples)?.meanCents ?? 0;
+  const usualError = estimateTuningError(sessionSamples);
+  return sessionSamples.map((samples) => {
+    const openError = measureOpenString([samples]);
+    const isUnusual = openError !== null && differsFrom(openError, usualOpenCents);
+    return isUnusual ? estimateTuningError([samples]) : usualError;
+  });
+}
+
+/**
+ * Returns the error that the stopped locations share, limited to what the open string explains.
+ * A player who corrects a flat string by ear is therefore not reported as playing sharp.
+ */
+function estimateTuningError(sessionSamples: readonly StringSamples[]): number {
+  const stoppedErrors = listStoppedErrors(sessionSamples);
+  const openError = measureOpenString(sessionSamples);
+  if (openError === null) {
+    return isSharedError(stoppedErrors) ? computeMedian(stoppedErrors) : 0;
+  }
+  if (stoppedErrors.length === 0 || !differsFrom(openError, 0)) {
+    return 0;
+  }
+  const limit = openError.meanCents + Math.sign(openError.meanCents) * openError.standardErrorCents;
+  return clampValue(computeMedian(stoppedErrors), Math.min(0, limit), Math.max(0, limit));
+}
+
+function measureOpenString(sessionSamples: readonly StringSamples[]): OpenStringError | null {
+  const errors = listErrors(sessionSamples, 0);
+  if (errors.length === 0) {
+    return null;
+  }
+  return {
+    meanCents: computeMean(errors),
+    standardErrorCents: OPEN_STRING_SCATTER_CENTS / Math.sqrt(errors.length),
+  };
+}
+
+function differsFrom({ meanCents, standardErrorCents }: OpenStringError, cents: number): boolean {
+  return Math.abs(meanCents - cents) > MIN_STANDARD_SCORE * standardErrorCents;
+}
+
+function isSharedError(stoppedErrors: readonly number[]): boolean {
+  return (
+    stoppedErrors.length > 1 &&
+    (stoppedErrors.every((cents) => cents >= MIN_SHARED_ERROR_CENTS) ||
+      stoppedErrors.every((cents) => cents <= -MIN_SHARED_ERROR_CENTS))
+  );
+}
+
+/** Returns the median error of each stopped location, so that no location outweighs another. */
+function listStoppedErrors(sessionSamples: readonly StringSamples[]): number[] {
+  const offsets = new Set(sessionSamples.flatMap((samples) => [...samples.keys()]));
+  offsets.delete(0);
+  return [...offsets].map((offset) => computeMedian(listErrors(sessionSamples, offset)));
+}
+
+function listErrors(sessionSamples: readonly StringSamples[], offset: number): number[] {
+  return sessionSamples
+    .flatMap((samples) => samples.get(offset) ?? [])
+    .map((result) => result.centsOff);
+}
