@@ -24,6 +24,8 @@ export function AppNavigator(): ReactElement {
           <Stack.Screen name="lesson/[lessonId]" />
           <Stack.Screen name="practice/[scoreId]" />
           <Stack.Screen name="summary/[sessionId]" />
+          <Stack.Screen name="review/[sessionId]" />
+          <Stack.Screen name="tune" />
           <Stack.Screen name="ideas" />
           <Stack.Screen name="import-review" />
           <Stack.Screen name="hum" />

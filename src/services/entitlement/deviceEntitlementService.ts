@@ -56,7 +56,9 @@ export function createDeviceEntitlementService(billing: StoreBillingModule): Ent
     if (purchases.some((purchase) => purchase.isPending)) {
       return { status: 'pending' };
     }
-    throw new Error(`The store reported a purchase, but none of ${productIds.join(', ')} is active`);
+    throw new Error(
+      `The store reported a purchase, but none of ${productIds.join(', ')} is active`,
+    );
   }
 
   return {
@@ -101,5 +103,9 @@ export function createDeviceEntitlementService(billing: StoreBillingModule): Ent
 }
 
 function isRegularOffer(offer: StoreOffer, product: StoreProduct): boolean {
-  return offer.productId === product.productId && (offer.basePlanId ?? null) === product.basePlanId && !offer.offerId;
+  return (
+    offer.productId === product.productId &&
+    (offer.basePlanId ?? null) === product.basePlanId &&
+    !offer.offerId
+  );
 }

@@ -52,7 +52,7 @@ export function createIdeaRepository(records: RecordStore): IdeaRepository {
     deleteIdea: (scoreId) => records.remove(ideaRecord, scoreId),
 
     async listIdeas() {
-      const list = await records.readMany(ideaSummaryDecoder, await records.listIds(ideaRecord));
+      const list = await records.readAll(ideaSummaryDecoder, (summary) => summary);
       list.values.sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
       return list;
     },

@@ -31,13 +31,25 @@ export interface RecordStore {
   /** Rejects a value that `read` would not accept. Keeps a copy of an invalid record that it replaces. */
   write<Value>(type: RecordType<Value>, value: Value, id?: string): Promise<void>;
   remove(type: RecordDecoder<unknown>, id?: string): Promise<void>;
-  /** Scans every key, so it must stay off the start-up path. */
-  listIds(type: RecordDecoder<unknown>): Promise<string[]>;
+  /** Scans every key, so it must stay off the start-up path. Only what `select` returns is retained. */
+  readAll<Value, Selection>(
+    type: RecordDecoder<Value>,
+    select: (value: Value) => Selection,
+  ): Promise<RecordList<Selection>>;
   removeAllExcept(retainedTypes: readonly RecordDecoder<unknown>[]): Promise<void>;
 }
 
 const KEY_PREFIX = 'endpin/';
 const QUARANTINE_PREFIX = `${KEY_PREFIX}unreadable/`;
+
+/** Bounds the memory that decoded records take while a whole collection is processed. */
+const BATCH_SIZE = 100;
+
+export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, batchIndex) =>
+    items.slice(batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE),
+  );
+}
 
 export function encodeEnvelope<Value>(type: RecordType<Value>, value: Value): Envelope {
   return { version: type.version, data: type.encode(value) };
@@ -58,6 +70,15 @@ export function createRecordStore(storage: KeyValueStore): RecordStore {
     return json === null ? null : parseRecord(type, json);
   }
 
+  async function readMany<Value>(
+    type: RecordDecoder<Value>,
+    ids: readonly string[],
+  ): Promise<RecordList<Value>> {
+    const results = await Promise.all(ids.map((id) => readRecord(type, id).catch(() => null)));
+    const values = results.filter((value) => value !== null);
+    return { values, unreadableCount: ids.length - values.length };
+  }
+
   async function listKeys(prefix: string): Promise<string[]> {
     return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   }
@@ -65,11 +86,7 @@ export function createRecordStore(storage: KeyValueStore): RecordStore {
   return {
     read: readRecord,
 
-    async readMany(type, ids) {
-      const results = await Promise.all(ids.map((id) => readRecord(type, id).catch(() => null)));
-      const values = results.filter((value) => value !== null);
-      return { values, unreadableCount: ids.length - values.length };
-    },
+    readMany,
 
     async write(type, value, id) {
       const key = getKey(type, id);
@@ -85,9 +102,14 @@ export function createRecordStore(storage: KeyValueStore): RecordStore {
 
     remove: (type, id) => storage.multiRemove([getKey(type, id)]),
 
-    async listIds(type) {
+    async readAll(type, select) {
       const prefix = getKey(type, '');
-      return (await listKeys(prefix)).map((key) => key.slice(prefix.length));
+      const ids = (await listKeys(prefix)).map((key) => key.slice(prefix.length));
+      const values = [];
+      for (const batch of splitIntoBatches(ids)) {
+        values.push(...(await readMany(type, batch)).values.map((value) => select(value)));
+      }
+      return { values, unreadableCount: ids.length - values.length };
     },
 
     async removeAllExcept(retainedTypes) {

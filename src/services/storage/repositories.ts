@@ -4,6 +4,7 @@ import type { Entitlement } from '@/utils/entitlement/types';
 import type { Score } from '@/utils/music/types';
 import type { UserPrefs } from '@/utils/prefs/userPrefs';
 
+import { type BackupRepository, createBackupRepository } from './backupRepository';
 import { createIdeaRepository, type IdeaRepository } from './ideaRepository';
 import type { KeyValueStore } from './keyValueStore';
 import { createRecordStore, type RecordStore, type RecordType } from './recordStore';
@@ -31,20 +32,23 @@ export interface Repositories {
   drill: SingletonRepository<Score>;
   sessions: SessionRepository;
   ideas: IdeaRepository;
+  backup: BackupRepository;
   /** Keeps only the entitlement cache and the import count. */
   deleteUserData(): Promise<void>;
 }
 
 export function createRepositories(storage: KeyValueStore): Repositories {
   const records = createRecordStore(storage);
+  const sessions = createSessionRepository(records);
   return {
     prefs: createSingletonRepository(records, prefsRecord),
     lessonProgress: createSingletonRepository(records, lessonProgressRecord),
     importCount: createSingletonRepository(records, importCountRecord),
     entitlement: createSingletonRepository(records, entitlementRecord),
     drill: createSingletonRepository(records, drillRecord),
-    sessions: createSessionRepository(records),
+    sessions,
     ideas: createIdeaRepository(records),
+    backup: createBackupRepository(records, sessions),
     deleteUserData: () => records.removeAllExcept([entitlementRecord, importCountRecord]),
   };
 }

@@ -1,5 +1,10 @@
 import type { SessionSummary } from '@/utils/assessment/types';
-import { type Activity, addSessionToActivity, EMPTY_ACTIVITY } from '@/utils/history/activity';
+import {
+  type Activity,
+  addSessionToActivity,
+  compareByStartTime,
+  EMPTY_ACTIVITY,
+} from '@/utils/history/activity';
 
 import type { RecordStore } from './recordStore';
 import { activityRecord, monthIndexRecord, monthListRecord, sessionRecord } from './sessionRecords';
@@ -46,7 +51,10 @@ export async function addToIndex(
 }
 
 export async function rebuildIndex(records: RecordStore): Promise<void> {
-  const { values } = await records.readMany(sessionRecord, await records.listIds(sessionRecord));
+  const { values } = await records.readAll(sessionRecord, (session) => ({
+    ...session,
+    noteResults: [],
+  }));
   await writeIndex(records, values, [], EMPTY_ACTIVITY);
 }
 
@@ -68,9 +76,7 @@ async function writeIndex(
     [...new Set([...indexedMonths, ...entriesByMonth.keys()])].sort(),
   );
 
-  const oldestFirst = [...sessions].sort((left, right) =>
-    left.startedAt < right.startedAt ? -1 : 1,
-  );
+  const oldestFirst = [...sessions].sort(compareByStartTime);
   await records.write(activityRecord, oldestFirst.reduce(addSessionToActivity, activity));
 }
 

@@ -22,7 +22,17 @@ export const EMPTY_ACTIVITY: Activity = { practiceDateRanges: [], lastSong: null
 /** More than the current streak and the current week can span. */
 const MAX_RANGE_COUNT = 8;
 
-/** Idempotent, so that a resumed session can be added again. */
+export function compareByStartTime(
+  left: { startedAt: string },
+  right: { startedAt: string },
+): number {
+  return Date.parse(left.startedAt) - Date.parse(right.startedAt);
+}
+
+/**
+ * Idempotent, so that a resumed session can be added again. Add a history oldest first: ranges
+ * beyond `MAX_RANGE_COUNT` are dropped, and cannot be joined by a session that arrives later.
+ */
 export function addSessionToActivity(activity: Activity, session: SessionSummary): Activity {
   const practiceDateRanges = addDate(activity.practiceDateRanges, session.localDate);
   if (session.scoreKind === 'exercise') {

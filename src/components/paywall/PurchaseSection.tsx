@@ -1,0 +1,39 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+
+import { usePlans } from '@/hooks/usePlans';
+import type { StoreActions } from '@/hooks/useStoreActions';
+import { TimeoutError } from '@/utils/async/withTimeout';
+
+import { Button } from '../ui/Button';
+import { LoadingState, StateMessage } from '../ui/StateMessage';
+import { PlanPicker } from './PlanPicker';
+import { StoreOutcomeNotice } from './StoreOutcomeNotice';
+
+export function PurchaseSection({ actions }: { actions: StoreActions }): ReactElement {
+  const plans = usePlans();
+
+  if (plans.status === 'loaded') {
+    return <PlanPicker plans={plans.value} actions={actions} />;
+  }
+  return (
+    <>
+      {plans.status === 'loading' ? (
+        <LoadingState label="Loading prices" />
+      ) : (
+        <StateMessage
+          icon={CloudOff}
+          title="Store unavailable"
+          message={
+            plans.error instanceof TimeoutError
+              ? 'The store took too long to answer. Your free lessons and pieces still work.'
+              : 'Check your connection. Your free lessons and pieces still work offline.'
+          }
+        >
+          <Button label="Try again" onPress={plans.retry} />
+        </StateMessage>
+      )}
+      <StoreOutcomeNotice outcome={actions.outcome} />
+    </>
+  );
+}

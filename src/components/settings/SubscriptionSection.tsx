@@ -1,0 +1,46 @@
+import { useRouter } from 'expo-router';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+
+import { useIsPro } from '@/hooks/useAccess';
+import { useStoreActions } from '@/hooks/useStoreActions';
+
+import { StoreOutcomeNotice } from '../paywall/StoreOutcomeNotice';
+import { Divider } from '../ui/Divider';
+import { ListRow } from '../ui/ListRow';
+import { ActionRow } from './ActionRow';
+import { SettingsSection } from './SettingsSection';
+
+export function SubscriptionSection(): ReactElement {
+  const router = useRouter();
+  const isPro = useIsPro();
+  const { runningAction, outcome, restorePurchases, openManage } = useStoreActions();
+
+  return (
+    <SettingsSection title="Subscription" notice={<StoreOutcomeNotice outcome={outcome} />}>
+      {isPro ? (
+        <ActionRow
+          title="Manage subscription"
+          subtitle="Endpin Pro is active."
+          icon={ExternalLink}
+          isRunning={runningAction === 'manage'}
+          onPress={openManage}
+        />
+      ) : (
+        <ListRow
+          title="Get Endpin Pro"
+          subtitle="The full course, songbook and unlimited imports."
+          onPress={() => router.navigate('/paywall')}
+        />
+      )}
+      <Divider />
+      <ActionRow
+        title="Restore purchases"
+        icon={RotateCcw}
+        isRunning={runningAction === 'restore'}
+        onPress={restorePurchases}
+      />
+    </SettingsSection>
+  );
+}
