@@ -23,6 +23,8 @@ const SHIFT_COST = 2.4;
 const SHIFT_COST_PER_SEMITONE = 0.18;
 /** The hand travels closed, so this applies to each end of a shift that is extended. */
 const EXTENDED_SHIFT_COST = 0.5;
+/** Applies instead where the extension only replaces one finger by its neighbour. */
+const NEEDLESS_EXTENSION_COST = 2;
 /** Added to a shift that directly follows another, which leaves the hand no time to arrive. */
 const CONSECUTIVE_SHIFT_COST = 1.5;
 /** Two different notes in a row with one finger, indexed by finger; the first slides best. */
@@ -121,11 +123,19 @@ function getShiftCost(from: Placement, to: Placement): number {
   return (
     SHIFT_COST +
     SHIFT_COST_PER_SEMITONE * Math.abs(semitones) +
-    (from.hand.extension ? EXTENDED_SHIFT_COST : 0) +
-    (to.hand.extension ? EXTENDED_SHIFT_COST : 0) +
+    getExtendedShiftCost(from) +
+    getExtendedShiftCost(to) +
     (isContrary ? CONTRARY_SHIFT_COST : 0) +
     (isUnguided ? UNGUIDED_SHIFT_COST : 0)
   );
+}
+
+function getExtendedShiftCost({ hand, finger, offset }: Placement): number {
+  if (!hand.extension || offset === 0) {
+    return 0;
+  }
+  const isOuterFinger = finger === 1 || (finger === 4 && hand.extension === 'forward');
+  return isOuterFinger ? EXTENDED_SHIFT_COST : NEEDLESS_EXTENSION_COST;
 }
 
 function getReshapeCost(from: Placement, to: Placement): number {

@@ -39,8 +39,8 @@ const MIN_MEAN_ERROR_CENTS = 8;
 /** Returns the statistics of each stopped location that was played, from the C string upward. */
 export function analyzeIntonation(sessions: readonly SessionResults[]): LocationStatistics[] {
   const allSamples = STRING_NAMES.flatMap((string) => collectLocationSamples(sessions, string));
-  const testedSamples = allSamples.filter(
-    ({ results, series }) => results.length >= MIN_NOTE_COUNT && series.length >= MIN_SESSION_COUNT,
+  const testedSamples = allSamples.filter(({ results, series }) =>
+    hasEnoughNotes(results.length, series.length),
   );
   const meanErrors = findSignificantErrors(testedSamples.map((samples) => samples.series));
   return allSamples.map((samples) =>
@@ -48,7 +48,11 @@ export function analyzeIntonation(sessions: readonly SessionResults[]): Location
   );
 }
 
-export function hasPitchBias({ status }: LocationStatistics): boolean {
+export function hasEnoughNotes(noteCount: number, sessionCount: number): boolean {
+  return noteCount >= MIN_NOTE_COUNT && sessionCount >= MIN_SESSION_COUNT;
+}
+
+export function hasPitchBias({ status }: Pick<LocationStatistics, 'status'>): boolean {
   return status === 'sharp' || status === 'flat';
 }
 

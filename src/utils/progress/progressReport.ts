@@ -8,7 +8,6 @@ import { findTimingTendency, type TimingTendency } from './timingTendency';
 export const PROGRESS_DAY_COUNT = 30;
 
 export interface ProgressReport {
-  sessionCount: number;
   locations: LocationStatistics[];
   mistunedStrings: MistunedString[];
   timingTendency: TimingTendency;
@@ -26,7 +25,6 @@ export function createProgressReport(
   today: string,
 ): ProgressReport {
   return {
-    sessionCount: sessions.length,
     locations: analyzeIntonation(sessions),
     mistunedStrings: listMistunedStrings(sessions),
     timingTendency: findTimingTendency(sessions),

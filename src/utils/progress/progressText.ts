@@ -3,6 +3,7 @@ import { formatPitchClass, formatSpokenName } from '../music/spelling';
 import { STRING_NAMES } from '../music/tuning';
 import { formatSignedInteger } from '../summary/text';
 import {
+  hasEnoughNotes,
   hasPitchBias,
   listPitchBiases,
   MIN_NOTE_COUNT,
@@ -60,9 +61,9 @@ export function describeLocation(location: LocationStatistics): string {
   if (status === 'inTune') {
     return 'Typically in tune.';
   }
-  return noteCount < MIN_NOTE_COUNT || sessionCount < MIN_SESSION_COUNT
-    ? `More playing is needed: at least ${MIN_NOTE_COUNT} clear notes over ${MIN_SESSION_COUNT} practice sessions.`
-    : 'More playing is needed: so far this could be chance.';
+  return hasEnoughNotes(noteCount, sessionCount)
+    ? 'More playing is needed: so far this could be chance.'
+    : `More playing is needed: at least ${MIN_NOTE_COUNT} clear notes over ${MIN_SESSION_COUNT} practice sessions.`;
 }
 
 export function describeSpread(location: LocationStatistics): string {

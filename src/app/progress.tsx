@@ -1,0 +1,80 @@
+import { useRouter } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+
+import { HistoryList } from '@/components/progress/HistoryList';
+import { ProgressOverview } from '@/components/progress/ProgressOverview';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { LoadingState, StateMessage } from '@/components/ui/StateMessage';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { useRecentSessions } from '@/hooks/useRecentSessions';
+import { useSessionHistory } from '@/hooks/useSessionHistory';
+import { PROGRESS_DAY_COUNT } from '@/utils/progress/progressReport';
+import { formatLocalDate } from '@/utils/time/localDate';
+
+export default function ProgressScreen(): ReactElement {
+  const router = useRouter();
+  const today = formatLocalDate(useCurrentDate());
+  const history = useSessionHistory();
+  const recentSessions = useRecentSessions(today);
+  const header = (
+    <ScreenHeader title="Your progress" subtitle={`Last ${PROGRESS_DAY_COUNT} days`} />
+  );
+  const hasHistory = history.sessions.length + history.unreadableCount > 0;
+
+  if (recentSessions.status === 'failed' || (!hasHistory && history.status === 'failed')) {
+    const retryLoading = (): void => {
+      history.loadNextPage();
+      recentSessions.retry();
+    };
+    return (
+      <Screen header={header}>
+        <StateMessage
+          icon={CircleAlert}
+          title="Couldn’t load your progress"
+          message="Your phone’s storage didn’t respond. Nothing has been changed or deleted."
+        >
+          <Button label="Try again" onPress={retryLoading} />
+        </StateMessage>
+      </Screen>
+    );
+  }
+
+  if (recentSessions.status === 'loading' || (!hasHistory && history.status === 'loading')) {
+    return (
+      <Screen header={header}>
+        <LoadingState label="Reading your practice" />
+      </Screen>
+    );
+  }
+
+  if (!hasHistory) {
+    return (
+      <Screen header={header}>
+        <StateMessage
+          icon={ChartLine}
+          title="Your progress starts here"
+          message="Play a lesson or a piece with the microphone on. After a few sessions you’ll see where each finger lands."
+        >
+          <Button label="Open the course" onPress={() => router.dismissTo('/course')} />
+          <Button
+            variant="secondary"
+            label="Choose a piece"
+            onPress={() => router.dismissTo('/songbook')}
+          />
+        </StateMessage>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} isScrollable={false} contentStyle={{ paddingHorizontal: 0 }}>
+      <HistoryList history={history} today={today}>
+        <ProgressOverview recentSessions={recentSessions.value} today={today} />
+      </HistoryList>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import { AppText } from '@/components/ui/AppText';
+import { Divider } from '@/components/ui/Divider';
+import { Notice } from '@/components/ui/Notice';
+import { Spinner } from '@/components/ui/Spinner';
+import type { SessionHistory } from '@/hooks/useSessionHistory';
+import { formatCount } from '@/utils/progress/progressText';
+
+import { SessionRow } from './SessionRow';
+
+interface HistoryListProps {
+  history: SessionHistory;
+  /** YYYY-MM-DD. */
+  today: string;
+  /** Scrolls with the list, above it. */
+  children: ReactNode;
+}
+
+export function HistoryList({ history, today, children }: HistoryListProps): ReactElement {
+  const { theme } = useUnistyles();
+  return (
+    <FlashList
+      testID="history-list"
+      data={history.sessions}
+      keyExtractor={(session) => session.id}
+      renderItem={({ item }) => <SessionRow session={item} today={today} />}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={
+        <>
+          {children}
+          <AppText variant="heading" role="heading" style={styles.heading}>
+            History
+          </AppText>
+        </>
+      }
+      ListFooterComponent={<HistoryStatus history={history} />}
+      onEndReached={history.status === 'loaded' ? history.loadNextPage : undefined}
+      // Anchoring to the first row would scroll the map away whenever its detail panel opens.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: theme.sizes.screenMargin }}
+    />
+  );
+}
+
+function HistoryStatus({ history }: { history: SessionHistory }): ReactElement {
+  const { status, unreadableCount, loadNextPage } = history;
+  return (
+    <View style={styles.status}>
+      {unreadableCount > 0 && (
+        <Notice
+          message={`${formatCount(unreadableCount, 'practice session')} couldn’t be read. Restoring a backup in Settings may help.`}
+        />
+      )}
+      {status === 'loading' && <Spinner />}
+      {status === 'failed' && (
+        <Notice
+          tone="error"
+          message="Couldn’t load more of your history."
+          action={{ label: 'Try again', onPress: loadNextPage }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  heading: { paddingTop: theme.spacing.xxl },
+  status: { gap: theme.spacing.md, paddingVertical: theme.spacing.lg },
+}));

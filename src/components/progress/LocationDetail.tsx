@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from '@/components/ui/AppText';
+import { formatFingerLabel } from '@/utils/fingering/labels';
+import { hasEnoughNotes, type LocationStatistics } from '@/utils/progress/intonation';
+import {
+  describeLocation,
+  describeSpread,
+  formatCount,
+  formatLocationName,
+} from '@/utils/progress/progressText';
+
+import { SpreadBar, SpreadScale } from './SpreadBar';
+
+export function LocationDetail({ location }: { location: LocationStatistics }): ReactElement {
+  const { noteCount, sessionCount } = location;
+  const counts = `${formatCount(noteCount, 'note')} in ${formatCount(sessionCount, 'session')}`;
+  return (
+    <View aria-live="polite" style={styles.panel}>
+      <View>
+        <AppText variant="bodyStrong">{formatLocationName(location)}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {[formatFingerLabel(location), counts].filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      <AppText variant="label">{describeLocation(location)}</AppText>
+      {hasEnoughNotes(noteCount, sessionCount) && (
+        <>
+          <View>
+            <SpreadBar location={location} />
+            <SpreadScale />
+          </View>
+          <AppText variant="caption" color="textSecondary">
+            {describeSpread(location)}
+          </AppText>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  panel: {
+    gap: theme.spacing.sm,
+    padding: theme.spacing.md,
+    borderRadius: theme.radii.field,
+    backgroundColor: theme.colors.surfaceMuted,
+  },
+}));

@@ -1,0 +1,26 @@
+import { parseISO } from 'date-fns/parseISO';
+import { useCallback } from 'react';
+
+import { useAppStore, useServices } from '@/context/ServicesProvider';
+import type { PracticeSession } from '@/utils/assessment/types';
+import { getFirstReportDate } from '@/utils/progress/progressReport';
+
+import { type AsyncValue, useAsyncValue } from './useAsyncValue';
+
+/**
+ * Loads the practice sessions of the report that ends on `lastDate` (YYYY-MM-DD), leaving out those
+ * from the ISO 8601 timestamp `startedBefore` onward.
+ */
+export function useRecentSessions(
+  lastDate: string,
+  startedBefore?: string,
+): AsyncValue<PracticeSession[]> {
+  const { repositories } = useServices();
+  const activity = useAppStore('sessions', (state) => state.activity);
+  const loadSessions = useCallback(async () => {
+    const startedSince = parseISO(getFirstReportDate(lastDate)).toISOString();
+    const page = await repositories.sessions.listSessions({ limit: Infinity, startedSince });
+    return page.sessions.filter(({ startedAt }) => !startedBefore || startedAt < startedBefore);
+  }, [repositories, lastDate, startedBefore]);
+  return useAsyncValue(loadSessions, activity);
+}

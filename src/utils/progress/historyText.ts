@@ -1,0 +1,37 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { SessionSummary } from '../assessment/types';
+import { shiftLocalDate } from '../time/localDate';
+import { formatPracticeTime } from './progressText';
+
+/** Returns "Yesterday · 2 min · 72 BPM". `today` is YYYY-MM-DD. */
+export function describeSessionTime(session: SessionSummary, today: string): string {
+  const lastDetail = session.isPartial ? 'stopped early' : `${session.tempo} BPM`;
+  const details = [formatDay(session.localDate, today), formatPracticeTime(session.durationSec)];
+  const hasLastDetail = session.isPartial || session.timingMode !== 'untimed';
+  return (hasLastDetail ? [...details, lastDetail] : details).join(' · ');
+}
+
+/** Returns "Pitch 86% · Timing 93%", leaving out a figure that was not assessed. */
+export function describeSessionResult({ pitchAccuracy, timingAccuracy }: SessionSummary): string {
+  const results = [
+    pitchAccuracy !== null && `Pitch ${Math.round(100 * pitchAccuracy)}%`,
+    timingAccuracy !== null && `Timing ${Math.round(100 * timingAccuracy)}%`,
+  ];
+  return results.filter(Boolean).join(' · ') || 'Too little was heard';
+}
+
+function formatDay(localDate: string, today: string): string {
+  if (localDate === today) {
+    return 'Today';
+  }
+  if (localDate === shiftLocalDate(today, -1)) {
+    return 'Yesterday';
+  }
+  const date = parseISO(localDate);
+  return format(
+    date,
+    date.getFullYear() === parseISO(today).getFullYear() ? 'EEE d MMM' : 'd MMM yyyy',
+  );
+}
