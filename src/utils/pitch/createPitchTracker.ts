@@ -1,39 +1,63 @@
-import { createDecimator } from './decimator';
+import { isCommonPeriod } from './commonPeriod';
+import { computeConfidence } from './confidence';
+import { createDecimator, CUTOFF_RATIO } from './decimator';
+import { fitHarmonics } from './harmonicFit';
 import { measureLevelDbfs } from './level';
+import { findPartials } from './partials';
+import { type RankedFit, rankFits } from './ranking';
 import { createSlidingWindow } from './slidingWindow';
+import { createSpectrumAnalyzer } from './spectrum';
 import { DEFAULT_CONFIDENCE_THRESHOLD, MIN_LEVEL_DBFS } from './thresholds';
 import type { PitchFrame, PitchTracker, PitchTrackerOptions } from './types';
-import { estimatePitch } from './yin';
+import { createCandidateFinder } from './yin';
 
+const HOPS_PER_FRAME = 4;
 /** 4096 samples at 44.1 kHz. */
 export const FRAME_DURATION_SEC = 4096 / 44_100;
 /** Nominal time between frames; rounding to whole samples changes it by under 1%. */
-export const FRAME_HOP_SEC = FRAME_DURATION_SEC / 4;
+export const FRAME_HOP_SEC = FRAME_DURATION_SEC / HOPS_PER_FRAME;
 
-const MAX_ANALYSIS_RATE_HZ = 44_100 / 4;
+/** A frame at this rate fills the FFT and keeps the harmonics up to 2.3 kHz. */
+const MAX_ANALYSIS_RATE_HZ = 44_100 / 8;
+const FFT_SIZE = 512;
+const MAX_BIN = Math.floor(CUTOFF_RATIO * FFT_SIZE);
 
+const MIN_SAMPLE_RATE_HZ = 4000;
+const MAX_SAMPLE_RATE_HZ = 768_000;
+
+/** Tracks one note from 45 Hz to 1 kHz. A frame depends only on the samples up to its end. */
 export function createPitchTracker({
   sampleRateHz,
   confidenceThreshold = DEFAULT_CONFIDENCE_THRESHOLD,
 }: PitchTrackerOptions): PitchTracker {
+  if (!(sampleRateHz >= MIN_SAMPLE_RATE_HZ && sampleRateHz <= MAX_SAMPLE_RATE_HZ)) {
+    throw new RangeError(
+      `sampleRateHz must be in [${MIN_SAMPLE_RATE_HZ}, ${MAX_SAMPLE_RATE_HZ}], got ${sampleRateHz}`,
+    );
+  }
   const factor = Math.ceil(sampleRateHz / MAX_ANALYSIS_RATE_HZ);
   const analysisRateHz = sampleRateHz / factor;
   const hopSize = Math.round(FRAME_HOP_SEC * analysisRateHz);
+  const windowSize = HOPS_PER_FRAME * hopSize;
   const decimator = createDecimator(factor, hopSize);
-  const windows = createSlidingWindow(4 * hopSize, hopSize);
+  const windows = createSlidingWindow(windowSize, hopSize);
+  const rankCandidates = createCandidateRanker(windowSize, analysisRateHz);
   let frameIndex = 0;
 
   function analyzeWindow(window: Float32Array): PitchFrame {
-    const centreIndex = frameIndex * hopSize + window.length / 2;
+    const centreIndex = frameIndex * hopSize + windowSize / 2;
     frameIndex += 1;
     const levelDbfs = measureLevelDbfs(window);
-    const { hz, confidence } = estimatePitch(window, analysisRateHz);
+    const ranking = rankCandidates(window);
+    const confidence = computeConfidence(ranking);
     const isConfident = confidence >= confidenceThreshold && levelDbfs >= MIN_LEVEL_DBFS;
+    const fit = isConfident ? ranking[0]?.fit : undefined;
     return {
       timeSec: (centreIndex * factor + decimator.delaySampleCount) / sampleRateHz,
-      hz: isConfident ? hz : null,
+      hz: fit?.hz ?? null,
       confidence,
       levelDbfs,
+      purity: fit?.purity ?? 0,
     };
   }
 
@@ -45,5 +69,30 @@ export function createPitchTracker({
       });
       return frames;
     },
+  };
+}
+
+/** The returned function takes consecutive windows and remembers the last ranking. */
+function createCandidateRanker(
+  windowSize: number,
+  analysisRateHz: number,
+): (window: Float32Array) => RankedFit[] {
+  const analyzeSpectrum = createSpectrumAnalyzer(windowSize, FFT_SIZE);
+  const findCandidates = createCandidateFinder();
+  const layout = {
+    binHz: analysisRateHz / FFT_SIZE,
+    maxBin: MAX_BIN,
+    paddingRatio: FFT_SIZE / windowSize,
+  };
+  let ranking: RankedFit[] = [];
+
+  return (window) => {
+    const partials = findPartials(analyzeSpectrum(window), layout);
+    const fits = findCandidates(partials)
+      .filter((candidateHz) => !isCommonPeriod(candidateHz, partials))
+      .map((candidateHz) => fitHarmonics(candidateHz, partials))
+      .filter((fit) => fit !== null);
+    ranking = rankFits(fits, ranking);
+    return ranking;
   };
 }

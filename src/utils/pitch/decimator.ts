@@ -3,7 +3,7 @@ import { createSlidingWindow } from './slidingWindow';
 /** Filter length in output samples. Aliases that fold below 0.4 of the output rate lose 30 dB or more. */
 const FILTER_SPAN = 8;
 /** The −6 dB point, as a fraction of the output rate. */
-const CUTOFF_RATIO = 0.42;
+export const CUTOFF_RATIO = 0.42;
 
 export interface Decimator {
   /** Index of the input sample on which output sample 0 is centred. */

@@ -6,8 +6,10 @@ export interface PitchFrame {
   hz: number | null;
   /** In [0, 1]. */
   confidence: number;
-  /** RMS level of the window. */
+  /** RMS level of the window below about 2.3 kHz, which leaves out the metronome click. */
   levelDbfs: number;
+  /** Share of the tonal sound that belongs to `hz`: near 1 for a lone note, 0 when `hz` is null. */
+  purity: number;
 }
 
 export interface PitchTrackerOptions {
