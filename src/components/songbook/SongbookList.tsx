@@ -1,0 +1,51 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useEffect, useRef } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
+import { StateMessage } from '@/components/ui/StateMessage';
+import type { ScoreEntry } from '@/utils/songbook/scoreEntry';
+
+import { SongbookRow } from './SongbookRow';
+
+interface SongbookListProps {
+  /** A new array scrolls the list to its top. */
+  entries: readonly ScoreEntry[];
+  onClearFilter: () => void;
+}
+
+function renderEntry({ item }: ListRenderItemInfo<ScoreEntry>): ReactElement {
+  return <SongbookRow entry={item} />;
+}
+
+export function SongbookList({ entries, onClearFilter }: SongbookListProps): ReactElement {
+  const listRef = useRef<FlashListRef<ScoreEntry>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [entries]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={(entry) => entry.id}
+      ItemSeparatorComponent={Divider}
+      ListEmptyComponent={
+        <StateMessage
+          icon={SearchX}
+          title="Nothing matches"
+          message="Try fewer words or filters. You can add your own music in My ideas."
+        >
+          <Button label="Show everything" variant="secondary" onPress={onClearFilter} />
+        </StateMessage>
+      }
+      // On by default; it would keep a visible row in place while the results around it change.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+    />
+  );
+}

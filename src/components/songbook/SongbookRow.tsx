@@ -1,0 +1,56 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from '@/components/ui/AppText';
+import { KeyTile } from '@/components/ui/KeyTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { ProBadge } from '@/components/ui/ProBadge';
+import { useAppStore } from '@/context/ServicesProvider';
+import { useIsPro } from '@/hooks/useAccess';
+import { convertScoreToPercent } from '@/utils/course/lessonProgress';
+import { canOpenTier } from '@/utils/entitlement/accessPolicy';
+import { formatKeyName } from '@/utils/music/keys';
+import { listEntryDetails } from '@/utils/songbook/facetOptions';
+import type { ScoreEntry } from '@/utils/songbook/scoreEntry';
+
+export function SongbookRow({ entry }: { entry: ScoreEntry }): ReactElement {
+  const router = useRouter();
+  const isLocked = !canOpenTier(entry.tier, useIsPro());
+  const bestScore = useAppStore('sessions', (state) => state.activity.bestScores[entry.id]);
+  const bestLabel = bestScore === undefined ? null : `Best ${convertScoreToPercent(bestScore)}%`;
+  const details = listEntryDetails(entry);
+  const spokenDetails = [
+    ...details,
+    formatKeyName(entry.keySig),
+    bestLabel,
+    isLocked && 'Needs Pro',
+  ];
+
+  const status = (
+    <View style={styles.status}>
+      {isLocked && <ProBadge />}
+      {bestLabel !== null && (
+        <AppText variant="captionStrong" isTabular>
+          {bestLabel}
+        </AppText>
+      )}
+    </View>
+  );
+
+  return (
+    <ListRow
+      title={entry.title}
+      subtitle={details.join(' · ')}
+      accessibilityLabel={[entry.title, ...spokenDetails].filter(Boolean).join(', ')}
+      leading={<KeyTile keySig={entry.keySig} />}
+      trailing={isLocked || bestLabel !== null ? status : undefined}
+      onPress={() => router.navigate(`/practice/${entry.id}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  status: { alignItems: 'flex-end', gap: theme.spacing.xs },
+}));
