@@ -38,7 +38,7 @@ steps:
       Music is written on five lines, the staff. D sits on the middle line and A on the top one.
       Each black note is a quarter note and lasts one beat. The zigzag is a rest, one silent beat.
       Upright lines group the beats into bars of four.
-    teaches: [clef:bass, meter:4/4, beats:1, rest]
+    teaches: [clef:bass, meter:4/4, beats:1, rest:1]
     example:
       abc: 'D, D, D, z | A, A, A, z |'
   - title: Check the two strings

@@ -21,6 +21,7 @@ steps:
     text: >-
       A small block sitting on the middle line is a half rest, two beats of silence. Count a rest as
       carefully as a note, and leave the bow still on the string while you wait.
+    teaches: [rest:2]
     example:
       abc: 'G,,2 z2 | D,2 z2 |'
   - title: Count it out

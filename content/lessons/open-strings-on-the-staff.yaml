@@ -22,20 +22,20 @@ steps:
   - title: Which string is this?
     text: Count the lines from the bottom.
     example:
-      abc: 'D, z z z |'
+      abc: 'D, D, D, D, |'
     question:
       choices: [C, G, D, A]
       answer: D
-      hint: The note is on the middle line. Think bottom, middle, top.
+      hint: The notes are on the middle line. Think bottom, middle, top.
       explanation: The middle line is D.
   - title: And this one?
-    text: Look at which line passes through the head of the note.
+    text: Look at which line passes through the heads of the notes.
     example:
-      abc: 'G,, z z z |'
+      abc: 'G,, G,, G,, G,, |'
     question:
       choices: [C, G, D, A]
       answer: G
-      hint: It is low, but it is still on the staff.
+      hint: They are low, but still on the staff.
       explanation: The bottom line is G. Only C needs ledger lines.
   - title: Read a whole bar
     text: Which strings are these, from left to right?

@@ -1,6 +1,14 @@
+import { subDays } from 'date-fns/subDays';
+
+import { listLessons } from '@/services/catalog/lessonCatalog';
+import type { PracticeSession } from '@/utils/assessment/types';
 import { createLessonProgress } from '@/utils/course/lessonProgress';
 import type { CourseState } from '@/utils/course/lessonStatus';
-import type { LessonEntry, LessonProgress, Tier } from '@/utils/course/types';
+import type { LessonEntry, LessonProgress } from '@/utils/course/types';
+import type { Tier } from '@/utils/music/types';
+import { formatLocalDate } from '@/utils/time/localDate';
+
+import { createTestSession } from './sessions';
 
 const UNIT_TIERS: Tier[] = ['free', 'free', 'pro'];
 const LESSONS_PER_UNIT = 3;
@@ -58,4 +66,26 @@ export function createTestCourse(
     isPro: false,
     ...overrides,
   };
+}
+
+/** Returns completed progress for the first lessons of the bundled course. */
+export function completeFirstLessons(lessonCount: number): LessonProgress[] {
+  return listLessons()
+    .slice(0, lessonCount)
+    .map(({ id }) => createCompletedProgress(id));
+}
+
+/** Returns one session of a bundled song for each of `dayCount` days, ending on `lastDate`. */
+export function createSongSessions(dayCount: number, lastDate = new Date()): PracticeSession[] {
+  return Array.from({ length: dayCount }, (_, dayIndex) => {
+    const date = subDays(lastDate, dayIndex);
+    return createTestSession({
+      scoreId: 'beethoven-ode-to-joy',
+      scoreTitle: 'Ode to Joy',
+      startedAt: date.toISOString(),
+      localDate: formatLocalDate(date),
+      pitchAccuracy: 0.86,
+      timingAccuracy: 0.93,
+    });
+  });
 }

@@ -29,13 +29,13 @@ export function listNotationConcepts(score: Score): string[] {
   const { scale } = Key.majorKey(score.keySig);
   const noteConcepts = score.notes.flatMap((note, noteIndex) => {
     const clef = getClefAtBeat(score, note.startBeat);
-    const previousEndBeat = noteIndex === 0 ? 0 : getEndBeat(score.notes[noteIndex - 1]);
     const barEndBeat = getEndBeat(bars[findBarIndex(bars, note.startBeat)]);
+    const restBeats = (score.notes[noteIndex + 1]?.startBeat ?? barEndBeat) - getEndBeat(note);
     return [
       `clef:${clef}`,
       score.keySig !== 'C' && `${clef === 'tenor' ? 'tenorKey' : 'key'}:${score.keySig}`,
       `beats:${note.durationBeats}`,
-      note.startBeat > previousEndBeat + BEAT_EPSILON && 'rest',
+      restBeats > BEAT_EPSILON && `rest:${restBeats}`,
       getEndBeat(note) > barEndBeat + BEAT_EPSILON && 'tie',
       !scale.includes(TonalNote.pitchClass(getNoteSpelling(note, score))) && 'accidental',
       note.slur !== undefined && 'slur',

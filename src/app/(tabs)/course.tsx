@@ -8,12 +8,10 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useCourse } from '@/hooks/useCourse';
-import { listUnits } from '@/services/catalog/lessonCatalog';
+import { getUnit, listUnits } from '@/services/catalog/lessonCatalog';
 import { countCompletedLessons } from '@/utils/course/lessonStatus';
 import { findNextLesson } from '@/utils/course/nextLesson';
-
-/** Keeps the previous unit in view above the current one. */
-const CURRENT_UNIT_TOP_MARGIN = 90;
+import type { Unit } from '@/utils/course/types';
 
 export default function CourseScreen(): ReactElement {
   const course = useCourse();
@@ -23,11 +21,13 @@ export default function CourseScreen(): ReactElement {
   const lessonCount = course.lessons.length;
   const completedCount = countCompletedLessons(course.lessons, course.progressByLessonId);
 
-  function scrollToCurrentUnit(unitId: string, { nativeEvent }: LayoutChangeEvent): void {
-    if (unitId === nextLesson?.unitId && !hasScrolledRef.current) {
+  /** The list opens at the unit before the current one, which shows that there is more above. */
+  function handleUnitLayout(unit: Unit, { nativeEvent }: LayoutChangeEvent): void {
+    const isInitialUnit =
+      nextLesson !== null && unit.order === getUnit(nextLesson.unitId).order - 1;
+    if (isInitialUnit && !hasScrolledRef.current) {
       hasScrolledRef.current = true;
-      const y = Math.max(0, nativeEvent.layout.y - CURRENT_UNIT_TOP_MARGIN);
-      scrollViewRef.current?.scrollTo({ y, animated: false });
+      scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
     }
   }
 
@@ -54,7 +54,7 @@ export default function CourseScreen(): ReactElement {
         {listUnits().map((unit) => (
           <View
             key={unit.id}
-            onLayout={(event) => scrollToCurrentUnit(unit.id, event)}
+            onLayout={(event) => handleUnitLayout(unit, event)}
             style={styles.unit}
           >
             <UnitCard unit={unit} course={course} nextLessonId={nextLesson?.id} />

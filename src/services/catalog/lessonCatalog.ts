@@ -1,10 +1,12 @@
 import type { Lesson, LessonEntry, Unit } from '@/utils/course/types';
+import type { Score } from '@/utils/music/types';
 
 import {
   requireLessonEntries,
   requireStepsByLessonId,
   requireUnits,
 } from '../../../content/generated/lessons';
+import { loadBundledScore } from './scoreCatalog';
 
 export function listUnits(): readonly Unit[] {
   return requireUnits();
@@ -47,4 +49,12 @@ export function isSustainedExercise(scoreId: string): boolean {
 
 export function loadLesson(entry: LessonEntry): Lesson {
   return { ...entry, steps: requireStepsByLessonId()[entry.id] };
+}
+
+export function loadExerciseScore({ exerciseScoreId }: LessonEntry): Score {
+  const score = loadBundledScore(exerciseScoreId);
+  if (!score) {
+    throw new RangeError(`exerciseScoreId must name a bundled score, got "${exerciseScoreId}"`);
+  }
+  return score;
 }

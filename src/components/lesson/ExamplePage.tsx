@@ -1,0 +1,82 @@
+import Mic from 'lucide-react-native/icons/mic';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { MicrophoneProblemCard } from '@/components/audio/MicrophoneProblemCard';
+import { FingerboardCard } from '@/components/fingerboard/FingerboardCard';
+import { Button } from '@/components/ui/Button';
+import { usePrefs } from '@/hooks/usePrefs';
+import { useStepExample } from '@/hooks/useStepExample';
+import type { LessonStep, StepExample } from '@/utils/course/types';
+
+import { FeedbackCard } from './FeedbackCard';
+import type { Pagination } from './LessonPage';
+import { PlaybackButton } from './PlaybackButton';
+import { StaffCard } from './StaffCard';
+import { StepPage } from './StepPage';
+
+interface ExamplePageProps {
+  step: LessonStep;
+  example: StepExample;
+  pagination: Pagination;
+}
+
+/** A step with notes to hear and to try. */
+export function ExamplePage({ step, example, pagination }: ExamplePageProps): ReactElement {
+  const { showNoteNames } = usePrefs().prefs;
+  const state = useStepExample(example);
+  const { activeNoteIndex, feedback, isListening, microphoneProblem } = state;
+  const tryLabel = feedback ? 'Try again' : 'Try it';
+
+  const controls = microphoneProblem ? (
+    <MicrophoneProblemCard
+      problem={microphoneProblem}
+      onRetry={state.retryMicrophone}
+      secondaryAction={{ label: 'Not now', onPress: state.toggleListening }}
+    />
+  ) : (
+    <>
+      {feedback && <FeedbackCard feedback={feedback} shouldAnnounce={!isListening} />}
+      <View style={styles.buttons}>
+        <PlaybackButton
+          isPlaying={state.isPlaying}
+          onPress={state.togglePlayback}
+          style={styles.button}
+        />
+        <Button
+          label={isListening ? 'Stop' : tryLabel}
+          icon={isListening ? CircleStop : Mic}
+          variant="secondary"
+          onPress={state.toggleListening}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <StepPage step={step} pagination={pagination} controls={controls}>
+      {example.showsStaff && (
+        <StaffCard
+          score={example.score}
+          highlightedNoteIndex={activeNoteIndex}
+          verdicts={state.verdicts}
+          showBows={example.showsBowSigns}
+          showNoteNames={showNoteNames}
+        />
+      )}
+      {example.showsFingerboard && (
+        <FingerboardCard
+          note={activeNoteIndex === null ? null : example.score.notes[activeNoteIndex]}
+        />
+      )}
+    </StepPage>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  buttons: { flexDirection: 'row', gap: theme.spacing.sm },
+  button: { flex: 1, paddingHorizontal: theme.spacing.sm },
+}));

@@ -1,0 +1,43 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { LessonProgressCard } from '@/components/course/LessonProgressCard';
+import { Button } from '@/components/ui/Button';
+import { useNotePlayback } from '@/hooks/useNotePlayback';
+import { loadExerciseScore } from '@/services/catalog/lessonCatalog';
+import type { LessonEntry } from '@/utils/course/types';
+
+import { LessonPage, type Pagination } from './LessonPage';
+import { PlaybackButton } from './PlaybackButton';
+import { StaffCard } from './StaffCard';
+import { TunerLink } from './TunerLink';
+
+interface ExercisePageProps {
+  lesson: LessonEntry;
+  pagination: Pagination;
+}
+
+/** The last page of a lesson: a preview of the exercise, and the way into Practice. */
+export function ExercisePage({ lesson, pagination }: ExercisePageProps): ReactElement {
+  const router = useRouter();
+  const { isPlaying, noteIndex, play, stop } = useNotePlayback();
+  const score = loadExerciseScore(lesson);
+
+  return (
+    <LessonPage
+      title={score.title}
+      text={lesson.exerciseText}
+      pagination={pagination}
+      controls={
+        <PlaybackButton isPlaying={isPlaying} onPress={isPlaying ? stop : () => play(score)} />
+      }
+      primaryButton={
+        <Button label="Start exercise" onPress={() => router.replace(`/practice/${score.id}`)} />
+      }
+    >
+      <LessonProgressCard lesson={lesson} />
+      <StaffCard score={score} highlightedNoteIndex={noteIndex} />
+      <TunerLink />
+    </LessonPage>
+  );
+}
