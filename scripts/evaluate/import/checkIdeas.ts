@@ -15,7 +15,6 @@ import { engraveScore } from '@/utils/notation/createEngraver';
 import { getErrorMessage } from '../../support/commandLine';
 
 const STAFF_WIDTH_POINTS = 350;
-const IDEA_DETAILS = { id: 'idea', title: 'Idea', createdAt: '2027-01-01T00:00:00.000Z' };
 
 /**
  * Takes every pitched part of a file through review and saving, with each range fix that applies.
@@ -49,7 +48,7 @@ function assertPlayable(melody: Melody): void {
         );
   engraveScore(createDraftScore(melody), STAFF_WIDTH_POINTS);
   for (const fixedMelody of fixedMelodies) {
-    const score = createIdeaScore(createDraftScore(fixedMelody), IDEA_DETAILS);
+    const score = createIdeaScore(createDraftScore(fixedMelody), { title: 'Idea' });
     const [violation] = validateScore(score);
     if (violation) throw new Error(`bar ${violation.barNumber}: ${violation.message}`);
     engraveScore(score, STAFF_WIDTH_POINTS);

@@ -1,5 +1,6 @@
 import { MAX_BAR_COUNT, PartTooLongError } from '@/utils/arrangement/limits';
 import { MAX_NOTE_COUNT } from '@/utils/music/limits';
+import { formatCount } from '@/utils/text/formatCount';
 
 import { BYTES_PER_MEGABYTE, MAX_DECOMPRESSED_BYTES, MAX_FILE_BYTES } from './limits';
 
@@ -77,8 +78,8 @@ export function describeImportProblem(problem: ImportProblem): string {
     case 'noNotes':
       return 'There are no pitched notes to play, only rests or drums.';
     case 'tooManyNotes':
-      return `This part has more than ${MAX_NOTE_COUNT.toLocaleString('en-GB')} notes, counting its repeats. Export one movement at a time.`;
+      return `This part has more than ${formatCount(MAX_NOTE_COUNT, 'note')}, counting its repeats. Export one movement at a time.`;
     case 'tooManyBars':
-      return `This part has more than ${MAX_BAR_COUNT.toLocaleString('en-GB')} bars, counting its repeats. Export one movement at a time.`;
+      return `This part has more than ${formatCount(MAX_BAR_COUNT, 'bar')}, counting its repeats. Export one movement at a time.`;
   }
 }

@@ -1,4 +1,5 @@
 import type { CooperativeTask } from '@/utils/arrangement/types';
+import { yieldToEventLoop } from '@/utils/async/yieldToEventLoop';
 
 /**
  * Longest run of parsing between two turns of the event loop. A React Native timer can wait a
@@ -18,8 +19,7 @@ export function createImportTask({ signal, onProgress }: ImportTaskOptions = {})
     shouldYield: () => Date.now() - sliceStartMs >= TIME_SLICE_MS,
     async yieldProgress(fraction) {
       onProgress?.(fraction);
-      // React Native's setImmediate is a microtask, so only a timer lets touches through.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       if (signal?.aborted) {
         throw new Error('import was aborted by its signal');
       }

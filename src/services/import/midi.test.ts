@@ -13,7 +13,7 @@ import {
   listNoteEvents,
 } from '../../../test/support/midiFiles';
 import { parseNotes } from '../../../test/support/scores';
-import { findDefaultPartIndex, listPartLabels } from './parts';
+import { findDefaultPartIndex, listPlayableParts } from './parts';
 
 const createTrack = (melody, channel = 0) => listNoteEvents(parseNotes(melody), channel);
 const readMelody = async (bytes) => formatMelody(await readPartNotes(bytes));
@@ -123,5 +123,9 @@ test('unnamed parts are labelled by instrument and numbered', async () => {
 
   const file = await openValidFile(createMidiFile(tracks));
 
-  expect(listPartLabels(file.parts)).toEqual(['Piano 1', 'Piano 2', 'Cello']);
+  expect(listPlayableParts(file.parts).map((part) => part.label)).toEqual([
+    'Piano 1',
+    'Piano 2',
+    'Cello',
+  ]);
 });

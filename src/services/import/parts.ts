@@ -1,4 +1,11 @@
+import { truncateTitle } from '@/utils/ideas/title';
+
 import type { PartSummary } from './types';
+
+export interface PlayablePart {
+  partIndex: number;
+  label: string;
+}
 
 const CELLO_PROGRAM = 42;
 /** "Cello" and "violoncello" in the main languages of printed scores, and their abbreviations. */
@@ -39,9 +46,16 @@ export function findDefaultPartIndex(parts: readonly PartSummary[]): number {
   return ranks.indexOf(bestRank);
 }
 
-/** Returns a label for each part; parts that share a name are numbered. */
-export function listPartLabels(parts: readonly PartSummary[]): string[] {
-  const names = parts.map((part) => part.name || getProgramLabel(part.program));
+/** Lists the parts that have notes, for the part picker. */
+export function listPlayableParts(parts: readonly PartSummary[]): PlayablePart[] {
+  return listPartLabels(parts)
+    .map((label, partIndex) => ({ partIndex, label }))
+    .filter(({ partIndex }) => parts[partIndex].pitchCount > 0);
+}
+
+/** Parts that share a name are numbered. */
+function listPartLabels(parts: readonly PartSummary[]): string[] {
+  const names = parts.map((part) => truncateTitle(part.name) || getProgramLabel(part.program));
   const counts = new Map<string, number>();
   const ordinals = names.map((name) => {
     const ordinal = (counts.get(name) ?? 0) + 1;

@@ -204,7 +204,7 @@ async function expectValidScoreOrProblem(bytes) {
     return;
   }
   const draft = createDraftScore(applyRangeFix(result.value.melody, 'moveNotes'));
-  const score = createIdeaScore(draft, { id: 'idea', title: 'Idea', createdAt: '2027-01-01' });
+  const score = createIdeaScore(draft, { title: 'Idea' });
   expect(validateScore(score)).toEqual([]);
   expect(() => createEngraver(score, 350).getSystem(0)).not.toThrow();
 }

@@ -3,7 +3,7 @@ import { validateScore } from '../music/validateScore';
 import { createDraftScore, createIdeaScore } from './createIdeaScore';
 import { createMelody } from './melody';
 
-const DETAILS = { id: 'idea-1', title: 'Air', createdAt: '2027-01-01T00:00:00.000Z' };
+const DETAILS = { title: 'Air' };
 
 const createDraft = (text, fields) =>
   createDraftScore(createMelody({ notes: parseNotes(text), ...fields }));

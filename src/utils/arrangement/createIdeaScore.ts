@@ -9,9 +9,9 @@ import type { Melody } from './types';
 /** "auto" keeps the file's clefs where they suit a cellist, and otherwise chooses by register. */
 export type ClefChoice = 'auto' | 'bass' | 'tenor';
 
-export type IdeaDetails = Pick<Score, 'id' | 'title' | 'createdAt' | 'composer'>;
+export type IdeaDetails = Pick<Score, 'title' | 'composer'>;
 
-/** Returns a score to engrave or play before saving. It has no identity and no added fingering. */
+/** Returns a score to engrave or play before saving. The idea store gives it its id and date. */
 export function createDraftScore(melody: Melody, clefChoice: ClefChoice = 'auto'): Score {
   const { quartersPerMinute, ...notation } = melody;
   return createScore({

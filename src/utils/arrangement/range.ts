@@ -1,7 +1,7 @@
 import { Note as TonalNote } from 'tonal';
 
 import { clearFingering } from '../fingering/assignFingering';
-import { clampValue } from '../math/statistics';
+import { findMinimum } from '../math/findMinimum';
 import { isInCelloRange, MAX_CELLO_MIDI, MIN_CELLO_MIDI } from '../music/limits';
 import type { Note } from '../music/types';
 import { applySlurs, isSlurredToNext } from './slurs';
@@ -10,37 +10,29 @@ import type { Melody } from './types';
 export const RANGE_FIXES = ['moveNotes', 'movePart', 'removeNotes'] as const;
 export type RangeFix = (typeof RANGE_FIXES)[number];
 
-/** The whole-octave shifts that keep every note within C2 to A5. */
-export interface OctaveShiftRange {
-  minOctaves: number;
-  maxOctaves: number;
-}
-
 export function listOutOfRangeIndices(notes: readonly Note[]): number[] {
   return notes.flatMap((note, index) => (isInCelloRange(note.midi) ? [] : index));
 }
 
-/** Returns null when the notes fit in no octave. */
-export function findOctaveShiftRange(
-  notes: readonly Pick<Note, 'midi'>[],
-): OctaveShiftRange | null {
+/** Lists the whole-octave shifts that put every note within C2 to A5, in ascending order. */
+export function listOctaveShifts(notes: readonly Pick<Note, 'midi'>[]): number[] {
   const lowestMidi = notes.reduce((midi, note) => Math.min(midi, note.midi), Infinity);
   const highestMidi = notes.reduce((midi, note) => Math.max(midi, note.midi), -Infinity);
   const minOctaves = Math.ceil((MIN_CELLO_MIDI - lowestMidi) / 12);
   const maxOctaves = Math.floor((MAX_CELLO_MIDI - highestMidi) / 12);
-  return minOctaves <= maxOctaves ? { minOctaves, maxOctaves } : null;
+  return Array.from({ length: maxOctaves - minOctaves + 1 }, (_, index) => minOctaves + index);
 }
 
 /** Returns the smallest shift that brings all the notes into range, or null when none does. */
 export function findSmallestOctaveShift(notes: readonly Pick<Note, 'midi'>[]): number | null {
-  const range = findOctaveShiftRange(notes);
-  return range && clampValue(0, range.minOctaves, range.maxOctaves);
+  const shifts = listOctaveShifts(notes);
+  return shifts.length > 0 ? findMinimum(shifts, Math.abs) : null;
 }
 
 /** A part cannot be moved if it spans more than the cello does, nor lose all of its notes. */
 export function canApplyRangeFix(melody: Melody, fix: RangeFix): boolean {
   if (fix === 'movePart') {
-    return findOctaveShiftRange(melody.notes) !== null;
+    return listOctaveShifts(melody.notes).length > 0;
   }
   return fix === 'moveNotes' || melody.notes.some((note) => isInCelloRange(note.midi));
 }

@@ -1,0 +1,52 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+
+import { EmptyIdeas } from '@/components/ideas/EmptyIdeas';
+import { IdeaList } from '@/components/ideas/IdeaList';
+import { NewIdeaActions } from '@/components/ideas/NewIdeaActions';
+import { QuotaNotice } from '@/components/ideas/QuotaNotice';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { LoadingState, StateMessage } from '@/components/ui/StateMessage';
+import { useImportQuota } from '@/hooks/useAccess';
+import { useIdeas } from '@/hooks/useIdeas';
+import { formatImportQuota } from '@/utils/ideas/ideaText';
+import { formatCount } from '@/utils/text/formatCount';
+
+export default function IdeasScreen(): ReactElement {
+  const state = useIdeas();
+  const { remainingImportCount, canImport } = useImportQuota();
+  const { values: ideas, unreadableCount } =
+    state.status === 'loaded' ? state.value : { values: [], unreadableCount: 0 };
+
+  return (
+    <Screen
+      isScrollable={ideas.length === 0}
+      header={<ScreenHeader title="My ideas" subtitle={formatImportQuota(remainingImportCount)} />}
+      footer={<NewIdeaActions />}
+    >
+      {!canImport && <QuotaNotice />}
+      {unreadableCount > 0 && (
+        <Notice
+          tone="error"
+          message={`Couldn’t open ${formatCount(unreadableCount, 'saved idea')}.`}
+          action={{ label: 'Try again', onPress: state.retry }}
+        />
+      )}
+      {state.status === 'loading' && <LoadingState label="Opening your ideas" />}
+      {state.status === 'failed' && (
+        <StateMessage
+          icon={CircleAlert}
+          title="Couldn’t open your ideas"
+          message="Your phone’s storage didn’t respond. Nothing has been deleted."
+        >
+          <Button label="Try again" variant="secondary" onPress={state.retry} />
+        </StateMessage>
+      )}
+      {state.status === 'loaded' &&
+        (ideas.length > 0 ? <IdeaList ideas={ideas} /> : <EmptyIdeas />)}
+    </Screen>
+  );
+}

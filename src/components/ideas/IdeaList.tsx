@@ -1,0 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import { useRouter } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { useIsPro } from '@/hooks/useAccess';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { canEditIdea } from '@/utils/entitlement/accessPolicy';
+import { describeIdea } from '@/utils/ideas/ideaText';
+import type { IdeaSummary } from '@/utils/ideas/types';
+
+import { Divider } from '../ui/Divider';
+import { IdeaRow } from './IdeaRow';
+import { IdeaSheet, type IdeaSheetPage } from './IdeaSheet';
+
+/** Anchoring would keep a new idea hidden above the first row. */
+const SCROLL_ANCHORING = { disabled: true };
+
+export function IdeaList({ ideas }: { ideas: readonly IdeaSummary[] }): ReactElement {
+  const router = useRouter();
+  const isPro = useIsPro();
+  const now = useCurrentDate();
+  const [sheet, setSheet] = useState<{ idea: IdeaSummary; page: IdeaSheetPage } | null>(null);
+
+  return (
+    <>
+      <FlashList
+        data={ideas}
+        keyExtractor={(idea) => idea.scoreId}
+        ItemSeparatorComponent={Divider}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        showsVerticalScrollIndicator={false}
+        // The key stops a recycled cell from staying swiped open.
+        renderItem={({ item: idea }) => (
+          <IdeaRow
+            key={idea.scoreId}
+            idea={idea}
+            subtitle={describeIdea(idea, now)}
+            canEdit={canEditIdea(idea, isPro)}
+            onPress={() => router.navigate(`/practice/${idea.scoreId}`)}
+            onOpenSheet={(page) => setSheet({ idea, page })}
+          />
+        )}
+      />
+      {sheet && (
+        <IdeaSheet
+          idea={sheet.idea}
+          initialPage={sheet.page}
+          canEdit={canEditIdea(sheet.idea, isPro)}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+}
