@@ -13,6 +13,12 @@ export function useMutation(): Mutation {
   return {
     isRunning: runningAction !== null,
     hasFailed: outcome === 'failed',
-    runMutation: (write) => runAction('write', () => write().then(() => null, () => 'failed' as const)),
+    runMutation: (write) =>
+      runAction('write', () =>
+        write().then(
+          () => null,
+          () => 'failed' as const,
+        ),
+      ),
   };
 }

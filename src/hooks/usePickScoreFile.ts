@@ -33,7 +33,10 @@ export function usePickScoreFile(): ScoreFilePicker {
     }
   }
 
-  return { isPicking: runningAction !== null, pickScoreFile: () => runAction('pick', pickAndReview) };
+  return {
+    isPicking: runningAction !== null,
+    pickScoreFile: () => runAction('pick', pickAndReview),
+  };
 }
 
 /** Resolves to null when the player cancels. */
