@@ -7,6 +7,7 @@ import type { AudioService } from '@/services/audio/types';
 import { createBrowserDriver } from './browserDriver';
 import { createMelodyPhrase, createSteadyPhrase, createTuningPhrase } from './demoPhrases';
 import { createLoopPerformer } from './performers';
+import { createScorePerformer } from './scorePerformer';
 import { createSynthesizedAudioService, type Performer } from './synthesizedAudioService';
 
 /**
@@ -35,6 +36,9 @@ function createPerformer(microphone: string): Performer {
   }
   if (microphone !== 'cello') {
     return () => [];
+  }
+  if (location.pathname.startsWith('/practice/')) {
+    return createScorePerformer();
   }
   return createLoopPerformer(
     location.pathname === '/hum' ? createMelodyPhrase() : createTuningPhrase(),

@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+
+/** Below this window height the controls shrink, to leave room for the music. */
+const COMPACT_HEIGHT = 740;
+/** A phone on its side. A tablet is tall enough to keep the music at full width. */
+const SIDE_PANEL_HEIGHT = 500;
+
+interface PracticeLayoutProps {
+  header: ReactNode;
+  score: ReactNode;
+  status: ReactNode;
+  helper: ReactNode;
+  transport: ReactNode;
+}
+
+export function useIsCompactLayout(): boolean {
+  return useWindowDimensions().height < COMPACT_HEIGHT;
+}
+
+export function PracticeLayout({
+  header,
+  score,
+  status,
+  helper,
+  transport,
+}: PracticeLayoutProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const hasSidePanel = width > height && height < SIDE_PANEL_HEIGHT;
+
+  // Both arrangements share one tree, so that rotating the phone keeps the scroll position.
+  return (
+    <Screen isScrollable={false} isFullWidth contentStyle={styles.content(hasSidePanel)}>
+      {!hasSidePanel && header}
+      <Card style={styles.scoreCard}>
+        <View style={styles.score}>{score}</View>
+        {status}
+      </Card>
+      <View style={hasSidePanel ? styles.sidePanel : styles.bottomPanel}>
+        {hasSidePanel && header}
+        {helper && (
+          <ScrollView alwaysBounceVertical={false} style={styles.helper}>
+            {helper}
+          </ScrollView>
+        )}
+        {transport}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  content: (hasSidePanel: boolean) => ({
+    flexDirection: hasSidePanel ? 'row' : 'column',
+    paddingHorizontal: theme.spacing.md,
+    paddingVertical: theme.spacing.md,
+  }),
+  scoreCard: { flex: 1, padding: 0, overflow: 'hidden' },
+  score: { flex: 1, paddingHorizontal: theme.spacing.sm },
+  bottomPanel: {
+    width: '100%',
+    maxWidth: theme.sizes.maxContentWidth,
+    maxHeight: '55%',
+    alignSelf: 'center',
+    gap: theme.spacing.md,
+  },
+  sidePanel: {
+    width: '36%',
+    minWidth: 260,
+    justifyContent: 'space-between',
+    gap: theme.spacing.sm,
+  },
+  helper: { flexGrow: 0 },
+}));

@@ -1,0 +1,87 @@
+import Hand from 'lucide-react-native/icons/hand';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { IconButton } from '@/components/ui/IconButton';
+import type { PracticeControls } from '@/hooks/usePracticeSession';
+
+import { useIsCompactLayout } from './PracticeLayout';
+import { TempoButton } from './TempoButton';
+
+const BUTTON_SIZES = { regular: { play: 72, tool: 48 }, compact: { play: 56, tool: 44 } };
+
+interface TransportBarProps extends PracticeControls {
+  showsFingerboard: boolean;
+  onFingerboardPress: () => void;
+  onTempoPress: () => void;
+  onLoopPress: () => void;
+}
+
+export function TransportBar({
+  state,
+  dispatch,
+  showsFingerboard,
+  onFingerboardPress,
+  onTempoPress,
+  onLoopPress,
+}: TransportBarProps): ReactElement {
+  const sizes = BUTTON_SIZES[useIsCompactLayout() ? 'compact' : 'regular'];
+  const isRunning = state.activity !== null;
+  const isListening = state.activity === 'listen';
+  const playLabel = state.attempt ? 'Resume' : 'Play';
+
+  return (
+    <View style={styles.bar}>
+      <TempoButton
+        tempo={state.tempo}
+        beatUnit={state.score.beatUnit}
+        size={sizes.tool}
+        onPress={onTempoPress}
+      />
+      <IconButton
+        icon={Repeat}
+        accessibilityLabel="Loop"
+        size={sizes.tool}
+        isSelected={state.loopRange !== null}
+        onPress={onLoopPress}
+      />
+      <IconButton
+        icon={isRunning ? Pause : Play}
+        accessibilityLabel={isRunning ? 'Pause' : playLabel}
+        variant="primary"
+        size={sizes.play}
+        onPress={() => dispatch({ type: isRunning ? 'runStopped' : 'playingStarted' })}
+      />
+      <IconButton
+        icon={Headphones}
+        accessibilityLabel="Listen"
+        size={sizes.tool}
+        isSelected={isListening}
+        onPress={() => dispatch({ type: isListening ? 'runStopped' : 'listeningStarted' })}
+      />
+      <IconButton
+        icon={Hand}
+        accessibilityLabel="Fingerboard helper"
+        size={sizes.tool}
+        isSelected={showsFingerboard}
+        onPress={onFingerboardPress}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+  },
+});

@@ -1,0 +1,85 @@
+import { SAME_NOTE_CENTS } from '../assessment/targetPitch';
+import { PITCH_TOLERANCE_CENTS } from '../assessment/verdict';
+import { getActiveRange, getFullRange } from './barRange';
+import type { PracticeState } from './practiceState';
+import type { BarRange, PracticeMode } from './types';
+
+export interface StatusText {
+  title: string;
+  detail: string;
+}
+
+export const MODE_TEXTS: Readonly<Record<PracticeMode, StatusText>> = {
+  metronome: { title: 'Play in time', detail: 'A count-in, then feedback on pitch and timing.' },
+  wait: {
+    title: 'Wait for me',
+    detail: 'No metronome. The music moves on when you play the note.',
+  },
+  reading: { title: 'Read silently', detail: 'The microphone stays off. Follow the cursor.' },
+};
+
+/** Keyed by length in quarter notes. */
+const BEAT_UNIT_NAMES: Readonly<Record<number, string>> = {
+  0.5: 'quaver',
+  1: 'crotchet',
+  1.5: 'dotted crotchet',
+  2: 'minim',
+};
+
+export function formatTempoUnit(beatUnit: number): string {
+  return `${BEAT_UNIT_NAMES[beatUnit]} beats a minute`;
+}
+
+/** Returns text for the middle of a sentence. */
+export function formatBarName(barNumber: number): string {
+  return barNumber === 0 ? 'the upbeat' : `bar ${barNumber}`;
+}
+
+export function formatBarRange({ fromBar, toBar }: BarRange): string {
+  if (fromBar === toBar) {
+    return formatBarName(fromBar);
+  }
+  return fromBar === 0 ? `up to bar ${toBar}` : `bars ${fromBar}–${toBar}`;
+}
+
+export function formatBarPosition(barNumber: number, { bars, loopRange }: PracticeState): string {
+  const position = barNumber === 0 ? 'Upbeat' : `Bar ${barNumber}`;
+  if (loopRange) {
+    return `${position} · Looping ${formatBarRange(loopRange)}`;
+  }
+  return barNumber === 0 ? position : `${position} of ${getFullRange(bars).toBar}`;
+}
+
+/** Describes where a stopped run stands; null before anything has happened. */
+export function describePause(state: PracticeState): StatusText | null {
+  const barName = formatBarName(state.startBar);
+  const detail = state.attempt ? 'Saved so far' : 'Press play when ready';
+  if (state.problem === 'interrupted') {
+    return { title: `Interrupted at ${barName}`, detail };
+  }
+  if (state.isFinished) {
+    return { title: 'You reached the end', detail: 'Press play to go again' };
+  }
+  if (state.attempt) {
+    return { title: `Paused at ${barName}`, detail };
+  }
+  return state.startBar === getActiveRange(state).fromBar
+    ? null
+    : { title: `Starting from ${barName}`, detail };
+}
+
+/** `centsOff` is null while the pitch is unclear. */
+export function describeReading(centsOff: number | null): StatusText {
+  if (centsOff === null) {
+    return { title: '–', detail: 'Listening' };
+  }
+  if (Math.abs(centsOff) >= SAME_NOTE_CENTS) {
+    return centsOff > 0 ? { title: '↓', detail: 'Go lower' } : { title: '↑', detail: 'Go higher' };
+  }
+  const sign = centsOff < 0 ? '−' : '+';
+  const direction = centsOff < 0 ? 'Flat' : 'Sharp';
+  return {
+    title: centsOff === 0 ? '0 ¢' : `${sign}${Math.abs(centsOff)} ¢`,
+    detail: Math.abs(centsOff) <= PITCH_TOLERANCE_CENTS ? 'In tune' : direction,
+  };
+}

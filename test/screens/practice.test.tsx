@@ -1,0 +1,266 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { installFakeAppState } from '../support/appState';
+import { createFakeAudio } from '../support/fakeAudio';
+import { getDrawnVerdict } from '../support/notation';
+import { renderPractice, startPerformance } from '../support/practice';
+import { advanceTime, pressButton, renderApp } from '../support/renderApp';
+import { createTestScore } from '../support/scores';
+
+/** Three bars of one second each. */
+const SCORE = createTestScore('D3 E3 F#3 G3 A3 D3', {
+  id: 'idea-1',
+  kind: 'idea',
+  timeSig: '2/4',
+  tempo: 120,
+});
+const D3_HZ = 146.83;
+
+let appState;
+
+beforeEach(() => {
+  appState = installFakeAppState();
+});
+
+async function listSessions(app) {
+  return (await app.repositories.sessions.listSessions({ limit: 10 })).sessions;
+}
+
+function renderWithHardware(hardware) {
+  return renderPractice(SCORE, { services: { audio: createFakeAudio(hardware) } });
+}
+
+async function selectMode(name) {
+  await pressButton('Practice options');
+  await pressButton(name, 'radio');
+  await pressButton('Dismiss');
+}
+
+describe('with the metronome', () => {
+  test('the count-in shows its beat', async () => {
+    const { audio } = await renderPractice(SCORE);
+
+    await (await startPerformance(audio, SCORE)).advanceToBeat(-0.5);
+
+    expect(screen.getByText('Count-in')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Beat 2 of 2')).toBeOnTheScreen();
+  });
+
+  test('notes take their colours while the piece is still playing', async () => {
+    const { audio } = await renderPractice(SCORE);
+    const getDeviation = (noteIndex) => [{}, { centsOff: -25 }, { gain: 0 }][noteIndex];
+
+    await (await startPerformance(audio, SCORE, { getDeviation })).advanceToBeat(4.2);
+
+    expect([0, 1, 2, 3].map(getDrawnVerdict)).toEqual(['inTune', 'flat', 'unsure', null]);
+  });
+
+  test('finishing opens the summary of the saved session', async () => {
+    const app = await renderPractice(SCORE);
+
+    await (await startPerformance(app.audio, SCORE)).advanceToEnd();
+
+    const [session] = await listSessions(app);
+    expect(app.getPathname()).toBe(`/summary/${session.id}`);
+  });
+
+  test('a correct performance is on time through 250 ms of latency at 48 kHz', async () => {
+    const app = await renderWithHardware({ clickLatencyMs: 250, sampleRateHz: 48_000 });
+
+    await (await startPerformance(app.audio, SCORE)).advanceToEnd();
+
+    expect(await listSessions(app)).toMatchObject([
+      { timingMode: 'measured', unsureCount: 0, exerciseScore: 1 },
+    ]);
+  });
+
+  test('the clicks follow the chosen tempo', async () => {
+    const { audio } = await renderPractice(SCORE);
+    await pressButton(/^Tempo, 120 crotchet/);
+    await pressButton('Slow');
+    await pressButton('Done');
+
+    await pressButton('Play');
+    await advanceTime(1000);
+
+    expect(audio.sounds[1].startTimeSec - audio.sounds[0].startTimeSec).toBeCloseTo(60 / 72);
+  });
+
+  test('a long note shows how far off it is', async () => {
+    const score = createTestScore('D3:4', { id: 'idea-1', tempo: 120 });
+    const { audio } = await renderPractice(score);
+
+    await (
+      await startPerformance(audio, score, { getDeviation: () => ({ centsOff: -20 }) })
+    ).advanceToBeat(2);
+
+    expect(screen.getByText('−20 ¢')).toBeOnTheScreen();
+  });
+});
+
+describe('stopping early', () => {
+  test.each([
+    ['a pause', () => pressButton('Pause')],
+    ['a call', (app) => act(async () => app.audio.interrupt())],
+    ['leaving the app', () => appState.setStatus('background')],
+    ['closing the screen', () => pressButton('Close')],
+    ['a stalled microphone', (app) => Object.assign(app.audio.hardware, { isStalled: true })],
+  ])('%s saves a partial session and releases the microphone', async (_, stop) => {
+    const app = await renderPractice(SCORE);
+    await (await startPerformance(app.audio, SCORE)).advanceToBeat(3.2);
+
+    await stop(app);
+    await advanceTime(600);
+
+    expect(await listSessions(app)).toMatchObject([
+      { isPartial: true, noteResults: { length: 3 } },
+    ]);
+    expect(app.audio.getActiveMode()).toBeNull();
+  });
+
+  test('resuming counts in to the paused bar and completes the same session', async () => {
+    const app = await renderPractice(SCORE);
+    await (await startPerformance(app.audio, SCORE)).advanceToBeat(3.2);
+    await pressButton('Pause');
+    const [{ id }] = await listSessions(app);
+
+    await (
+      await startPerformance(app.audio, SCORE, { range: { fromBar: 2, toBar: 3 } })
+    ).advanceToEnd();
+
+    expect(await listSessions(app)).toMatchObject([{ id, isPartial: false, exerciseScore: 1 }]);
+  });
+
+  test('Finish opens the summary of a partial session', async () => {
+    const app = await renderPractice(SCORE);
+    await (await startPerformance(app.audio, SCORE)).advanceToBeat(2);
+    await pressButton('Pause');
+
+    await pressButton('Finish');
+
+    expect(app.getPathname()).toMatch(/^\/summary\//);
+  });
+});
+
+describe('tools', () => {
+  test('Listen plays from the selected bar with the microphone off', async () => {
+    const { audio } = await renderPractice(SCORE);
+    await pressButton(/^Bar 2:/);
+
+    await pressButton('Listen');
+    await advanceTime(500);
+
+    expect(audio.sounds.map(({ hz }) => Math.round(hz))).toEqual([185, 196, 220, 147]);
+    expect(audio.getActiveMode()).toBe('playback');
+  });
+
+  test('a loop saves its bars and counts in again', async () => {
+    const app = await renderPractice(SCORE, { query: '?fromBar=2&toBar=2' });
+
+    await (
+      await startPerformance(app.audio, SCORE, { range: { fromBar: 2, toBar: 2 } })
+    ).advanceToBeat(7);
+
+    expect(await listSessions(app)).toMatchObject([
+      { noteResults: [{ barNumber: 2 }, { barNumber: 2 }] },
+    ]);
+    expect(screen.getByText('Count-in')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['the written note', D3_HZ, 'inTune'],
+    ['a semitone too high', D3_HZ * 2 ** (1 / 12), null],
+  ])('in wait mode, %s at %d Hz gives the verdict %s', async (_, hz, expectedVerdict) => {
+    const { audio } = await renderPractice(SCORE);
+    await selectMode(/^Wait for me/);
+    await pressButton('Play');
+
+    audio.playTone(hz, 1);
+    await advanceTime(1000);
+
+    expect(getDrawnVerdict(0)).toBe(expectedVerdict);
+  });
+
+  test('a note skipped in wait mode is unsure', async () => {
+    await renderPractice(SCORE);
+    await selectMode(/^Wait for me/);
+    await pressButton('Play');
+    await advanceTime(200);
+
+    await pressButton('Skip this note');
+    await advanceTime(50);
+
+    expect(getDrawnVerdict(0)).toBe('unsure');
+  });
+
+  test('the fingerboard helper can be turned on', async () => {
+    await renderPractice(SCORE, { prefs: { fingerHelperDefault: false } });
+    expect(screen.queryByText('D · open string')).toBeNull();
+
+    await pressButton('Fingerboard helper');
+
+    expect(screen.getByText('D · open string')).toBeOnTheScreen();
+  });
+});
+
+describe('without the microphone', () => {
+  test('the permission card opens the system settings', async () => {
+    await renderWithHardware({ permission: 'denied' });
+
+    await pressButton('Open Settings');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  test('the permission card goes once the microphone is allowed in the settings', async () => {
+    const { audio } = await renderWithHardware({ permission: 'denied' });
+
+    await appState.setStatus('background');
+    audio.hardware.permission = 'granted';
+    await appState.setStatus('active');
+
+    expect(screen.queryByText('The microphone is off')).toBeNull();
+  });
+
+  test('reading reaches the end with no sound and no session', async () => {
+    const app = await renderWithHardware({ permission: 'denied' });
+    await pressButton('Read silently');
+
+    await pressButton('Play');
+    await advanceTime(5000);
+
+    expect(screen.getByText('You reached the end')).toBeOnTheScreen();
+    expect([app.audio.sounds, await listSessions(app)]).toEqual([[], []]);
+  });
+
+  test('a busy microphone can be tried again', async () => {
+    const { audio } = await renderWithHardware({ isBusy: true });
+    await pressButton('Play');
+
+    audio.hardware.isBusy = false;
+    await pressButton('Try again');
+
+    expect(audio.getActiveMode()).toBe('duplex');
+  });
+});
+
+describe('opening', () => {
+  test('an unknown score says so', async () => {
+    await renderApp('/practice/idea-deleted');
+
+    expect(screen.getByText('This piece isn’t here')).toBeOnTheScreen();
+  });
+
+  test('a link to a Pro piece opens the paywall', async () => {
+    const app = await renderApp('/practice/faure-elegie');
+
+    expect(app.getPathname()).toBe('/paywall');
+  });
+
+  test('malformed query parameters are ignored', async () => {
+    await renderPractice(SCORE, { query: '?fromBar=x&tempo=1e9' });
+
+    expect(screen.getByText('Bar 1 of 3')).toBeOnTheScreen();
+  });
+});
