@@ -1,3 +1,4 @@
+import { measureLowerOctaveEvidence } from './lowerOctave';
 import type { SpectralPartial } from './partials';
 
 /** How well the harmonic series of one candidate accounts for a frame's partials. */
@@ -19,13 +20,13 @@ const RELATIVE_TOLERANCE = 0.02;
 /** Caps the tolerance, as a fraction of the fundamental, so that a low candidate cannot match everything. */
 const MAX_TOLERANCE_RATIO = 0.18;
 
-/** A harmonic counts as fully present from this height above the detection threshold. */
-const FULL_PRESENCE_DB = 8;
 /** A subharmonic matches every partial too, but at least half of its harmonics are absent. */
 const ABSENCE_PENALTY = 0.5;
 /** Offsets the chance matches that a denser series collects. */
 const PENALTY_PER_OCTAVE_DOWN = 0.02;
 const UNPENALIZED_HZ = 1000;
+/** Enough for the lower octave to win although some of its weak odd harmonics are absent. */
+const LOWER_OCTAVE_PENALTY = 0.25;
 
 /** Returns 1 when `partialHz` is exactly on the harmonic, falling to 0 and below outside the tolerance. */
 export function computeMatch(partialHz: number, harmonic: number, candidateHz: number): number {
@@ -64,8 +65,7 @@ export function fitHarmonics(
     prominenceDb += match * partial.prominenceDb;
     powerFraction += partial.powerFraction;
     if (harmonic > highestHarmonic) {
-      presence +=
-        match * getImportance(harmonic) * Math.min(1, partial.prominenceDb / FULL_PRESENCE_DB);
+      presence += match * getImportance(harmonic) * partial.presence;
       highestHarmonic = harmonic;
     }
   }
@@ -75,7 +75,11 @@ export function fitHarmonics(
   const purity = matchedWeight / totalWeight;
   const absence = 1 - presence / sumImportance(highestHarmonic);
   const octavesDown = Math.log2(UNPENALIZED_HZ / hz);
-  const salience = purity - ABSENCE_PENALTY * absence - PENALTY_PER_OCTAVE_DOWN * octavesDown;
+  const salience =
+    purity -
+    ABSENCE_PENALTY * absence -
+    PENALTY_PER_OCTAVE_DOWN * octavesDown -
+    LOWER_OCTAVE_PENALTY * measureLowerOctaveEvidence(hz, partials);
   return { hz, purity, salience, prominenceDb, powerFraction };
 }
 

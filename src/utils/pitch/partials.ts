@@ -7,6 +7,8 @@ export interface SpectralPartial {
   thresholdWeight: number;
   /** Height above the detection threshold. */
   prominenceDb: number;
+  /** From 0 at the detection threshold to 1 where noise could not have caused it. */
+  presence: number;
   /** Fraction of the emphasized power of the whole band, noise included. */
   powerFraction: number;
 }
@@ -16,9 +18,11 @@ const MIN_BIN = 3;
 /** The noise floor at a peak is the geometric mean of this many valleys on each side. */
 const FLOOR_VALLEY_COUNT = 10;
 /** Most peaks of Gaussian noise stay below this multiple of the floor. */
-const MIN_PEAK_TO_FLOOR_RATIO = 3.5;
+const MIN_PEAK_TO_FLOOR_RATIO = 3.2;
 /** 50 dB below the strongest peak, where window side lobes and aliases lie. */
 const MIN_PEAK_TO_MAX_RATIO = 0.003;
+/** Noise peaks almost never rise this far above the detection threshold. */
+const FULL_PRESENCE_DB = 6;
 /** Rumble and body resonances lie below this; a note's harmonics continue far above it. */
 const EMPHASIS_CORNER_HZ = 500;
 /** Zero padding widens a peak. Fitted so that 3% of padding leaves an error below 0.001 bin. */
@@ -58,11 +62,13 @@ export function findPartials(
     if (magnitude <= threshold) continue;
 
     const emphasis = computeEmphasis(bin, cornerBin);
+    const prominenceDb = 20 * Math.log10(magnitude / threshold);
     partials.push({
       hz: (bin + offsetScale * computePeakOffset(magnitudes, bin)) * binHz,
       weight: emphasis * (magnitude - threshold),
       thresholdWeight: emphasis * threshold,
-      prominenceDb: 20 * Math.log10(magnitude / threshold),
+      prominenceDb,
+      presence: Math.min(1, prominenceDb / FULL_PRESENCE_DB),
       powerFraction: sumEmphasizedPower(magnitudes, bin - 1, bin + 1, cornerBin) / bandPower,
     });
   }

@@ -9,7 +9,7 @@ export interface RankedFit {
 /** Share of a candidate's deficit that carries into the next frame. */
 const DEFICIT_DECAY = 0.75;
 /** The most that the past can cost. It settles near ties, but never outweighs a clear new note. */
-const MAX_CARRIED_DEFICIT = 0.1;
+const MAX_CARRIED_DEFICIT = 0.13;
 /** Candidates of consecutive frames within this ratio (68 cents) are the same note. */
 const SAME_NOTE_TOLERANCE = 0.04;
 
