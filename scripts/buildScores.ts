@@ -1,4 +1,4 @@
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { packScore } from '@/services/catalog/packedScore';
@@ -30,8 +30,8 @@ ${cases.join('\n')}
 `;
 }
 
+/** Overwrites in place: a running Metro loses track of a directory that is deleted and recreated. */
 function writeCatalog(scores: readonly Score[]): void {
-  rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   mkdirSync(path.join(OUTPUT_DIRECTORY, 'packed'), { recursive: true });
   for (const score of scores) {
     writeOutputFile(`packed/${score.id}.json`, JSON.stringify(packScore(score)));
