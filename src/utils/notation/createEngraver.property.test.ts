@@ -1,10 +1,9 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listEngravingFaults } from '../../../test/support/engravingFaults';
 import { createTestScore } from '../../../test/support/scores';
 import { writeBars } from '../../../test/support/writeBars';
 import { computeSum } from '../math/statistics';
-import { listBars } from '../music/bars';
 import { KEY_SIGS } from '../music/keys';
 import { createNote } from '../music/score';
 import { DEFAULT_NOTATION_OPTIONS, engraveScore } from './createEngraver';

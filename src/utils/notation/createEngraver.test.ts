@@ -3,6 +3,7 @@ import { computeScrollInset } from './computeScrollInset';
 import { createEngraver, DEFAULT_NOTATION_OPTIONS, engraveScore } from './createEngraver';
 import { getSignDrawing } from './drawing/drawSign';
 import { getSystemHeightPoints } from './frames';
+import { STAFF_SPACE } from './metrics';
 
 const WIDTH = 350;
 const SINGLE_BARLINE = { kind: 'barline', style: 'single' };
@@ -31,8 +32,8 @@ describe('pitch', () => {
       clef: 'mixed',
       clefChanges: [{ startBeat: 0, clef }],
     });
-    const { top, bottom } = engraveScore(score, WIDTH)[0].bars[0].notes[0].drawing.bounds;
-    expect((top + bottom) / 2).toBeCloseTo(expectedY, 0);
+    const { bottom } = engraveScore(score, WIDTH)[0].bars[0].notes[0].drawing.bounds;
+    expect(bottom - STAFF_SPACE / 2).toBeCloseTo(expectedY, 0);
   });
 
   it('puts the first sharp of a tenor key signature on the second line', () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { fitCurve, getCurveY } from './curves';
 import { ABOVE, BELOW } from './types';

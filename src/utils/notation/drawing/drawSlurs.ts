@@ -23,6 +23,8 @@ const CONTINUATION_WIDTH = 18;
 const ACCIDENTAL_CENTER_OFFSET = 4;
 /** From the centre of a notehead to just past the end of its accidental. */
 const ACCIDENTAL_CLEARANCE = 17;
+/** From the centre of a notehead to just past a dot in the adjacent space. */
+const DOT_CLEARANCE = 10;
 
 export function drawTies(notes: readonly DrawnNote[]): void {
   notes.forEach((current, index) => {
@@ -121,7 +123,10 @@ function listNoteObstacles(group: readonly DrawnNote[], side: Side): Point[] {
       x: bounds.left + ACCIDENTAL_CENTER_OFFSET,
       y: head.y + side * ACCIDENTAL_CLEARANCE,
     }));
-  return [...group.map((note) => getAnchor(note, side)), ...accidentals];
+  const dots = group
+    .filter(({ event }) => event.value.isDotted)
+    .map(({ head }) => ({ x: head.x + NOTEHEAD_WIDTH, y: head.y + side * DOT_CLEARANCE }));
+  return [...group.map((note) => getAnchor(note, side)), ...accidentals, ...dots];
 }
 
 /** A slur crosses barlines, but passes outside the wider signs, such as a change of clef. */

@@ -40,8 +40,8 @@ export function drawSystem(
 
   drawArticulations(onsets);
   drawTies(notes);
-  drawTuplets(events);
   drawSlurs(notes, signs);
+  drawTuplets(events);
 
   let { top, bottom } = measureExtent(bars.flatMap((bar) => [bar, ...bar.notes]));
   if (options.showFingers) top = drawFingerRow(onsets, top);

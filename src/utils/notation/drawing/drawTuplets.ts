@@ -4,16 +4,18 @@ import { shareBeam, shareTuplet } from '../writing/eventLinks';
 import { extendEdge, findOuterEdge } from './edges';
 import { drawNumber } from './glyphs';
 import { strokePolyline } from './paths';
-import { ABOVE } from './types';
+import { BELOW } from './types';
 import type { DrawnEvent } from './types';
 
-/** The music font's figures, which cannot be mistaken for finger numbers. */
 const NUMBER_SIZE = 19;
 const NUMBER_HALF_HEIGHT = 5;
 const NUMBER_GAP = 3;
 const BRACKET_HOOK_LENGTH = 4;
 
-/** Numbers each tuplet on the side of its stems, with a bracket unless one beam spans it. */
+/**
+ * Numbers each tuplet below the staff, where it cannot be mistaken for a finger number. A tuplet
+ * has a bracket unless one beam spans it.
+ */
 export function drawTuplets(events: readonly DrawnEvent[]): void {
   for (const group of groupAdjacent(events, (previous, next) =>
     shareTuplet(previous.event, next.event),
@@ -28,10 +30,11 @@ export function drawTuplets(events: readonly DrawnEvent[]): void {
 function drawTuplet(group: readonly DrawnEvent[], count: number): void {
   const first = group[0];
   const last = group[group.length - 1];
-  const side = group.find((event) => event.note !== null)?.stemSide ?? ABOVE;
   const isBeamed = shareBeam(first.event, last.event);
-  const x = isBeamed ? (first.stemX + last.stemX) / 2 : (first.head.x + last.head.x) / 2;
-  const y = findOuterEdge(group, side) + side * (NUMBER_GAP + NUMBER_HALF_HEIGHT);
+  const isBesideBeam = isBeamed && first.stemSide === BELOW;
+  const x = isBesideBeam ? (first.stemX + last.stemX) / 2 : (first.head.x + last.head.x) / 2;
+  const bottom = Math.max(findOuterEdge(group, BELOW), ...group.map(({ bounds }) => bounds.bottom));
+  const y = bottom + NUMBER_GAP + NUMBER_HALF_HEIGHT;
   const numberWidth = drawNumber(first.bar.drawing, count, NUMBER_SIZE, { x, y });
 
   if (!isBeamed && group.length > 1) {
@@ -41,9 +44,9 @@ function drawTuplet(group: readonly DrawnEvent[], count: number): void {
       strokePolyline(first.bar.drawing, [
         { x: x + direction * innerOffset, y },
         { x: x + direction * outerOffset, y },
-        { x: x + direction * outerOffset, y: y - side * BRACKET_HOOK_LENGTH },
+        { x: x + direction * outerOffset, y: y - BRACKET_HOOK_LENGTH },
       ]);
     }
   }
-  group.forEach((event) => extendEdge(event, side, y + side * NUMBER_HALF_HEIGHT));
+  group.forEach((event) => extendEdge(event, BELOW, y + NUMBER_HALF_HEIGHT));
 }

@@ -1,15 +1,10 @@
 import { isOpenString } from '../../music/score';
 import type { Note, StringName } from '../../music/types';
 
-const STRING_NUMERALS: Readonly<Record<StringName, string>> = {
-  A: 'I',
-  D: 'II',
-  G: 'III',
-  C: 'IV',
-};
-
 /** The hand is taken to start here, and a finger number alone identifies the string. */
 const DEFAULT_POSITION = '1st';
+/** A shift out of first position is taken to be on this string unless it names another. */
+const DEFAULT_STRING: StringName = 'A';
 
 /** Returns the finger number, after an "x" when it is extended. The thumb has a symbol instead. */
 export function formatFingerMark(note: Note): string | null {
@@ -25,27 +20,27 @@ export function formatFingerMark(note: Note): string | null {
 
 /**
  * Returns a function to call on each note in order. It gives the position at a shift, and outside
- * first position the string's numeral wherever the string changes.
+ * first position the string wherever that changes: "4th", "4th on D" or "on A".
  */
 export function createPositionMarker(): (note: Note) => string | null {
   let currentPosition = DEFAULT_POSITION;
-  let markedString: StringName | null = null;
+  let impliedString = DEFAULT_STRING;
 
   return (note) => {
     if (note.position === null || note.string === null || isOpenString(note)) {
       return null;
     }
     const words: string[] = [];
-    const needsString = note.position !== DEFAULT_POSITION;
-    if (needsString && note.string !== markedString) {
-      words.push(STRING_NUMERALS[note.string]);
-    }
     if (note.position !== currentPosition) {
       // The finger and pitch distinguish "upper 2nd" from "lower 2nd".
       words.push(note.position.replace(/^(upper|lower) /, ''));
     }
+    const isShifted = note.position !== DEFAULT_POSITION;
+    if (isShifted && note.string !== impliedString) {
+      words.push(`on ${note.string}`);
+    }
     currentPosition = note.position;
-    markedString = needsString ? note.string : null;
+    impliedString = isShifted ? note.string : DEFAULT_STRING;
     return words.length > 0 ? words.join(' ') : null;
   };
 }

@@ -37,7 +37,7 @@ export interface WrittenNote {
   accidental: AccidentalSign | null;
   isTiedFromPrevious: boolean;
   isTiedToNext: boolean;
-  /** String numeral and position, such as "II 4th"; null where neither changes. */
+  /** Position and string, such as "4th on D"; null where neither changes. */
   positionMark: string | null;
 }
 

@@ -1,0 +1,87 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { getAnimatedStyle, makeMutable } from 'react-native-reanimated';
+
+import * as systemDrawing from '@/utils/notation/drawing/drawSystem';
+
+import { getDrawnVerdict, layOutNotation } from '../../../test/support/notation';
+import { createTestScore } from '../../../test/support/scores';
+import { ScoreView } from './ScoreView';
+
+const SCORE = createTestScore('D3 E3 F#3 G3 A3:4', { keySig: 'D' });
+const LONG_SCORE = createTestScore('D3 '.repeat(2000), { keySig: 'D' });
+
+function renderScore(props) {
+  render(<ScoreView score={SCORE} {...props} />);
+  layOutNotation();
+}
+
+function settleAnimations() {
+  return act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(settleAnimations);
+
+it('describes each bar for a screen reader', () => {
+  renderScore({ verdicts: new Map([[2, 'flat']]) });
+  expect(screen.getByLabelText('Bar 1: D, E, F sharp too low, G. Bar 2: A')).toBeOnTheScreen();
+});
+
+it('recolours only the note that has a verdict', () => {
+  renderScore();
+  screen.rerender(<ScoreView score={SCORE} verdicts={new Map([[1, 'unsure']])} />);
+  expect([0, 1, 2].map(getDrawnVerdict)).toEqual([null, 'unsure', null]);
+});
+
+it('does not engrave again for a verdict', () => {
+  const drawSystem = jest.spyOn(systemDrawing, 'drawSystem');
+  renderScore();
+  screen.rerender(<ScoreView score={SCORE} verdicts={new Map([[0, 'inTune']])} />);
+  expect(drawSystem).toHaveBeenCalledTimes(1);
+  drawSystem.mockRestore();
+});
+
+it('dims the bars outside the loop', () => {
+  renderScore({ loopRange: { fromBar: 2, toBar: 2 } });
+  expect(screen.getByTestId('bar-1').props.opacity).toBeLessThan(0.5);
+  expect(screen.getByTestId('bar-2').props.opacity).toBe(1);
+});
+
+it('reports the index of a pressed note', () => {
+  const onNotePress = jest.fn();
+  renderScore({ onNotePress });
+  fireEvent.press(screen.getByRole('button', { name: 'Bar 2, note 1: A' }));
+  expect(onNotePress).toHaveBeenCalledWith(4);
+});
+
+it('reports the number of a pressed bar', () => {
+  const onBarPress = jest.fn();
+  renderScore({ onBarPress });
+  fireEvent.press(screen.getByRole('button', { name: 'Bar 2: A' }));
+  expect(onBarPress).toHaveBeenCalledWith(2);
+});
+
+it('moves the cursor with its shared value', async () => {
+  const cursorNoteIndex = makeMutable(0);
+  renderScore({ cursorNoteIndex });
+  const getCursorLeft = () => getAnimatedStyle(screen.getByTestId('score-cursor')).left;
+  const initialLeft = getCursorLeft();
+  cursorNoteIndex.set(1);
+  await settleAnimations();
+  expect(getCursorLeft()).toBeGreaterThan(initialLeft);
+});
+
+it('renders only the first systems of a long score', () => {
+  renderScore({ score: LONG_SCORE });
+  expect(screen.getAllByRole('img').length).toBeLessThan(20);
+});
+
+it('scrolls to a cursor far beyond the systems laid out so far', async () => {
+  const cursorNoteIndex = makeMutable(-1);
+  renderScore({ score: LONG_SCORE, cursorNoteIndex });
+  cursorNoteIndex.set(800);
+  await settleAnimations();
+  await settleAnimations();
+  expect(ScrollView.prototype.scrollTo.mock.lastCall[0].y).toBeGreaterThan(9000);
+});
