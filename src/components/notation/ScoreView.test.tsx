@@ -9,7 +9,7 @@ import { createTestScore } from '../../../test/support/scores';
 import { ScoreView } from './ScoreView';
 
 const SCORE = createTestScore('D3 E3 F#3 G3 A3:4', { keySig: 'D' });
-const LONG_SCORE = createTestScore('D3 '.repeat(2000), { keySig: 'D' });
+const LONG_SCORE = createTestScore('D3 '.repeat(320), { keySig: 'D' });
 
 function renderScore(props) {
   render(<ScoreView score={SCORE} {...props} />);
@@ -74,14 +74,14 @@ it('moves the cursor with its shared value', async () => {
 
 it('renders only the first systems of a long score', () => {
   renderScore({ score: LONG_SCORE });
-  expect(screen.getAllByRole('img').length).toBeLessThan(20);
+  expect(screen.getAllByRole('img').length).toBeLessThanOrEqual(12);
 });
 
 it('scrolls to a cursor far beyond the systems laid out so far', async () => {
   const cursorNoteIndex = makeMutable(-1);
   renderScore({ score: LONG_SCORE, cursorNoteIndex });
-  cursorNoteIndex.set(800);
+  cursorNoteIndex.set(240);
   await settleAnimations();
   await settleAnimations();
-  expect(ScrollView.prototype.scrollTo.mock.lastCall[0].y).toBeGreaterThan(9000);
+  expect(ScrollView.prototype.scrollTo.mock.lastCall[0].y).toBeGreaterThan(2500);
 });

@@ -16,12 +16,15 @@ export interface StaffExcerptProps extends ScoreOverlayProps {
   showBows?: boolean;
   showMeter?: boolean;
   showNoteNames?: boolean;
+  /** Enlarges the staff, for an example of a few notes. */
+  isLarge?: boolean;
   /** Replaces the list of note names, which would answer a reading question. */
   accessibilityLabel?: string;
 }
 
 /** The height of a typical system, so that little moves when the first layout arrives. */
 const MIN_HEIGHT = 88;
+const LARGE_MAGNIFICATION = 1.35;
 
 /** A few bars that wrap to the width of their parent and do not scroll. */
 export function StaffExcerpt({ accessibilityLabel, ...props }: StaffExcerptProps): ReactElement {
@@ -49,13 +52,22 @@ function ExcerptSystems({
   showBows = true,
   showMeter = true,
   showNoteNames = false,
+  isLarge = false,
   ...overlayProps
 }: StaffExcerptProps & { width: number }): ReactElement[] {
   const hasVerdictRow = overlayProps.verdicts !== undefined;
+  const magnification = isLarge ? LARGE_MAGNIFICATION : 1;
   const systems = useMemo(() => {
-    const options = { showFingers, showBows, showMeter, showNoteNames, hasVerdictRow };
+    const options = {
+      showFingers,
+      showBows,
+      showMeter,
+      showNoteNames,
+      hasVerdictRow,
+      magnification,
+    };
     return engraveScore(score, width, { ...options, showBarNumbers: false });
-  }, [score, width, showFingers, showBows, showMeter, showNoteNames, hasVerdictRow]);
+  }, [score, width, showFingers, showBows, showMeter, showNoteNames, hasVerdictRow, magnification]);
 
   return systems.map((system, index) => (
     <SystemView key={index} system={system} {...overlayProps} />

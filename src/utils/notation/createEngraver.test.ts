@@ -84,6 +84,14 @@ describe('line breaks', () => {
   });
 });
 
+it('magnifies the staff within the same width', () => {
+  const score = createTestScore('D3:4');
+  const [regular] = engraveScore(score, WIDTH);
+  const [large] = engraveScore(score, WIDTH, { ...DEFAULT_NOTATION_OPTIONS, magnification: 1.5 });
+  expect(large.scale / regular.scale).toBeCloseTo(1.5);
+  expect(large.scale * large.width).toBeCloseTo(WIDTH);
+});
+
 describe('changes', () => {
   it('draws a clef change between the notes of a bar', () => {
     const clefChanges = [

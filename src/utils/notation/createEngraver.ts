@@ -13,6 +13,7 @@ export const DEFAULT_NOTATION_OPTIONS: NotationOptions = {
   showNoteNames: false,
   showBarNumbers: true,
   hasVerdictRow: true,
+  magnification: 1,
 };
 
 /** How many line breaks a view asks for at a time: more than a tablet's screen holds. */
@@ -44,7 +45,8 @@ export function createEngraver(
   widthPoints: number,
   options: NotationOptions = DEFAULT_NOTATION_OPTIONS,
 ): Engraver {
-  const scale = clampValue(widthPoints / PREFERRED_SYSTEM_WIDTH, MIN_SCALE, MAX_SCALE);
+  const scale =
+    options.magnification * clampValue(widthPoints / PREFERRED_SYSTEM_WIDTH, MIN_SCALE, MAX_SCALE);
   const planNextSystem = createSystemPlanner(score, widthPoints / scale, options);
   const plans: SystemPlan[] = [];
   const systemCache = new Map<number, EngravedSystem>();

@@ -12,6 +12,8 @@ export interface NotationOptions {
   showBarNumbers: boolean;
   /** Leaves a row under each system for the verdict shapes. */
   hasVerdictRow: boolean;
+  /** Multiplies the staff size that the width suggests. */
+  magnification: number;
 }
 
 export interface Bounds {
