@@ -4,10 +4,13 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
+import { FeatureList } from '@/components/onboarding/FeatureList';
+import { BackupOutcomeNotice } from '@/components/settings/BackupOutcomeNotice';
 import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
-import { FeatureList } from '@/components/onboarding/FeatureList';
+import { useBackup } from '@/hooks/useBackup';
 
 const FEATURES = [
   {
@@ -29,12 +32,24 @@ const FEATURES = [
 
 export default function WelcomeScreen(): ReactElement {
   const router = useRouter();
+  const { runningAction, outcome, restoreBackup } = useBackup();
   return (
     <HeroScreen overline="Welcome to Endpin" title={'Tune, learn and\npractise the cello'}>
       <FeatureList features={FEATURES} />
-      <View>
+      <View style={styles.actions}>
+        <BackupOutcomeNotice outcome={outcome} />
         <Button label="Get started" onPress={() => router.navigate('/onboarding/pitch')} />
+        <Button
+          label="Restore from backup"
+          variant="text"
+          isLoading={runningAction !== null}
+          onPress={restoreBackup}
+        />
       </View>
     </HeroScreen>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  actions: { gap: theme.spacing.sm },
+}));

@@ -1,0 +1,130 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { STORE_TIMEOUT_MS } from '@/context/entitlementStore';
+
+import { createFakeEntitlement, type FakeStoreConfig } from '../../dev/fakeEntitlement';
+import { createFakeNetwork } from '../support/fakeServices';
+import { PRO_EXERCISE_PATH, PRO_LESSON_PATH, PRO_SONG_PATH } from '../support/proContent';
+import { advanceTime, pressButton, renderApp } from '../support/renderApp';
+import { createTestSession } from '../support/sessions';
+
+function renderWithStore(config: Partial<FakeStoreConfig>, url = '/paywall') {
+  return renderApp(url, { services: { entitlement: createFakeEntitlement(config) } });
+}
+
+test.each([PRO_SONG_PATH, PRO_LESSON_PATH, PRO_EXERCISE_PATH])(
+  'a deep link to %s opens the Paywall',
+  async (url) => {
+    const app = await renderApp(url, { prefs: { level: 'experienced' } });
+
+    expect(app.getPathname()).toBe('/paywall');
+  },
+);
+
+test('a purchase continues to what the player was opening', async () => {
+  const app = await renderApp(PRO_SONG_PATH);
+
+  await pressButton('Subscribe for £39.99 a year');
+
+  expect(app.getPathname()).toBe(PRO_SONG_PATH);
+});
+
+test('an approved pending purchase continues to what the player was opening', async () => {
+  const app = await renderWithStore({ purchase: 'pending' }, PRO_SONG_PATH);
+  await pressButton(/^Subscribe/);
+
+  app.entitlement.configure({ subscription: 'pro' });
+  await advanceTime(0);
+
+  expect(app.getPathname()).toBe(PRO_SONG_PATH);
+});
+
+test('the selected plan is the one purchased', async () => {
+  const app = await renderApp('/paywall');
+
+  await pressButton(/^Monthly/, 'radio');
+  await pressButton('Subscribe for £5.99 a month');
+
+  expect(await app.repositories.entitlement.load()).toMatchObject({ productId: 'fake.monthly' });
+});
+
+test.each([
+  ['cancel', /Purchase cancelled/],
+  ['fail', /didn’t go through/],
+  ['pending', /waiting for approval/],
+] as const)('the outcome "%s" is explained', async (purchase, expectedMessage) => {
+  await renderWithStore({ purchase });
+
+  await pressButton(/^Subscribe/);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a slow store shows the loading state', async () => {
+  await renderWithStore({ store: 'slow' });
+
+  expect(screen.getByText('Loading prices')).toBeOnTheScreen();
+});
+
+test('a store that never answers times out', async () => {
+  await renderWithStore({ store: 'unresponsive' });
+
+  await advanceTime(STORE_TIMEOUT_MS);
+
+  expect(screen.getByText(/took too long/)).toBeOnTheScreen();
+});
+
+test('offline, the store is unavailable', async () => {
+  await renderApp('/paywall', { services: { network: createFakeNetwork(false) } });
+
+  expect(screen.getByText('Store unavailable')).toBeOnTheScreen();
+});
+
+test('a retry loads the plans once the store is back', async () => {
+  const app = await renderWithStore({ store: 'unavailable' });
+
+  app.entitlement.configure({ store: 'available' });
+  await pressButton('Try again');
+
+  expect(screen.getByText('Save 44%')).toBeOnTheScreen();
+});
+
+test('restoring without a subscription says so', async () => {
+  await renderApp('/paywall');
+
+  await pressButton('Restore');
+
+  expect(screen.getByText(/Nothing to restore/)).toBeOnTheScreen();
+});
+
+test('an external `next` URL is ignored', async () => {
+  await renderApp('/paywall?next=https://example.com', { isPro: true });
+
+  expect(screen.getByText('You have Endpin Pro')).toBeOnTheScreen();
+});
+
+test('reconnecting refreshes the entitlement', async () => {
+  const services = {
+    network: createFakeNetwork(false),
+    entitlement: createFakeEntitlement({ subscription: 'pro' }),
+  };
+  await renderApp('/paywall', { services });
+
+  await act(async () => services.network.setOnline(true));
+
+  expect(screen.getByText('You have Endpin Pro')).toBeOnTheScreen();
+});
+
+test('expiry locks content and keeps the records', async () => {
+  const session = createTestSession();
+  const app = await renderApp(PRO_SONG_PATH, {
+    isPro: true,
+    seedStorage: ({ sessions }) => sessions.saveSessions([session]),
+  });
+
+  app.entitlement.configure({ subscription: 'expired' });
+  await advanceTime(0);
+
+  expect(app.getPathname()).toBe('/paywall');
+  expect(await app.repositories.sessions.getSession(session.id)).toEqual(session);
+});

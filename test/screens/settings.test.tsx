@@ -1,0 +1,115 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, pressButton, renderApp } from '../support/renderApp';
+import { createTestSession } from '../support/sessions';
+
+const SESSION = createTestSession();
+
+function renderSettings() {
+  return renderApp('/settings', {
+    seedStorage: ({ sessions }) => sessions.saveSessions([SESSION]),
+  });
+}
+
+async function deleteAllData() {
+  await pressButton('Delete all my data');
+  await pressButton('Delete everything');
+}
+
+test.each([
+  ['Pure fifths', { temperament: 'pureFifths' }],
+  ['Note names', { showNoteNames: true }],
+  ['Fingerboard helper', { fingerHelperDefault: false }],
+])('the switch "%s" is stored', async (name, expectedPrefs) => {
+  const app = await renderSettings();
+
+  await pressButton(name, 'switch');
+
+  expect(await app.repositories.prefs.load()).toMatchObject(expectedPrefs);
+});
+
+test('a new reference pitch is shown after a relaunch', async () => {
+  const app = await renderSettings();
+
+  await pressButton(/^Reference pitch/);
+  await pressButton('Raise by 1 hertz');
+  await pressButton('Save');
+  await app.relaunch('/settings');
+
+  expect(screen.getByText('A = 441 Hz')).toBeOnTheScreen();
+});
+
+test.each([
+  [0, 0.95],
+  [7, 0.6],
+])('sensitivity step %d stores the threshold %d', async (stepIndex, confidenceThreshold) => {
+  const app = await renderSettings();
+
+  fireEvent(screen.getByLabelText('Microphone sensitivity'), 'valueChange', stepIndex);
+  await advanceTime(0);
+
+  expect(await app.repositories.prefs.load()).toMatchObject({ confidenceThreshold });
+});
+
+test('restoring purchases activates Pro', async () => {
+  const app = await renderSettings();
+  await app.entitlement.purchase('yearly');
+
+  await pressButton('Restore purchases');
+
+  expect(screen.getByText('Endpin Pro is active.')).toBeOnTheScreen();
+});
+
+test('deleting all data returns to Onboarding', async () => {
+  const app = await renderSettings();
+
+  await deleteAllData();
+
+  expect(app.getPathname()).toBe('/onboarding');
+});
+
+test('cancelling the confirmation deletes nothing', async () => {
+  const app = await renderSettings();
+
+  await pressButton('Delete all my data');
+  await pressButton('Cancel');
+
+  expect(await app.repositories.sessions.getSession(SESSION.id)).toEqual(SESSION);
+});
+
+test('a failed deletion is reported', async () => {
+  const app = await renderSettings();
+  app.storage.shouldFailWrite = () => true;
+
+  await deleteAllData();
+
+  expect(screen.getByText(/Couldn’t delete your data/)).toBeOnTheScreen();
+});
+
+test('an exported backup can be restored from Onboarding', async () => {
+  const app = await renderSettings();
+  await pressButton(/^Export backup/);
+  const [name, json] = app.files.shareJsonFile.mock.calls[0];
+  await deleteAllData();
+
+  app.files.setNextFile(name, new TextEncoder().encode(json));
+  await pressButton('Restore from backup');
+
+  expect(await app.repositories.sessions.getSession(SESSION.id)).toEqual(SESSION);
+  expect(app.getPathname()).toBe('/');
+});
+
+test.each([
+  ['{"format":"endpin-backup","version":1,"sess', /incomplete or damaged/],
+  ['{"format":"other"}', /isn’t an Endpin backup/],
+  ['{"format":"endpin-backup","version":2}', /newer Endpin/],
+])('the file %s is refused without a write', async (json, expectedMessage) => {
+  const app = await renderSettings();
+  const expectedWriteCount = app.storage.writeCount;
+
+  app.files.setNextFile('backup.json', new TextEncoder().encode(json));
+  await pressButton(/^Restore from backup/);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(app.storage.writeCount).toBe(expectedWriteCount);
+});
