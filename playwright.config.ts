@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { getLaunchOptions } from './test/browser/support/chromium';
+import { getLaunchOptions } from './scripts/support/chromium';
 
 const PREVIEW_PORT = 4173;
 

@@ -8,6 +8,8 @@ import { registerApp } from '@/registerApp';
 import { createDeviceFileService } from '@/services/files/deviceFileService';
 import { createDeviceHapticsService } from '@/services/haptics/deviceHapticsService';
 import { createDeviceNetworkService } from '@/services/network/deviceNetworkService';
+import { createRepositories } from '@/services/storage/repositories';
+import type { Services } from '@/services/types';
 
 import { createDevAudioService } from './audio/devAudioService';
 import { createBrowserFileService } from './browserFileService';
@@ -17,6 +19,8 @@ import {
   STORE_STATES,
   SUBSCRIPTION_STATES,
 } from './fakeEntitlement';
+import { saveSampleHistory } from './history/sampleHistory';
+import { registerDevMenu } from './registerDevMenu';
 
 const isBrowser = Platform.OS === 'web';
 const parameters = new URLSearchParams(isBrowser ? window.location.search : '');
@@ -32,7 +36,11 @@ const entitlement = createFakeEntitlement({
   purchase: getChoice('purchase', PURCHASE_OUTCOMES),
 });
 
-registerApp({
+if (!isBrowser) {
+  void registerDevMenu(entitlement);
+}
+
+const services: Services = {
   audio: createDevAudioService(parameters),
   entitlement,
   files: isBrowser ? createBrowserFileService() : createDeviceFileService(),
@@ -40,4 +48,10 @@ registerApp({
   network: createDeviceNetworkService(),
   storage: AsyncStorage,
   createId: randomUUID,
-});
+};
+
+if (parameters.get('history') === 'sample') {
+  void saveSampleHistory(createRepositories(services.storage)).then(() => registerApp(services));
+} else {
+  registerApp(services);
+}

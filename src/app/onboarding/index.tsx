@@ -3,7 +3,7 @@ import Ear from 'lucide-react-native/icons/ear';
 import Gauge from 'lucide-react-native/icons/gauge';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { FeatureList } from '@/components/onboarding/FeatureList';
@@ -11,6 +11,8 @@ import { BackupOutcomeNotice } from '@/components/settings/BackupOutcomeNotice';
 import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { useBackup } from '@/hooks/useBackup';
+
+const CELLO_IMAGE: number = require('../../../assets/images/splash-dark.png');
 
 const FEATURES = [
   {
@@ -34,7 +36,15 @@ export default function WelcomeScreen(): ReactElement {
   const router = useRouter();
   const { runningAction, outcome, restoreBackup } = useBackup();
   return (
-    <HeroScreen overline="Welcome to Endpin" title={'Tune, learn and\npractise the cello'}>
+    <HeroScreen
+      overline="Welcome to Endpin"
+      title={'Tune, learn and\npractise the cello'}
+      artwork={
+        <View aria-hidden style={styles.artwork}>
+          <Image source={CELLO_IMAGE} resizeMode="contain" style={styles.image} />
+        </View>
+      }
+    >
       <FeatureList features={FEATURES} />
       <View style={styles.actions}>
         <BackupOutcomeNotice outcome={outcome} />
@@ -51,5 +61,7 @@ export default function WelcomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  artwork: { flexGrow: 1, minHeight: 96, marginTop: theme.spacing.md },
+  image: { position: 'absolute', width: '100%', height: '100%' },
   actions: { gap: theme.spacing.sm },
 }));

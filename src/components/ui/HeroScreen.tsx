@@ -13,14 +13,23 @@ interface HeroScreenProps {
   title: string;
   /** A button in the top corner. */
   leading?: ReactNode;
+  /** Takes the place of `leading`, and makes the header fill the spare height. */
+  artwork?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling screen whose branded header extends behind the status bar. */
-export function HeroScreen({ overline, title, leading, children }: HeroScreenProps): ReactElement {
+export function HeroScreen({
+  overline,
+  title,
+  leading,
+  artwork,
+  children,
+}: HeroScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [isScrolled, setIsScrolled] = useState(false);
+  const hasArtwork = artwork !== undefined;
 
   return (
     <View style={styles.screen}>
@@ -31,10 +40,10 @@ export function HeroScreen({ overline, title, leading, children }: HeroScreenPro
         scrollEventThrottle={16}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
       >
-        <View style={styles.hero(insets.top)}>
+        <View style={styles.hero(insets.top, hasArtwork)}>
           <HeroBackground />
           <View style={[styles.column, styles.heroContent]}>
-            <View style={styles.leading}>{leading}</View>
+            {artwork ?? <View style={styles.leading}>{leading}</View>}
             <AppText variant="overline" color="onHeroSecondary">
               {overline}
             </AppText>
@@ -43,7 +52,7 @@ export function HeroScreen({ overline, title, leading, children }: HeroScreenPro
             </AppText>
           </View>
         </View>
-        <View style={[styles.column, styles.content(insets.bottom)]}>{children}</View>
+        <View style={[styles.column, styles.content(insets.bottom, hasArtwork)]}>{children}</View>
       </ScrollView>
       {isScrolled && <View style={styles.statusBarCover(insets.top)} />}
     </View>
@@ -52,7 +61,11 @@ export function HeroScreen({ overline, title, leading, children }: HeroScreenPro
 
 const styles = StyleSheet.create((theme) => ({
   screen: { flex: 1, backgroundColor: theme.colors.background },
-  hero: (topInset: number) => ({ paddingTop: topInset, backgroundColor: theme.colors.heroEnd }),
+  hero: (topInset: number, hasArtwork: boolean) => ({
+    flexGrow: hasArtwork ? 1 : 0,
+    paddingTop: topInset,
+    backgroundColor: theme.colors.heroEnd,
+  }),
   column: {
     width: '100%',
     maxWidth: theme.sizes.maxContentWidth,
@@ -60,6 +73,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.sizes.screenMargin,
   },
   heroContent: {
+    flexGrow: 1,
     gap: theme.spacing.sm,
     paddingTop: theme.spacing.md,
     paddingBottom: theme.spacing.xl,
@@ -69,8 +83,8 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'flex-start',
     marginBottom: theme.spacing.md,
   },
-  content: (bottomInset: number) => ({
-    flexGrow: 1,
+  content: (bottomInset: number, hasArtwork: boolean) => ({
+    flexGrow: hasArtwork ? 0 : 1,
     justifyContent: 'space-between',
     gap: theme.spacing.xl,
     paddingTop: theme.spacing.xl,

@@ -17,6 +17,8 @@ export interface SessionQuery {
   offset?: number;
   /** ISO 8601 timestamp; older sessions are left out. */
   startedSince?: string;
+  /** ISO 8601 timestamp; sessions from then on are left out. */
+  startedBefore?: string;
 }
 
 export async function readActivity(records: RecordStore): Promise<Activity> {
@@ -26,7 +28,7 @@ export async function readActivity(records: RecordStore): Promise<Activity> {
 /** Lists session ids, newest first, reading only as many months as the query needs. */
 export async function findSessionIds(
   records: RecordStore,
-  { limit, offset = 0, startedSince = '' }: SessionQuery,
+  { limit, offset = 0, startedSince = '', startedBefore }: SessionQuery,
 ): Promise<string[]> {
   const ids: string[] = [];
   for (const month of (await readMonths(records)).reverse()) {
@@ -34,7 +36,11 @@ export async function findSessionIds(
     const matches = entries
       .filter(([, startedAt]) => startedAt >= startedSince)
       .sort(([, left], [, right]) => (left < right ? 1 : -1));
-    ids.push(...matches.map(([id]) => id));
+    for (const [id, startedAt] of matches) {
+      if (startedBefore === undefined || startedAt < startedBefore) {
+        ids.push(id);
+      }
+    }
     if (ids.length >= offset + limit || matches.length < entries.length) {
       break;
     }

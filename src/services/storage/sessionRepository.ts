@@ -76,9 +76,9 @@ export function createSessionRepository(records: RecordStore): SessionRepository
 
     getSession: (id) => records.read(sessionRecord, id),
 
-    listSessions: ({ limit, offset = 0, startedSince }) =>
+    listSessions: ({ limit, offset = 0, ...period }) =>
       runWithIndex(async () => {
-        const ids = await findSessionIds(records, { limit: limit + 1, offset, startedSince });
+        const ids = await findSessionIds(records, { limit: limit + 1, offset, ...period });
         const { values, unreadableCount } = await records.readMany(
           sessionRecord,
           ids.slice(0, limit),
