@@ -11,7 +11,7 @@ import type { Finger, Note } from '@/utils/music/types';
 import { generateDrill } from '@/utils/progress/generateDrill';
 import { analyzeIntonation, listPitchBiases } from '@/utils/progress/intonation';
 import type { LocatedResult } from '@/utils/progress/pitchSamples';
-import { getFirstReportDate } from '@/utils/progress/progressReport';
+import { getReportStartTimestamp } from '@/utils/progress/progressReport';
 import { formatLocalDate } from '@/utils/time/localDate';
 
 const noteSchema = object({
@@ -54,19 +54,21 @@ export function analyzeFile(filePath: string): object {
   });
   const notesByScoreId = new Map(input.scores.map(({ id, notes }) => [id, completeNotes(notes)]));
   const sessions = input.sessions.map((session) => ({
-    localDate: formatLocalDate(new Date(session.startedAt)),
+    startedAt: new Date(session.startedAt).toISOString(),
     noteResults: joinNoteFacts(session, notesByScoreId.get(session.scoreId) ?? []),
   }));
   const lastDate = sessions
-    .map((session) => session.localDate)
+    .map((session) => formatLocalDate(new Date(session.startedAt)))
     .sort()
     .pop();
   if (lastDate === undefined) {
     return { pitchBiases: [], drill: null };
   }
 
-  const firstDate = getFirstReportDate(lastDate);
-  const locations = analyzeIntonation(sessions.filter(({ localDate }) => localDate >= firstDate));
+  const startedSince = getReportStartTimestamp(lastDate);
+  const locations = analyzeIntonation(
+    sessions.filter(({ startedAt }) => startedAt >= startedSince),
+  );
   return {
     pitchBiases: listPitchBiases(locations).map((bias) => ({
       string: bias.string,

@@ -1,9 +1,8 @@
-import { parseISO } from 'date-fns/parseISO';
 import { useCallback } from 'react';
 
 import { useAppStore, useServices } from '@/context/ServicesProvider';
 import type { PracticeSession } from '@/utils/assessment/types';
-import { getFirstReportDate } from '@/utils/progress/progressReport';
+import { getReportStartTimestamp } from '@/utils/progress/progressReport';
 
 import { type AsyncValue, useAsyncValue } from './useAsyncValue';
 
@@ -18,7 +17,7 @@ export function useRecentSessions(
   const { repositories } = useServices();
   const activity = useAppStore('sessions', (state) => state.activity);
   const loadSessions = useCallback(async () => {
-    const startedSince = parseISO(getFirstReportDate(lastDate)).toISOString();
+    const startedSince = getReportStartTimestamp(lastDate);
     const page = await repositories.sessions.listSessions({ limit: Infinity, startedSince });
     return page.sessions.filter(({ startedAt }) => !startedBefore || startedAt < startedBefore);
   }, [repositories, lastDate, startedBefore]);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, Polyline } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
-import type { DailyTotal } from '@/utils/progress/dailyTotals';
+import { averageTrendEnds, type DailyTotal } from '@/utils/progress/dailyTotals';
 
 import { ChartCard } from './ChartCard';
 
@@ -32,8 +32,9 @@ export function AccuracyTrendCard({
   }
 
   const lastPoint = points[points.length - 1];
-  const endLabels = [...new Set([points[0], lastPoint])].map(({ percent }) => `${percent}%`);
-  const minPercent = Math.min(MAX_AXIS_START_PERCENT, ...points.map(({ percent }) => percent));
+  const percents = points.map((point) => point.percent);
+  const endLabels = averageTrendEnds(percents).map((percent) => `${Math.round(percent)}%`);
+  const minPercent = Math.min(MAX_AXIS_START_PERCENT, ...percents);
 
   return (
     <ChartCard

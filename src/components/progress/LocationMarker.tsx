@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/ui/AppText';
 import type { ColorName } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
+import { clampValue } from '@/utils/math/statistics';
 import { hasPitchBias, type LocationStatistics } from '@/utils/progress/intonation';
 import { formatSpokenLocation } from '@/utils/progress/progressText';
 import { formatSignedInteger } from '@/utils/summary/text';
@@ -21,6 +22,9 @@ interface LocationMarkerProps {
 
 export const MARKER_TARGET_SIZE = 44;
 const MAX_DOT_SIZE = 32;
+/** Leaves room for two neighbours that lean toward each other by 20 cents in all. */
+const DOT_SEMITONE_FRACTION = 0.8;
+const MIN_DOT_SIZE = 24;
 
 const STATUS_FILLS: Record<Status, ColorName> = {
   inTune: 'inTuneOnEbony',
@@ -43,6 +47,7 @@ export function LocationMarker({
   onPress,
 }: LocationMarkerProps): ReactElement {
   const isUndetermined = location.status === 'undetermined';
+  const dotSize = clampValue(DOT_SEMITONE_FRACTION * maxWidth, MIN_DOT_SIZE, MAX_DOT_SIZE);
   return (
     <Touchable
       accessibilityLabel={formatSpokenLocation(location)}
@@ -50,7 +55,7 @@ export function LocationMarker({
       onPress={onPress}
       style={styles.target(Math.min(MARKER_TARGET_SIZE, maxWidth))}
     >
-      <View style={styles.dot(location.status, Math.min(MAX_DOT_SIZE, maxWidth))}>
+      <View style={styles.dot(location.status, dotSize)}>
         <AppText
           color={isUndetermined ? 'onEbony' : 'ebonyDark'}
           variant="captionStrong"
@@ -93,6 +98,8 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: hasPitchBias({ status }) ? size / 4 : size / 2,
+    borderWidth: status === 'undetermined' ? 1 : 0,
+    borderColor: theme.colors.steel,
     backgroundColor: theme.colors[STATUS_FILLS[status]],
   }),
   selection: (status: Status) => ({
@@ -102,7 +109,7 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: hasPitchBias({ status }) ? theme.radii.tile : theme.radii.pill,
     borderColor: theme.colors.onEbony,
   }),
-  cents: { fontSize: 12, letterSpacing: -0.3 },
+  cents: { fontSize: 11, letterSpacing: -0.3 },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

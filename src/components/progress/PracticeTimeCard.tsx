@@ -17,7 +17,7 @@ export function PracticeTimeCard({ days }: { days: readonly DailyTotal[] }): Rea
   const { theme } = useUnistyles();
   const dailyMinutes = days.map((day) => day.durationSec / 60);
   const totalTime = formatPracticeTime(60 * computeSum(dailyMinutes));
-  const summary = `${totalTime} in ${formatCount(dailyMinutes.filter(Boolean).length, 'day')}`;
+  const summary = `${totalTime} over ${formatCount(dailyMinutes.filter(Boolean).length, 'day')}`;
 
   return (
     <ChartCard

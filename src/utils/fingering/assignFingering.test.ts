@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createTestScore, parseNotes } from '../../../test/support/scores';
 import { MAX_CELLO_MIDI, MIN_CELLO_MIDI } from '../music/limits';

@@ -1,6 +1,6 @@
 import { computeAccuracy } from '../assessment/accuracy';
 import type { PracticeSession } from '../assessment/types';
-import { computeSum } from '../math/statistics';
+import { computeMean, computeSum } from '../math/statistics';
 import { shiftLocalDate } from '../time/localDate';
 
 export interface DailyTotal {
@@ -32,4 +32,16 @@ export function listDailyTotals(
       timingAccuracy: accuracy.timedCount >= MIN_DAILY_NOTE_COUNT ? accuracy.timingAccuracy : null,
     };
   });
+}
+
+/**
+ * Returns the means of the first and last third of `values`, which one good or bad day moves less
+ * than the end points. Fewer than two values are returned as they are.
+ */
+export function averageTrendEnds(values: readonly number[]): number[] {
+  if (values.length < 2) {
+    return [...values];
+  }
+  const endCount = Math.ceil(values.length / 3);
+  return [computeMean(values.slice(0, endCount)), computeMean(values.slice(-endCount))];
 }

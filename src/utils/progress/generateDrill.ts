@@ -1,5 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { addFingeringAndBowing } from '../fingering/addFingeringAndBowing';
-import { createSeededRandom } from '../math/random';
 import { createNote, createScore } from '../music/score';
 import type { Clef, Note, Score } from '../music/types';
 import { CLOSING_PHRASES, OPENING_PHRASES, type PhraseNote } from './drillPhrases';
@@ -105,13 +106,11 @@ function listChanges(sections: readonly Section[], field: 'keySig' | 'clef'): Se
   return sections.filter((section, index) => section[field] !== sections[index - 1]?.[field]);
 }
 
-/** Each section is an opening phrase and a closing phrase; no phrase is used twice. */
+/** Pairs opening with closing phrases. The lists have coprime lengths, so pairs change over time. */
 function selectPhrases(localDate: string): PhraseNote[][] {
-  const random = createSeededRandom(Number(localDate.replace(/-/g, '')));
-  const openingIndex = Math.floor(random() * OPENING_PHRASES.length);
-  const closingIndex = Math.floor(random() * CLOSING_PHRASES.length);
+  const dayNumber = Date.parse(localDate) / millisecondsInDay;
   return Array.from({ length: SECTION_COUNT }, (_, index) => [
-    ...OPENING_PHRASES[(openingIndex + index) % OPENING_PHRASES.length],
-    ...CLOSING_PHRASES[(closingIndex + index) % CLOSING_PHRASES.length],
+    ...OPENING_PHRASES[(dayNumber + index) % OPENING_PHRASES.length],
+    ...CLOSING_PHRASES[(dayNumber + index) % CLOSING_PHRASES.length],
   ]);
 }

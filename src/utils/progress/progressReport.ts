@@ -1,3 +1,5 @@
+import { parseISO } from 'date-fns/parseISO';
+
 import type { PracticeSession } from '../assessment/types';
 import { shiftLocalDate } from '../time/localDate';
 import { listDailyTotals, type DailyTotal } from './dailyTotals';
@@ -14,9 +16,9 @@ export interface ProgressReport {
   dailyTotals: DailyTotal[];
 }
 
-/** Returns the first day, as YYYY-MM-DD, of the report that ends on `lastDate`. */
-export function getFirstReportDate(lastDate: string): string {
-  return shiftLocalDate(lastDate, 1 - PROGRESS_DAY_COUNT);
+/** Returns the local midnight, as ISO 8601, that starts the report ending on `lastDate`. */
+export function getReportStartTimestamp(lastDate: string): string {
+  return parseISO(shiftLocalDate(lastDate, 1 - PROGRESS_DAY_COUNT)).toISOString();
 }
 
 /** `sessions` are those of the `PROGRESS_DAY_COUNT` days that end on `today` (YYYY-MM-DD). */

@@ -40,10 +40,15 @@ export function formatLocationName(location: LocationStatistics): string {
   return `${formatPitchClass(spellLocation(location))} on the ${location.string} string`;
 }
 
+/** Returns "F sharp on the D string". */
+export function formatSpokenLocationName(location: LocationStatistics): string {
+  return `${formatSpokenName(spellLocation(location))} on the ${location.string} string`;
+}
+
 /** Returns "F sharp on the D string, 3rd finger, 18 cents flat", for screen readers. */
 export function formatSpokenLocation(location: LocationStatistics): string {
-  const { medianCents, status, string } = location;
-  const name = `${formatSpokenName(spellLocation(location))} on the ${string} string`;
+  const { medianCents, status } = location;
+  const name = formatSpokenLocationName(location);
   const statusTexts = {
     inTune: 'in tune',
     sharp: `${medianCents} cents sharp`,
@@ -91,9 +96,8 @@ export function describePitchTendency(locations: readonly LocationStatistics[]):
       biasedStrings.length === STRING_NAMES.length ? 'every string' : joinNames(biasedStrings);
     return { title: `Your ${formatFingerName(bias)} runs ${direction} on ${strings}`, detail };
   }
-  const noteName = formatSpokenName(spellLocation(bias));
   const height = direction === 'flat' ? 'low' : 'high';
-  return { title: `Your ${noteName} on the ${bias.string} string sits ${height}`, detail };
+  return { title: `Your ${formatSpokenLocationName(bias)} sits ${height}`, detail };
 }
 
 export function describeMistunedStrings(strings: readonly MistunedString[]): string {
