@@ -1,19 +1,13 @@
 import { isSameNote } from '../assessment/targetPitch';
-import type { PracticeSession, SessionNoteResult } from '../assessment/types';
+import type { SessionNoteResult } from '../assessment/types';
 import { hasWavered, isInTune, isOnTime } from '../assessment/verdict';
 import { isOpenString } from '../music/score';
 import { getNoteSpelling, spellMidi } from '../music/spelling';
-import type { Score } from '../music/types';
+import type { SessionReview } from './sessionReview';
 
 export type PitchFault = 'missed' | 'wrongNote' | 'sharp' | 'flat' | 'wavered';
 export type TimingFault = 'early' | 'late';
 export type Fault = PitchFault | TimingFault;
-
-/** A saved session, with its score unless that has been deleted or changed since. */
-export interface SessionReview {
-  session: PracticeSession;
-  score: Score | null;
-}
 
 /** The occurrences of one fault on one note, string and finger. */
 export interface FaultGroup {

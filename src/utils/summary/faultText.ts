@@ -11,8 +11,8 @@ import {
   getTimingFault,
   isTimingFault,
   needsTuning,
-  type SessionReview,
 } from './faultGroups';
+import type { SessionReview } from './sessionReview';
 import { capitalizeText, formatSignedInteger } from './text';
 
 export interface FaultText {

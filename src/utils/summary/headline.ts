@@ -6,9 +6,9 @@ import {
   type FaultGroup,
   isTimingFault,
   needsTuning,
-  type SessionReview,
 } from './faultGroups';
 import { formatPlayedName } from './faultText';
+import type { SessionReview } from './sessionReview';
 import { formatNoteSubject } from './text';
 
 /** Praise for pitch or timing takes this accuracy over at least this many notes. */

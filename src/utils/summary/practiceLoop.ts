@@ -2,7 +2,7 @@ import { MIN_MEASURABLE_DURATION_SEC } from '../assessment/measureNote';
 import type { SessionNoteResult } from '../assessment/types';
 import { getSecondsPerQuarter } from '../music/bars';
 import { MIN_TEMPO_BPM } from '../music/limits';
-import type { SessionReview } from './faultGroups';
+import type { SessionReview } from './sessionReview';
 
 const MAX_LOOP_BAR_COUNT = 8;
 const SLOWER_TEMPO_RATIO = 0.75;
@@ -10,6 +10,12 @@ const SLOWER_TEMPO_RATIO = 0.75;
 export interface PracticeLoop {
   fromBar: number;
   toBar: number;
+  tempo: number;
+}
+
+export interface TooShortNotes {
+  noteCount: number;
+  /** The fastest tempo at which they are long enough, or else the slowest allowed. */
   tempo: number;
 }
 
@@ -36,14 +42,8 @@ export function selectPracticeLoop(
   };
 }
 
-/**
- * Counts the unsure notes that were too short to measure, and gives the fastest tempo at which
- * they are long enough. Returns null when there are none.
- */
-export function findTooShortNotes({
-  session,
-  score,
-}: SessionReview): { noteCount: number; tempo: number } | null {
+/** Finds the unsure notes that were too short to measure; null when there are none. */
+export function findTooShortNotes({ session, score }: SessionReview): TooShortNotes | null {
   if (score === null) {
     return null;
   }

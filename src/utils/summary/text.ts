@@ -13,3 +13,11 @@ export function formatSignedInteger(value: number): string {
 export function formatNoteSubject(noteCount: number): string {
   return noteCount === 1 ? '1 note was' : `${noteCount} notes were`;
 }
+
+/** Returns "54 seconds" or "2 min 5 s". */
+export function formatDuration(durationSec: number): string {
+  if (durationSec < 60) {
+    return durationSec === 1 ? '1 second' : `${durationSec} seconds`;
+  }
+  return `${Math.floor(durationSec / 60)} min ${durationSec % 60} s`;
+}

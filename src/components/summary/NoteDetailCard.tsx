@@ -1,0 +1,90 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { SessionNoteResult } from '@/utils/assessment/types';
+import { formatNoteName } from '@/utils/music/spelling';
+import { getResultSpelling } from '@/utils/summary/faultGroups';
+import {
+  describePitch,
+  describeTiming,
+  type Finding,
+  formatBarName,
+} from '@/utils/summary/faultText';
+import type { SessionReview } from '@/utils/summary/sessionReview';
+
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import type { ColorName } from '../ui/theme';
+
+const STATUS_COLORS: Record<Finding['status'], ColorName> = {
+  correct: 'inTune',
+  fault: 'offPitchText',
+  unassessed: 'unsureText',
+};
+
+interface NoteDetailCardProps {
+  review: SessionReview;
+  /** Index into the session's results. */
+  resultIndex: number;
+  onSelect: (resultIndex: number) => void;
+}
+
+/** The arrows reach each note without a precise tap, and with a screen reader. */
+export function NoteDetailCard({ review, resultIndex, onSelect }: NoteDetailCardProps): ReactElement {
+  const { noteResults } = review.session;
+  const result: SessionNoteResult = noteResults[resultIndex];
+  const noteName = formatNoteName(getResultSpelling(result, review));
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <IconButton
+          icon={ChevronLeft}
+          accessibilityLabel="Previous note"
+          isDisabled={resultIndex === 0}
+          onPress={() => onSelect(resultIndex - 1)}
+        />
+        <AppText variant="subheading" isCentered aria-live="polite" style={styles.cell}>
+          {`${noteName} in ${formatBarName(result.barNumber)}`}
+        </AppText>
+        <IconButton
+          icon={ChevronRight}
+          accessibilityLabel="Next note"
+          isDisabled={resultIndex === noteResults.length - 1}
+          onPress={() => onSelect(resultIndex + 1)}
+        />
+      </View>
+      <View style={styles.row}>
+        <FindingCell aspect="Pitch" finding={describePitch(result, review)} />
+        <FindingCell aspect="Timing" finding={describeTiming(result, review)} />
+      </View>
+    </Card>
+  );
+}
+
+function FindingCell({ aspect, finding }: { aspect: string; finding: Finding }): ReactElement {
+  const { label, amount, status } = finding;
+  return (
+    <View accessible accessibilityLabel={`${aspect}: ${label}, ${amount}`} style={styles.cell}>
+      <AppText variant="overline" color="textSecondary" isCentered>
+        {aspect}
+      </AppText>
+      <AppText variant="bodyStrong" color={STATUS_COLORS[status]} isCentered>
+        {label}
+      </AppText>
+      <AppText variant="label" color="textSecondary" isCentered isTabular>
+        {amount || '–'}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  // Side by side in landscape, which leaves the height to the score.
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm, padding: theme.spacing.md },
+  row: { flexGrow: 1, flexBasis: 240, flexDirection: 'row', alignItems: 'center' },
+  cell: { flex: 1 },
+}));

@@ -1,0 +1,100 @@
+import { useRouter } from 'expo-router';
+import Music from 'lucide-react-native/icons/music';
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { type FaultGroup, listFaultGroups } from '@/utils/summary/faultGroups';
+import { composeHeadline } from '@/utils/summary/headline';
+import { type PracticeLoop, selectPracticeLoop } from '@/utils/summary/practiceLoop';
+import type { SessionReview } from '@/utils/summary/sessionReview';
+import { formatDuration } from '@/utils/summary/text';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconBadge } from '../ui/IconBadge';
+import { ListRow } from '../ui/ListRow';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { AccuracyCards } from './AccuracyCards';
+import { MAIN_FAULT_COUNT, NotesToRepeat } from './NotesToRepeat';
+import { SummaryNotices } from './SummaryNotices';
+
+export function SessionSummary({ review }: { review: SessionReview }): ReactElement {
+  const router = useRouter();
+  const { session, score, scoreStatus } = review;
+  const groups = useMemo(() => listFaultGroups(review), [review]);
+  const canLoop = score !== null && groups.length > 0;
+  const pace = session.timingMode === 'untimed' ? 'No metronome' : `${session.tempo} BPM`;
+
+  function openPractice(loop: Partial<PracticeLoop>): void {
+    router.replace({
+      pathname: '/practice/[scoreId]',
+      params: { scoreId: session.scoreId, ...loop },
+    });
+  }
+
+  function loopFaults(loopedGroups: readonly FaultGroup[]): void {
+    const results = loopedGroups.flatMap((group) => group.results);
+    openPractice(selectPracticeLoop(results, session.tempo));
+  }
+
+  const header = (
+    <ScreenHeader
+      exitKind="close"
+      title={session.scoreTitle}
+      subtitle={`${pace} · ${formatDuration(session.durationSec)}`}
+    />
+  );
+  const footer = scoreStatus !== 'deleted' && (
+    <View style={styles.actions}>
+      <Button
+        label="Play again"
+        variant={canLoop ? 'secondary' : 'primary'}
+        onPress={() => openPractice({ tempo: session.tempo })}
+        style={styles.action}
+      />
+      {canLoop && (
+        <Button
+          label="Practise these notes"
+          onPress={() => loopFaults(groups.slice(0, MAIN_FAULT_COUNT))}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <AppText variant="headline" role="heading">
+        {composeHeadline(review, groups)}
+      </AppText>
+      <AccuracyCards session={session} />
+      <SummaryNotices
+        review={review}
+        groups={groups}
+        onTempoPress={(tempo) => openPractice({ tempo })}
+      />
+      {groups.length > 0 && (
+        <NotesToRepeat review={review} groups={groups} onGroupPress={(group) => loopFaults([group])} />
+      )}
+      {score && session.noteResults.length > 0 && (
+        <Card style={styles.scoreCard}>
+          <ListRow
+            title="See your notes on the score"
+            subtitle="Tap any note for its pitch and timing"
+            leading={<IconBadge icon={Music} size={36} />}
+            onPress={() => router.push(`/review/${session.id}`)}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },
+  action: { flexGrow: 1, maxWidth: '100%' },
+  scoreCard: { paddingVertical: 0 },
+}));

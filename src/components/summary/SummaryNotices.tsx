@@ -1,0 +1,73 @@
+import { useRouter } from 'expo-router';
+import Ear from 'lucide-react-native/icons/ear';
+import FileMusic from 'lucide-react-native/icons/file-music';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Pause from 'lucide-react-native/icons/pause';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+
+import type { FaultGroup } from '@/utils/summary/faultGroups';
+import {
+  describePartialAttempt,
+  describeTooShortNotes,
+  describeTuning,
+  describeUnsureNotes,
+} from '@/utils/summary/notices';
+import { findTooShortNotes } from '@/utils/summary/practiceLoop';
+import type { SessionReview } from '@/utils/summary/sessionReview';
+
+import { Notice } from '../ui/Notice';
+
+const STEADINESS_MESSAGE =
+  'The count-in didn’t reach the microphone, as with headphones, so timing was assessed for steadiness only.';
+
+const SCORE_STATUS_MESSAGES = {
+  deleted: 'This music is no longer on your phone. Your results are kept.',
+  changed: 'This score has been corrected since you played it, so your notes can’t be shown on it.',
+};
+
+interface SummaryNoticesProps {
+  review: SessionReview;
+  groups: readonly FaultGroup[];
+  onTempoPress: (tempoBpm: number) => void;
+}
+
+/** Everything that qualifies the figures, each with its way forward. */
+export function SummaryNotices({ review, groups, onTempoPress }: SummaryNoticesProps): ReactElement {
+  const router = useRouter();
+  const { session, scoreStatus } = review;
+  const unsureMessage = describeUnsureNotes(review);
+  const tuningMessage = describeTuning(groups);
+  const shortNotes = findTooShortNotes(review);
+  return (
+    <>
+      {session.isPartial && <Notice icon={Pause} message={describePartialAttempt(session)} />}
+      {unsureMessage && <Notice icon={Ear} message={unsureMessage} />}
+      {shortNotes && (
+        <Notice
+          icon={Timer}
+          message={describeTooShortNotes(shortNotes, session)}
+          action={
+            shortNotes.tempo < session.tempo
+              ? { label: `Try ${shortNotes.tempo} BPM`, onPress: () => onTempoPress(shortNotes.tempo) }
+              : undefined
+          }
+        />
+      )}
+      {tuningMessage && (
+        <Notice
+          icon={Gauge}
+          message={tuningMessage}
+          action={{ label: 'Open tuner', onPress: () => router.dismissTo('/tuner') }}
+        />
+      )}
+      {session.timingMode === 'steadiness' && session.timingAccuracy !== null && (
+        <Notice icon={Headphones} message={STEADINESS_MESSAGE} />
+      )}
+      {scoreStatus !== 'unchanged' && (
+        <Notice icon={FileMusic} message={SCORE_STATUS_MESSAGES[scoreStatus]} />
+      )}
+    </>
+  );
+}

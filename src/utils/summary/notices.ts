@@ -1,0 +1,48 @@
+import { computeAccuracy, hasEnoughAssessedNotes } from '../assessment/accuracy';
+import type { PracticeSession } from '../assessment/types';
+import { STRING_NAMES } from '../music/tuning';
+import { type FaultGroup, needsTuning } from './faultGroups';
+import { formatBarName } from './faultText';
+import { findTooShortNotes, type TooShortNotes } from './practiceLoop';
+import type { SessionReview } from './sessionReview';
+import { formatNoteSubject } from './text';
+
+export function describePartialAttempt({ noteResults }: PracticeSession): string {
+  const lastResult = noteResults[noteResults.length - 1];
+  return lastResult
+    ? `This attempt stopped in ${formatBarName(lastResult.barNumber)}, so only the notes up to there count.`
+    : 'This attempt stopped before the first note.';
+}
+
+export function describeUnsureNotes(review: SessionReview): string | null {
+  const accuracy = computeAccuracy(review.session.noteResults);
+  const { unsureCount } = accuracy;
+  if (unsureCount === 0) {
+    return null;
+  }
+  const consequence = unsureCount === 1 ? 'it doesn’t' : 'they don’t';
+  const message = `${formatNoteSubject(unsureCount)} unclear, so ${consequence} count for or against you.`;
+  const isTempoTheCause = (findTooShortNotes(review)?.noteCount ?? 0) > unsureCount / 2;
+  return hasEnoughAssessedNotes(accuracy) || isTempoTheCause
+    ? message
+    : `${message} Bring the phone closer, or find a quieter room.`;
+}
+
+export function describeTooShortNotes(shortNotes: TooShortNotes, session: PracticeSession): string {
+  const message = `${formatNoteSubject(shortNotes.noteCount)} too quick to measure.`;
+  return shortNotes.tempo < session.tempo ? `${message} A slower tempo will help.` : message;
+}
+
+/** Names the strings whose tuning explains a fault; null when there are none. */
+export function describeTuning(groups: readonly FaultGroup[]): string | null {
+  const strings = STRING_NAMES.filter((string) =>
+    groups.some((group) => needsTuning(group) && group.results[0].string === string),
+  );
+  const lastString = strings.pop();
+  if (lastString === undefined) {
+    return null;
+  }
+  return strings.length === 0
+    ? `Your ${lastString} string needs tuning.`
+    : `Your ${strings.join(', ')} and ${lastString} strings need tuning.`;
+}
