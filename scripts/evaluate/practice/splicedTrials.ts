@@ -45,8 +45,8 @@ export interface Trial {
   result: NoteResult;
 }
 
-/** Splices and assesses `seeds.length` melodies for each cello, style and tempo. */
-export function runSplicedTrials(recordings: readonly Recording[], seeds: number[]): Trial[] {
+/** Splices and assesses one melody for each cello, style and tempo. */
+export function runSplicedTrials(recordings: readonly Recording[]): Trial[] {
   const sustainedNotes = recordings.filter(
     ({ kind, articulation }) => kind === 'note' && articulation.startsWith('sustain'),
   );
@@ -58,10 +58,8 @@ export function runSplicedTrials(recordings: readonly Recording[], seeds: number
     for (const [styleName, style] of Object.entries(STYLES)) {
       for (const rhythm of RHYTHMS) {
         const labels = { cello, style: styleName, tempo: `${rhythm.tempoBpm} BPM` };
-        for (const seed of seeds) {
-          const plan = { sources, style, ...rhythm, seed: seed + trials.length };
-          trials.push(...assessPlan(plan).map((outcome) => ({ ...labels, ...outcome })));
-        }
+        const plan = { sources, style, ...rhythm, seed: trials.length };
+        trials.push(...assessPlan(plan).map((outcome) => ({ ...labels, ...outcome })));
       }
     }
   }
