@@ -8,6 +8,9 @@ export const SEARCH_MARGIN_SEC = 0.3;
 /** Two notes are told apart only when their onsets are at least this far apart. */
 export const MIN_ONSET_INTERVAL_SEC = 0.08;
 
+/** No pitch is measured from fewer confident frames. */
+export const MIN_FRAME_COUNT = 3;
+
 /** A score note on the capture clock. */
 export interface ExpectedNote {
   /** The start without latency. */

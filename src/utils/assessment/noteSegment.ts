@@ -1,0 +1,102 @@
+import { computeMedian } from '../math/statistics';
+import { FRAME_DURATION_SEC } from '../pitch/createPitchTracker';
+import {
+  isPitched,
+  MIN_FRAME_COUNT,
+  MIN_ONSET_INTERVAL_SEC,
+  type NoteContext,
+  type NoteFrame,
+  type PitchedFrame,
+  SEARCH_MARGIN_SEC,
+  sliceByTime,
+} from './noteContext';
+import { findBowChange, findToneOnsetSec, findToneStartSec, isAttack, isPitchChange } from './noteOnset';
+import { isSameNote } from './targetPitch';
+
+/** A pitch must fill this share of the note's confident frames to be taken as the one played. */
+const MIN_PLAYED_FRACTION = 0.2;
+
+/** The stretch of sound that belongs to one note. */
+export interface NoteSegment {
+  /** A first estimate of the pitch. */
+  playedCents: number;
+  /** Null when the sound runs on from the previous note. */
+  onsetSec: number | null;
+  /** True after a pitch change or an attack; a mere change of spectrum can also be a note's end. */
+  hasNewSound: boolean;
+  /** The sustained part: every frame from the end of the attack to the end of the note. */
+  frames: NoteFrame[];
+  /** Those of `frames` that are confident and not at a neighbour's pitch. */
+  pitchedFrames: PitchedFrame[];
+}
+
+/** Returns null when no tone can be attributed to the note. */
+export function findNoteSegment(context: NoteContext): NoteSegment | null {
+  const playedCents = estimatePlayedCents(context);
+  if (playedCents === null) {
+    return null;
+  }
+  const toneStartSec = findToneStartSec(context, playedCents);
+  const { onsetSec, hasNewSound } = findOnset(context, toneStartSec);
+  const startSec = onsetSec ?? context.note.startSec;
+  const frames = sliceByTime(
+    context.frames,
+    Math.max(startSec + FRAME_DURATION_SEC / 2, toneStartSec ?? -Infinity),
+    findEndSec(context, playedCents, startSec),
+  );
+  const pitchedFrames = excludeNeighbours(frames.filter(isPitched), context, playedCents);
+  return { playedCents, onsetSec, hasNewSound, frames, pitchedFrames };
+}
+
+/**
+ * In order of preference: a pitch in the note's time that no neighbour explains; the written pitch
+ * just outside that time, for a short note that is early or late; a neighbour's pitch.
+ */
+function estimatePlayedCents(context: NoteContext): number | null {
+  const { note, searchStartSec } = context;
+  const pitchedFrames = context.frames.filter(isPitched);
+  const writtenFrames = sliceByTime(pitchedFrames, note.startSec, note.endSec);
+  const nearbyFrames = sliceByTime(pitchedFrames, searchStartSec, note.startSec + SEARCH_MARGIN_SEC);
+  const isRepeatedPitch = !isPitchChange(context.previousCents, 0) || !isPitchChange(context.nextCents, 0);
+  const frames = [
+    excludeNeighbours(writtenFrames, context, 0),
+    isRepeatedPitch ? [] : nearbyFrames.filter(({ cents }) => isSameNote(cents, 0)),
+    writtenFrames,
+  ].find(({ length }) => length >= Math.max(MIN_FRAME_COUNT, MIN_PLAYED_FRACTION * writtenFrames.length));
+  return frames ? computeMedian(frames.map(({ cents }) => cents)) : null;
+}
+
+function findOnset(
+  context: NoteContext,
+  toneStartSec: number | null,
+): Pick<NoteSegment, 'onsetSec' | 'hasNewSound'> {
+  if (toneStartSec !== null) {
+    return { onsetSec: findToneOnsetSec(context, toneStartSec), hasNewSound: true };
+  }
+  const bowChange = findBowChange(context.onsets, context.note.startSec);
+  return { onsetSec: bowChange?.timeSec ?? null, hasNewSound: bowChange !== null && isAttack(bowChange) };
+}
+
+/** A late note keeps its length, unless the next note repeats its pitch and so has to end it. */
+function findEndSec(context: NoteContext, playedCents: number, startSec: number): number {
+  const { note, nextCents, nextStartSec } = context;
+  const endSec = note.endSec + Math.max(0, startSec - note.startSec);
+  if (isPitchChange(nextCents, playedCents)) {
+    return endSec;
+  }
+  const laterOnsets = sliceByTime(context.onsets, startSec + MIN_ONSET_INTERVAL_SEC, Infinity);
+  const nextOnsetSec = findBowChange(laterOnsets, nextStartSec)?.timeSec;
+  const isNextNoteEarly = nextOnsetSec === undefined && startSec > (note.startSec + nextStartSec) / 2;
+  return isNextNoteEarly ? startSec : Math.min(endSec, nextOnsetSec ?? nextStartSec);
+}
+
+function excludeNeighbours(frames: PitchedFrame[], context: NoteContext, ownCents: number): PitchedFrame[] {
+  const isNeighbour = (cents: number, neighbourCents: number | null): boolean =>
+    neighbourCents !== null &&
+    isPitchChange(neighbourCents, ownCents) &&
+    isSameNote(cents, neighbourCents) &&
+    Math.abs(cents - neighbourCents) < Math.abs(cents - ownCents);
+  return frames.filter(
+    ({ cents }) => !isNeighbour(cents, context.previousCents) && !isNeighbour(cents, context.nextCents),
+  );
+}

@@ -1,0 +1,74 @@
+import { convertDbToGain } from '../pitch/level';
+
+/** Bins of 21.5 Hz, from 170 Hz, below which a phone's microphone is weak, to 2.2 kHz. */
+const FIRST_BIN = 8;
+const BIN_COUNT = 97;
+/** A bowed note changes gradually, so a spectrum is compared with those from this many hops back. */
+export const FLUX_LAG_HOP_COUNT = 2;
+/** One vibrato cycle. */
+const RANGE_HOP_COUNT = 8;
+/** Partials this far below the strongest recent one count little, whatever the input gain. */
+const RELATIVE_FLOOR = convertDbToGain(-44);
+const ABSOLUTE_FLOOR = convertDbToGain(-96);
+const PEAK_DECAY_PER_HOP = convertDbToGain(-0.2);
+const DB_PER_NEPER = 20 / Math.LN10;
+
+/** Means over all bins, in decibels. */
+export interface SpectralFlux {
+  /** Rise above the earlier spectrum. Taking the largest neighbouring bin discounts vibrato. */
+  attack: number;
+  /** Distance, in either direction, from the range that the last vibrato cycle covered. */
+  change: number;
+}
+
+/** Returns a function that takes the magnitude spectrum of each successive hop. */
+export function createFluxMeter(): (magnitudes: ArrayLike<number>) => SpectralFlux {
+  // Oldest first.
+  const spectra = Array.from({ length: RANGE_HOP_COUNT + FLUX_LAG_HOP_COUNT }, () =>
+    new Array<number>(BIN_COUNT).fill(0),
+  );
+  let peakMagnitude = 0;
+
+  return (magnitudes) => {
+    const [spectrum] = spectra.splice(0, 1);
+    spectra.push(spectrum);
+    for (let bin = 0; bin < BIN_COUNT; bin += 1) {
+      spectrum[bin] = magnitudes[FIRST_BIN + bin];
+    }
+    peakMagnitude = Math.max(peakMagnitude * PEAK_DECAY_PER_HOP, ...spectrum);
+    const floor = Math.max(ABSOLUTE_FLOOR, peakMagnitude * RELATIVE_FLOOR);
+    return {
+      attack: measureRiseDb(spectrum, spectra[RANGE_HOP_COUNT - 1], floor),
+      change: measureDepartureDb(spectrum, spectra.slice(0, RANGE_HOP_COUNT), floor),
+    };
+  };
+}
+
+function measureRiseDb(spectrum: number[], earlierSpectrum: number[], floor: number): number {
+  let sumNepers = 0;
+  for (let bin = 1; bin < BIN_COUNT - 1; bin += 1) {
+    if (spectrum[bin] > earlierSpectrum[bin]) {
+      const reference = Math.max(earlierSpectrum[bin - 1], earlierSpectrum[bin], earlierSpectrum[bin + 1]);
+      sumNepers += Math.max(0, Math.log((spectrum[bin] + floor) / (reference + floor)));
+    }
+  }
+  return (DB_PER_NEPER * sumNepers) / BIN_COUNT;
+}
+
+function measureDepartureDb(spectrum: number[], earlierSpectra: number[][], floor: number): number {
+  const spectrumCount = earlierSpectra.length;
+  let sumNepers = 0;
+  for (let bin = 0; bin < BIN_COUNT; bin += 1) {
+    let min = earlierSpectra[0][bin];
+    let max = min;
+    for (let index = 1; index < spectrumCount; index += 1) {
+      const earlierMagnitude = earlierSpectra[index][bin];
+      if (earlierMagnitude < min) min = earlierMagnitude;
+      if (earlierMagnitude > max) max = earlierMagnitude;
+    }
+    const magnitude = spectrum[bin];
+    if (magnitude > max) sumNepers += Math.log((magnitude + floor) / (max + floor));
+    if (magnitude < min) sumNepers += Math.log((min + floor) / (magnitude + floor));
+  }
+  return (DB_PER_NEPER * sumNepers) / BIN_COUNT;
+}
