@@ -1,7 +1,7 @@
 import { createDecimator } from '../pitch/decimator';
 import { createSlidingWindow } from '../pitch/slidingWindow';
-import { createFluxMeter, FLUX_LAG_HOP_COUNT, type SpectralFlux } from './spectralFlux';
-import { createSpectrumAnalyzer } from './spectrum';
+import { createSpectrumAnalyzer } from '../pitch/spectrum';
+import { createFluxMeter, type SpectralFlux } from './spectralFlux';
 
 /** Keeps the partials below 2.2 kHz and rejects the metronome click. */
 const ANALYSIS_RATE_HZ = 5500;
@@ -10,15 +10,20 @@ const WINDOW_SIZE = 256;
 const HOP_SIZE = 128;
 /** An onset is the largest flux within this many hops on each side. */
 const PEAK_RADIUS_HOP_COUNT = 2;
+/** A slow swell peaks late, so a peak is dated where its flux passed this share of its height. */
+const RISE_RATIO = 0.4;
+const MAX_RISE_HOP_COUNT = 4;
 
 const ONSET_KINDS = ['attack', 'change'] as const;
 
-/** A held note almost never reaches the first; it passes the second in one of five half-seconds. */
-const MIN_STRENGTH_DB: SpectralFlux = { attack: 1.2, change: 0.5 };
+/** Smaller peaks are common within a held note. */
+const MIN_STRENGTH_DB: SpectralFlux = { attack: 1.4, change: 0.8 };
+/** A held note almost never reaches this. */
+const CLEAR_ATTACK_STRENGTH_DB = 3.5;
 
 export interface Onset {
   /**
-   * An attack is new sound, and reliable. A change is any shift of the spectrum, such as a bow
+   * An attack is new sound. A change is any shift of the spectrum, such as a bow
    * change, a slur or the end of a note, and means something only where a note is due.
    */
   kind: (typeof ONSET_KINDS)[number];
@@ -31,38 +36,42 @@ export interface OnsetDetector {
   detectOnsets(samples: Float32Array): Onset[];
 }
 
+export function isClearAttack({ kind, strengthDb }: Onset): boolean {
+  return kind === 'attack' && strengthDb >= CLEAR_ATTACK_STRENGTH_DB;
+}
+
 /** Finds the peaks of spectral flux. */
 export function createOnsetDetector(sampleRateHz: number): OnsetDetector {
   const factor = Math.max(1, Math.round(sampleRateHz / ANALYSIS_RATE_HZ));
   const decimator = createDecimator(factor, HOP_SIZE);
   const windows = createSlidingWindow(WINDOW_SIZE, HOP_SIZE);
-  const computeSpectrum = createSpectrumAnalyzer(WINDOW_SIZE);
+  const computeSpectrum = createSpectrumAnalyzer(WINDOW_SIZE, WINDOW_SIZE);
   const measureFlux = createFluxMeter();
-  const recentFluxes = new Array<SpectralFlux>(2 * PEAK_RADIUS_HOP_COUNT + 1).fill({
-    attack: 0,
-    change: 0,
-  });
-  let windowIndex = -1;
+  const recentFluxes = new Array<SpectralFlux>(MAX_RISE_HOP_COUNT + 1 + PEAK_RADIUS_HOP_COUNT).fill({ attack: 0, change: 0 });
+  let windowCount = 0;
 
   function analyzeWindow(window: Float32Array): Onset[] {
-    windowIndex += 1;
+    windowCount += 1;
     recentFluxes.shift();
     recentFluxes.push(measureFlux(computeSpectrum(window)));
-    // Midway between the centres of the two compared windows.
-    const hopIndex = windowIndex - PEAK_RADIUS_HOP_COUNT - FLUX_LAG_HOP_COUNT / 2;
-    const sampleIndex = (hopIndex * HOP_SIZE + WINDOW_SIZE / 2) * factor;
-    return ONSET_KINDS.filter(isPeak).map((kind) => ({
-      kind,
-      timeSec: (sampleIndex + decimator.delaySampleCount) / sampleRateHz,
-      strengthDb: recentFluxes[PEAK_RADIUS_HOP_COUNT][kind],
-    }));
+    return ONSET_KINDS.filter(
+      (kind) => recentFluxes[MAX_RISE_HOP_COUNT][kind] >= MIN_STRENGTH_DB[kind],
+    ).flatMap(pickPeak);
   }
 
-  function isPeak(kind: Onset['kind']): boolean {
-    const strengthDb = recentFluxes[PEAK_RADIUS_HOP_COUNT][kind];
-    return (
-      strengthDb >= MIN_STRENGTH_DB[kind] && recentFluxes.every((flux) => flux[kind] <= strengthDb)
-    );
+  function pickPeak(kind: Onset['kind']): Onset[] {
+    const fluxesDb = recentFluxes.map((flux) => flux[kind]);
+    const strengthDb = fluxesDb[MAX_RISE_HOP_COUNT];
+    if (strengthDb < Math.max(...fluxesDb.slice(MAX_RISE_HOP_COUNT - PEAK_RADIUS_HOP_COUNT))) {
+      return [];
+    }
+    let index = MAX_RISE_HOP_COUNT;
+    while (index > 0 && fluxesDb[index - 1] > strengthDb * RISE_RATIO) {
+      index -= 1;
+    }
+    const windowIndex = windowCount - fluxesDb.length + index;
+    const centreIndex = (windowIndex * HOP_SIZE + WINDOW_SIZE / 2) * factor;
+    return [{ kind, timeSec: (centreIndex + decimator.delaySampleCount) / sampleRateHz, strengthDb }];
   }
 
   return {

@@ -1,14 +1,7 @@
-import { clampValue, computeMedian } from '../math/statistics';
 import { FRAME_HOP_SEC } from '../pitch/createPitchTracker';
-import {
-  isPitched,
-  MIN_FRAME_COUNT,
-  MIN_ONSET_INTERVAL_SEC,
-  type NoteContext,
-  type NoteFrame,
-  sliceByTime,
-} from './noteContext';
-import { MAX_SLIDE_CENTS, P } from './noteOnset';
+import { MIN_FRAME_COUNT, type NoteContext, sliceByTime } from './noteContext';
+import { isDecayOfEarlierNote } from './noteDecay';
+import { MAX_SLIDE_CENTS } from './noteOnset';
 import { findNoteSegment, type NoteSegment } from './noteSegment';
 import { computeCentreCents } from './sustainedPitch';
 import { isSameNote } from './targetPitch';
@@ -23,9 +16,6 @@ const SUFFICIENT_DURATION_SEC = 0.25;
 const MIN_AGREEMENT = 0.7;
 /** Naming another note takes more frames than a click or a knock can fill. */
 const MIN_OTHER_NOTE_FRAME_COUNT = 6;
-/** A sound has died away when it ends this far below its start and is still falling. */
-const MIN_DECAY_DB = P('DD', 6);
-const MIN_CONTINUED_DECAY_DB = P('CD', 3);
 
 export type NoteMeasurement =
   | { kind: 'unsure' }
@@ -50,43 +40,26 @@ export function measureNote(context: NoteContext): NoteMeasurement {
   const cents = computeCentreCents(frameCents);
   if (!isSameNote(cents, 0)) {
     if (!isClearlyOtherNote(context, segment)) return UNSURE;
-    if (!segment.hasNewSound) return { kind: 'missed' };
+    if (!segment.onset?.hasNewSound) return { kind: 'missed' };
   }
-  return { kind: 'played', cents, frameCents, onsetSec: segment.onsetSec };
+  return { kind: 'played', cents, frameCents, onsetSec: segment.onset?.timeSec ?? null };
 }
 
 function getRequiredFrameCount({ note }: NoteContext, segment: NoteSegment): number {
   const coverage = note.isStaccato ? MIN_COVERAGE.staccato : MIN_COVERAGE.legato;
-  const durationSec = clampValue(coverage * (note.endSec - note.startSec), 0, SUFFICIENT_DURATION_SEC);
+  const durationSec = Math.min(coverage * (note.endSec - note.startSec), SUFFICIENT_DURATION_SEC);
   return Math.max(MIN_FRAME_COUNT, Math.floor(durationSec / FRAME_HOP_SEC), MIN_AGREEMENT * segment.pitchedFrames.length);
 }
 
-/** Detects a release, a ringing string or reverberation in the time of a note that was left out. */
-function isDecayOfEarlierNote(context: NoteContext, segment: NoteSegment): boolean {
-  const { frames, onsetSec, hasNewSound } = segment;
-  if (hasNewSound) {
-    return false;
-  }
-  const startSec = Math.min(onsetSec ?? Infinity, context.note.startSec);
-  const earlierFrames = sliceByTime(context.frames, startSec - MIN_ONSET_INTERVAL_SEC, frames[1].timeSec);
-  const thirdCount = Math.floor(frames.length / 3);
-  const lastFrames = frames.slice(-thirdCount);
-  const endLevelDbfs = computeMedian(listLevels(lastFrames));
-  const middleLevelDbfs = computeMedian(listLevels(frames));
-  return (
-    endLevelDbfs < Math.max(...listLevels(earlierFrames)) - MIN_DECAY_DB &&
-    (endLevelDbfs < middleLevelDbfs - MIN_CONTINUED_DECAY_DB || lastFrames.filter(isPitched).length < thirdCount / 2)
-  );
-}
-
-/** Readings an octave or more away may be the written note mixed with a ringing string. */
+/** Calling a note wrong takes more evidence than accepting the written one. */
 function isClearlyOtherNote({ note }: NoteContext, segment: NoteSegment): boolean {
   const frameCount = sliceByTime(segment.pitchedFrames, note.startSec, note.endSec).length;
+  // Such frames may be the written note mixed with a ringing string.
   const ambiguousCount = segment.frames.filter(({ isAmbiguous }) => isAmbiguous).length;
-  return frameCount >= MIN_OTHER_NOTE_FRAME_COUNT && ambiguousCount <= (1 - MIN_AGREEMENT) * frameCount &&
-   (segment.onsetSec ?? 0) < (note.startSec + note.endSec) / 2;
-}
-
-function listLevels(frames: readonly NoteFrame[]): number[] {
-  return frames.map(({ levelDbfs }) => levelDbfs);
+  const mayBeNextNote = (segment.onset?.timeSec ?? note.startSec) > (note.startSec + note.endSec) / 2;
+  return (
+    frameCount >= MIN_OTHER_NOTE_FRAME_COUNT &&
+    ambiguousCount <= (1 - MIN_AGREEMENT) * frameCount &&
+    !mayBeNextNote
+  );
 }

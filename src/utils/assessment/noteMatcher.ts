@@ -2,8 +2,7 @@ import { createPitchTracker, FRAME_HOP_SEC } from '../pitch/createPitchTracker';
 import type { PitchFrame } from '../pitch/types';
 import { roundToInteger } from './assessNotes';
 import type { Assessor, AssessorOptions } from './assessor';
-import { createOnsetDetector } from './detectOnsets';
-import { isAttack } from './noteOnset';
+import { createOnsetDetector, isClearAttack } from './detectOnsets';
 import { computeCentreCents } from './sustainedPitch';
 import { computeCentsOff, isSameNote } from './targetPitch';
 import type { NoteResult } from './types';
@@ -77,7 +76,7 @@ export function createNoteMatcher(options: AssessorOptions): Assessor {
     pushSamples(samples) {
       const firstIndex = noteResults.length;
       const frames = pitchTracker.pushSamples(samples);
-      const attacks = onsetDetector.detectOnsets(samples).filter(isAttack);
+      const attacks = onsetDetector.detectOnsets(samples).filter(isClearAttack);
       attackTimesSec = [...attackTimesSec.slice(-1), ...attacks.map(({ timeSec }) => timeSec)];
       for (const frame of frames) {
         if (noteResults.length < notes.length) {

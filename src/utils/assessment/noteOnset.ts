@@ -1,37 +1,41 @@
-import type { Onset } from './detectOnsets';
-import { isPitched, type NoteContext, type NoteFrame, sliceByTime } from './noteContext';
+import { computeMedian, computeQuantile } from '../math/statistics';
+import { isPitched, type NoteContext, sliceByTime } from './noteContext';
+import { findOnsetCues, type OnsetCue, type OnsetCues } from './onsetCues';
 import { isSameNote } from './targetPitch';
-
-export const P = (k: string, d: number): number => Number(process.env[k] ?? d);
 
 /** A smaller step is not reliably told from vibrato. */
 const MIN_PITCH_CHANGE_CENTS = 40;
 /** A finger that lands within this of the note and slides to it has already started the note. */
 export const MAX_SLIDE_CENTS = 150;
-/** A longer run of unsure frames separates two tones. */
+/** A longer run of unsure frames, or a deeper dip, is a break between two tones. */
 const MAX_DROPOUT_SEC = 0.1;
-/** A swelling note can take this long after its onset to give a confident pitch. */
-const MAX_PITCH_DELAY_SEC = P('PD', 0.3);
-/** The previous pitch can still be read this long after the next onset. */
-const MAX_PITCH_OVERLAP_SEC = P('PO', 0.1);
-/** A frame reads a tone out of silence up to half its window before the tone starts. */
-const MAX_PITCH_LEAD_SEC = 0.06;
-/** The new bow stroke of a repeated note is searched for this far on each side of its beat. */
-const BOW_CHANGE_RADIUS_SEC = P('BR', 0.25);
-const MIN_BOW_CHANGE_DB = P('BC', 1);
-/** A candidate with this share of the strongest one's flux is equally plausible. */
-const PLAUSIBLE_STRENGTH_RATIO = P('PR', 0.7);
-const AT = P('AT', 2.2), CB = P('CB', 0.015), TE = P('TE', 0.03);
+const MAX_LEGATO_DIP_DB = 12;
 
-export function isAttack({ kind, strengthDb }: Onset): boolean {
-  return kind === 'attack' && strengthDb >= AT;
+/** Time from an onset to the first frame at its pitch. Out of silence, that frame can come first. */
+const PITCH_DELAY_SEC = { min: -0.06, typical: 0.09, max: 0.4 };
+/** Time from an onset to the last frame at the previous pitch. */
+const PITCH_OVERLAP_SEC = { typical: 0.03, long: 0.07, max: 0.22 };
+/** A slow release or swell delays cues and nothing advances them, so the earlier ones weigh more. */
+const CUE_QUANTILE = 0.25;
+
+/** The new bow stroke of a repeated note is searched for this far on each side of its beat. */
+const BOW_CHANGE_RADIUS_SEC = 0.25;
+/** Two cues this close confirm each other. */
+const CUE_AGREEMENT_SEC = 0.07;
+/** A held note's spectrum rarely changes this much, so such a change needs no second cue. */
+const MIN_UNCONFIRMED_CHANGE_DB = 1.4;
+
+export interface NoteOnset {
+  timeSec: number;
+  /** True after a pitch change or a clear attack. Weaker cues can also be the end of a note. */
+  hasNewSound: boolean;
 }
 
 export function isPitchChange(fromCents: number | null, toCents: number): boolean {
   return fromCents === null || Math.abs(toCents - fromCents) >= MIN_PITCH_CHANGE_CENTS;
 }
 
-/** Returns when the tone at `playedCents` starts, or null when it was already sounding. */
+/** Returns the time of the first frame at `playedCents`, or null when that was already sounding. */
 export function findToneStartSec(context: NoteContext, playedCents: number): number | null {
   const { note, previousCents, searchStartSec } = context;
   if (!isPitchChange(previousCents, playedCents)) {
@@ -41,53 +45,85 @@ export function findToneStartSec(context: NoteContext, playedCents: number): num
     const distanceToPrevious = Math.abs(cents - (previousCents ?? Infinity));
     return Math.abs(cents - playedCents) < Math.min(MAX_SLIDE_CENTS, distanceToPrevious);
   });
-  const anchorIndex = frames.findIndex(
+  const firstWrittenIndex = frames.findIndex(
     ({ timeSec, cents }) => timeSec >= note.startSec && isSameNote(cents, playedCents),
   );
-  let index = anchorIndex >= 0 ? anchorIndex : frames.length - 1;
+  let index = firstWrittenIndex >= 0 ? firstWrittenIndex : frames.length - 1;
   while (index > 0 && frames[index].timeSec - frames[index - 1].timeSec <= MAX_DROPOUT_SEC) {
     index -= 1;
   }
-  const isNewTone = index >= 0 && frames[index].timeSec > searchStartSec - MAX_PITCH_LEAD_SEC / 2;
+  const isNewTone = index >= 0 && frames[index].timeSec > searchStartSec;
   return isNewTone ? frames[index].timeSec : null;
 }
 
-/** Dates a new tone, whose pitch becomes readable only some time after its onset. */
-export function findToneOnsetSec(context: NoteContext, toneStartSec: number): number {
-  const { frames, onsets, note, previousCents } = context;
-  const earliestSec = toneStartSec - MAX_PITCH_DELAY_SEC;
-  const isPrevious = ({ cents }: NoteFrame): boolean =>
-    cents !== null && previousCents !== null && isSameNote(cents, previousCents);
-  const previousEndSec = sliceByTime(frames, earliestSec, toneStartSec).filter(isPrevious).pop()?.timeSec;
-  const candidates = sliceByTime(
-    onsets,
-    previousEndSec === undefined ? earliestSec : previousEndSec - MAX_PITCH_OVERLAP_SEC,
-    toneStartSec + MAX_PITCH_LEAD_SEC,
-  );
-  const onset = selectOnset(candidates, note.startSec);
-  if (onset && isAttack(onset)) return onset.timeSec;
-  if (previousEndSec === undefined) return onset ? onset.timeSec - CB : toneStartSec;
-  return onset ? Math.min(onset.timeSec - CB, previousEndSec + TE) : previousEndSec - 0.02;
+/** Dates a change of pitch, which the frames show only once the new tone prevails. */
+export function findPitchChangeOnset(context: NoteContext, toneStartSec: number): NoteOnset {
+  const previousEndSec = findPreviousToneEndSec(context, toneStartSec);
+  const earliestSec =
+    previousEndSec === null ? toneStartSec - PITCH_DELAY_SEC.max : previousEndSec - PITCH_OVERLAP_SEC.max;
+  const cues = findOnsetCues(context, {
+    startSec: Math.max(context.searchStartSec, earliestSec),
+    endSec: toneStartSec - PITCH_DELAY_SEC.min,
+    expectedSec: context.note.startSec,
+  });
+  const { attack, change, dip } = cues;
+
+  // The other cues mark the previous note's end, which is the onset only in legato.
+  const isLegato =
+    previousEndSec !== null &&
+    toneStartSec - previousEndSec <= MAX_DROPOUT_SEC &&
+    previousEndSec - (attack?.timeSec ?? Infinity) <= PITCH_OVERLAP_SEC.long;
+  const decisiveCue = findDecisiveAttack(cues) ?? (isLegato ? null : attack);
+  const timesSec = [
+    ...listTimesSec([attack, change, dip]),
+    toneStartSec - PITCH_DELAY_SEC.typical,
+    ...(previousEndSec === null ? [] : [previousEndSec - PITCH_OVERLAP_SEC.typical]),
+  ];
+  return { timeSec: decisiveCue?.timeSec ?? computeQuantile(timesSec, CUE_QUANTILE), hasNewSound: true };
 }
 
-/** Returns the new bow stroke near `expectedSec` on an unchanged pitch, or null without one. */
-export function findBowChange(onsets: readonly Onset[], expectedSec: number): Onset | null {
-  const candidates = sliceByTime(
-    onsets,
-    expectedSec - BOW_CHANGE_RADIUS_SEC,
-    expectedSec + BOW_CHANGE_RADIUS_SEC,
-  );
-  const onset = selectOnset(candidates, expectedSec);
-  return onset && onset.strengthDb >= MIN_BOW_CHANGE_DB ? {...onset, timeSec: onset.timeSec - (isAttack(onset) ? 0 : CB)} : null;
+/** Finds a new bow stroke on an unchanged pitch; null when it cannot be told from a held note. */
+export function findBowChange(context: NoteContext, expectedSec: number, earliestSec: number): NoteOnset | null {
+  const cues = findOnsetCues(context, {
+    startSec: Math.max(earliestSec, expectedSec - BOW_CHANGE_RADIUS_SEC),
+    endSec: expectedSec + BOW_CHANGE_RADIUS_SEC,
+    expectedSec,
+  });
+  const decisiveAttack = findDecisiveAttack(cues);
+  if (decisiveAttack) {
+    return { timeSec: decisiveAttack.timeSec, hasNewSound: cues.clearAttack !== null };
+  }
+  const timesSec = listConfirmedTimesSec(cues);
+  return timesSec.length > 0 ? { timeSec: computeMedian(timesSec), hasNewSound: false } : null;
 }
 
-/** Prefers attacks. Of the plausible candidates, the nearest wins: doubt favours the player. */
-function selectOnset(onsets: readonly Onset[], expectedSec: number): Onset | null {
-  const candidates = onsets.some(isAttack) ? onsets.filter(isAttack) : onsets.filter((o) => o.kind === 'change');
-  const maxStrengthDb = Math.max(...candidates.map(({ strengthDb }) => strengthDb));
-  const getDistanceSec = ({ timeSec }: Onset): number => Math.abs(timeSec - expectedSec);
-  const [nearest = null] = candidates
-    .filter(({ strengthDb }) => strengthDb >= PLAUSIBLE_STRENGTH_RATIO * maxStrengthDb)
-    .sort((left, right) => getDistanceSec(left) - getDistanceSec(right));
-  return nearest;
+/** Ambiguous frames count as the previous tone, which they usually contain. */
+function findPreviousToneEndSec(context: NoteContext, toneStartSec: number): number | null {
+  const { frames, previousCents } = context;
+  const lastFrame = sliceByTime(frames, toneStartSec - PITCH_DELAY_SEC.max, toneStartSec)
+    .filter(({ cents, isAmbiguous }) => isAmbiguous || (cents !== null && isSameNote(cents, previousCents ?? Infinity)))
+    .pop();
+  return lastFrame?.timeSec ?? null;
+}
+
+/** An attack dates the onset alone when it is clear or follows a break. */
+function findDecisiveAttack({ clearAttack, attack, dip }: OnsetCues): OnsetCue | null {
+  const followsBreak =
+    attack && dip && dip.strengthDb > MAX_LEGATO_DIP_DB && attack.timeSec >= dip.timeSec;
+  return clearAttack ?? (followsBreak ? attack : null);
+}
+
+/** Vibrato in a reverberant room imitates any one weak cue, but rarely a dip with another. */
+function listConfirmedTimesSec({ attack, change, dip }: OnsetCues): number[] {
+  const timesNearDipSec = listTimesSec([attack, change, dip]).filter(
+    (timeSec) => dip !== null && Math.abs(timeSec - dip.timeSec) <= CUE_AGREEMENT_SEC,
+  );
+  if (timesNearDipSec.length > 1) {
+    return timesNearDipSec;
+  }
+  return change && change.strengthDb >= MIN_UNCONFIRMED_CHANGE_DB ? [change.timeSec] : [];
+}
+
+function listTimesSec(cues: readonly (OnsetCue | null)[]): number[] {
+  return cues.flatMap((cue) => cue?.timeSec ?? []);
 }

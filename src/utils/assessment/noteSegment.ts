@@ -10,7 +10,7 @@ import {
   SEARCH_MARGIN_SEC,
   sliceByTime,
 } from './noteContext';
-import { findBowChange, findToneOnsetSec, findToneStartSec, isAttack, isPitchChange } from './noteOnset';
+import { findBowChange, findPitchChangeOnset, findToneStartSec, isPitchChange, type NoteOnset } from './noteOnset';
 import { isSameNote } from './targetPitch';
 
 /** A pitch must fill this share of the note's confident frames to be taken as the one played. */
@@ -21,9 +21,7 @@ export interface NoteSegment {
   /** A first estimate of the pitch. */
   playedCents: number;
   /** Null when the sound runs on from the previous note. */
-  onsetSec: number | null;
-  /** True after a pitch change or an attack; a mere change of spectrum can also be a note's end. */
-  hasNewSound: boolean;
+  onset: NoteOnset | null;
   /** The sustained part: every frame from the end of the attack to the end of the note. */
   frames: NoteFrame[];
   /** Those of `frames` that are confident and not at a neighbour's pitch. */
@@ -37,15 +35,15 @@ export function findNoteSegment(context: NoteContext): NoteSegment | null {
     return null;
   }
   const toneStartSec = findToneStartSec(context, playedCents);
-  const { onsetSec, hasNewSound } = findOnset(context, toneStartSec);
-  const startSec = onsetSec ?? context.note.startSec;
+  const onset = toneStartSec === null ? findBowChange(context, context.note.startSec, context.searchStartSec) : findPitchChangeOnset(context, toneStartSec);
+  const startSec = onset?.timeSec ?? context.note.startSec;
   const frames = sliceByTime(
     context.frames,
     Math.max(startSec + FRAME_DURATION_SEC / 2, toneStartSec ?? -Infinity),
     findEndSec(context, playedCents, startSec),
   );
   const pitchedFrames = excludeNeighbours(frames.filter(isPitched), context, playedCents);
-  return { playedCents, onsetSec, hasNewSound, frames, pitchedFrames };
+  return { playedCents, onset, frames, pitchedFrames };
 }
 
 /**
@@ -66,17 +64,6 @@ function estimatePlayedCents(context: NoteContext): number | null {
   return frames ? computeMedian(frames.map(({ cents }) => cents)) : null;
 }
 
-function findOnset(
-  context: NoteContext,
-  toneStartSec: number | null,
-): Pick<NoteSegment, 'onsetSec' | 'hasNewSound'> {
-  if (toneStartSec !== null) {
-    return { onsetSec: findToneOnsetSec(context, toneStartSec), hasNewSound: true };
-  }
-  const bowChange = findBowChange(context.onsets, context.note.startSec);
-  return { onsetSec: bowChange?.timeSec ?? null, hasNewSound: bowChange !== null && isAttack(bowChange) };
-}
-
 /** A late note keeps its length, unless the next note repeats its pitch and so has to end it. */
 function findEndSec(context: NoteContext, playedCents: number, startSec: number): number {
   const { note, nextCents, nextStartSec } = context;
@@ -84,10 +71,9 @@ function findEndSec(context: NoteContext, playedCents: number, startSec: number)
   if (isPitchChange(nextCents, playedCents)) {
     return endSec;
   }
-  const laterOnsets = sliceByTime(context.onsets, startSec + MIN_ONSET_INTERVAL_SEC, Infinity);
-  const nextOnsetSec = findBowChange(laterOnsets, nextStartSec)?.timeSec;
+  const nextOnsetSec = findBowChange(context, nextStartSec, startSec + MIN_ONSET_INTERVAL_SEC)?.timeSec;
   const isNextNoteEarly = nextOnsetSec === undefined && startSec > (note.startSec + nextStartSec) / 2;
-  return isNextNoteEarly ? startSec : Math.min(endSec, nextOnsetSec ?? nextStartSec);
+  return isNextNoteEarly ? startSec : Math.min(endSec, (nextOnsetSec ?? nextStartSec) - FRAME_DURATION_SEC / 2);
 }
 
 function excludeNeighbours(frames: PitchedFrame[], context: NoteContext, ownCents: number): PitchedFrame[] {

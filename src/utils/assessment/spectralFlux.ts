@@ -15,7 +15,7 @@ const DB_PER_NEPER = 20 / Math.LN10;
 
 /** Means over all bins, in decibels. */
 export interface SpectralFlux {
-  /** Rise above the earlier spectrum. Taking the largest neighbouring bin discounts vibrato. */
+  /** Rise above the latest earlier spectrum, plus rise above the last vibrato cycle. */
   attack: number;
   /** Distance, in either direction, from the range that the last vibrato cycle covered. */
   change: number;
@@ -37,13 +37,13 @@ export function createFluxMeter(): (magnitudes: ArrayLike<number>) => SpectralFl
     }
     peakMagnitude = Math.max(peakMagnitude * PEAK_DECAY_PER_HOP, ...spectrum);
     const floor = Math.max(ABSOLUTE_FLOOR, peakMagnitude * RELATIVE_FLOOR);
-    return {
-      attack: measureRiseDb(spectrum, spectra[RANGE_HOP_COUNT - 1], floor),
-      change: measureDepartureDb(spectrum, spectra.slice(0, RANGE_HOP_COUNT), floor),
-    };
+    const riseDb = measureRiseDb(spectrum, spectra[RANGE_HOP_COUNT - 1], floor);
+    const { aboveDb, belowDb } = measureDeparture(spectrum, spectra.slice(0, RANGE_HOP_COUNT), floor);
+    return { attack: riseDb + aboveDb, change: aboveDb + belowDb };
   };
 }
 
+/** Comparing with the largest neighbouring bin discounts vibrato. */
 function measureRiseDb(spectrum: number[], earlierSpectrum: number[], floor: number): number {
   let sumNepers = 0;
   for (let bin = 1; bin < BIN_COUNT - 1; bin += 1) {
@@ -52,12 +52,13 @@ function measureRiseDb(spectrum: number[], earlierSpectrum: number[], floor: num
       sumNepers += Math.max(0, Math.log((spectrum[bin] + floor) / (reference + floor)));
     }
   }
-  return (DB_PER_NEPER * sumNepers) / BIN_COUNT;
+  return convertSumToMeanDb(sumNepers);
 }
 
-function measureDepartureDb(spectrum: number[], earlierSpectra: number[][], floor: number): number {
+function measureDeparture(spectrum: number[], earlierSpectra: number[][], floor: number): { aboveDb: number; belowDb: number } {
   const spectrumCount = earlierSpectra.length;
-  let sumNepers = 0;
+  let aboveNepers = 0;
+  let belowNepers = 0;
   for (let bin = 0; bin < BIN_COUNT; bin += 1) {
     let min = earlierSpectra[0][bin];
     let max = min;
@@ -67,8 +68,12 @@ function measureDepartureDb(spectrum: number[], earlierSpectra: number[][], floo
       if (earlierMagnitude > max) max = earlierMagnitude;
     }
     const magnitude = spectrum[bin];
-    if (magnitude > max) sumNepers += Math.log((magnitude + floor) / (max + floor));
-    if (magnitude < min) sumNepers += Math.log((min + floor) / (magnitude + floor));
+    if (magnitude > max) aboveNepers += Math.log((magnitude + floor) / (max + floor));
+    if (magnitude < min) belowNepers += Math.log((min + floor) / (magnitude + floor));
   }
+  return { aboveDb: convertSumToMeanDb(aboveNepers), belowDb: convertSumToMeanDb(belowNepers) };
+}
+
+function convertSumToMeanDb(sumNepers: number): number {
   return (DB_PER_NEPER * sumNepers) / BIN_COUNT;
 }

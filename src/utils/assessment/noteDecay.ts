@@ -1,0 +1,32 @@
+import { FRAME_DURATION_SEC } from '../pitch/createPitchTracker';
+import { type NoteContext, sliceByTime } from './noteContext';
+import type { NoteSegment } from './noteSegment';
+
+/** The previous note may be released this long into the time of a note that was left out. */
+const MAX_RELEASE_DELAY_SEC = 0.2;
+/** A bowed tone loses less than this over one frame's duration; a free string or a room loses more. */
+const MAX_STEADY_DECAY_DB = 0.7;
+/** A steady sound this far below the previous note is its echo on the noise floor. */
+const MAX_LEVEL_DROP_DB = 15;
+
+/**
+ * Detects a release, a ringing string or reverberation in the time of a note that was left out:
+ * nothing new starts, and once the previous note must have been released, the level never holds.
+ */
+export function isDecayOfEarlierNote({ note, frames }: NoteContext, segment: NoteSegment): boolean {
+  const { onset, pitchedFrames } = segment;
+  if (onset?.hasNewSound) {
+    return false;
+  }
+  const earlierLevelsDbfs = sliceByTime(frames, -Infinity, note.startSec).map((frame) => frame.levelDbfs);
+  const minLevelDbfs = Math.max(...earlierLevelsDbfs) - MAX_LEVEL_DROP_DB;
+  const releaseSec = Math.min(note.startSec, onset?.timeSec ?? Infinity) + MAX_RELEASE_DELAY_SEC;
+  // A short note ends before that, so its last frame decides.
+  const lastFrameSec = segment.frames[segment.frames.length - 1].timeSec;
+  const firstTestSec = Math.min(releaseSec + FRAME_DURATION_SEC / 2, lastFrameSec);
+
+  return !sliceByTime(pitchedFrames, firstTestSec, Infinity).some(({ timeSec, levelDbfs }) => {
+    const [earlierFrame] = sliceByTime(frames, timeSec - FRAME_DURATION_SEC, Infinity);
+    return levelDbfs >= Math.max(minLevelDbfs, earlierFrame.levelDbfs - MAX_STEADY_DECAY_DB);
+  });
+}
