@@ -15,7 +15,10 @@ export function useScore(scoreId: string): AsyncValue<Score | null> {
   );
 }
 
-async function findScore(repositories: Repositories, scoreId: string): Promise<Score | null> {
+export async function findScore(
+  repositories: Repositories,
+  scoreId: string,
+): Promise<Score | null> {
   const score =
     loadBundledScore(scoreId) ??
     (await repositories.ideas.getIdea(scoreId))?.score ??

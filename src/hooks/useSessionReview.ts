@@ -13,7 +13,9 @@ export function useSessionReview(sessionId: string): AsyncValue<SessionReview | 
   return useAsyncValue(
     useCallback(async () => {
       const session = await getSession(sessionId);
-      return session && createSessionReview(session, await findScore(repositories, session.scoreId));
+      return (
+        session && createSessionReview(session, await findScore(repositories, session.scoreId))
+      );
     }, [getSession, repositories, sessionId]),
   );
 }

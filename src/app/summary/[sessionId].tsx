@@ -7,6 +7,8 @@ import { SessionSummary } from '@/components/summary/SessionSummary';
 export default function SummaryScreen(): ReactElement {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
   return (
-    <SessionLoader sessionId={sessionId}>{(review) => <SessionSummary review={review} />}</SessionLoader>
+    <SessionLoader sessionId={sessionId}>
+      {(review) => <SessionSummary review={review} />}
+    </SessionLoader>
   );
 }

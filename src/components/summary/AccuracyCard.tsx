@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import { PASSING_SCORE } from '@/utils/course/lessonProgress';
+import { convertScoreToPercent, isPassingScore } from '@/utils/course/lessonProgress';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -29,7 +29,7 @@ interface AccuracyCardProps {
 
 export function AccuracyCard({ label, accuracy, caption }: AccuracyCardProps): ReactElement {
   const { colors } = useUnistyles().theme;
-  const percentage = accuracy === null ? null : formatPercentage(accuracy);
+  const percentage = accuracy === null ? null : `${convertScoreToPercent(accuracy)}%`;
   return (
     <Card
       accessible
@@ -43,7 +43,7 @@ export function AccuracyCard({ label, accuracy, caption }: AccuracyCardProps): R
             {accuracy !== null && accuracy > 0 && (
               <Circle
                 {...RING}
-                stroke={accuracy >= PASSING_SCORE ? colors.inTune : colors.offPitch}
+                stroke={isPassingScore(accuracy) ? colors.inTune : colors.offPitch}
                 strokeDasharray={[accuracy * CIRCUMFERENCE, CIRCUMFERENCE]}
                 strokeLinecap="round"
               />

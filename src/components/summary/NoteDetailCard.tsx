@@ -34,7 +34,11 @@ interface NoteDetailCardProps {
 }
 
 /** The arrows reach each note without a precise tap, and with a screen reader. */
-export function NoteDetailCard({ review, resultIndex, onSelect }: NoteDetailCardProps): ReactElement {
+export function NoteDetailCard({
+  review,
+  resultIndex,
+  onSelect,
+}: NoteDetailCardProps): ReactElement {
   const { noteResults } = review.session;
   const result: SessionNoteResult = noteResults[resultIndex];
   const noteName = formatNoteName(getResultSpelling(result, review));
@@ -84,7 +88,12 @@ function FindingCell({ aspect, finding }: { aspect: string; finding: Finding }):
 
 const styles = StyleSheet.create((theme) => ({
   // Side by side in landscape, which leaves the height to the score.
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm, padding: theme.spacing.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: theme.spacing.sm,
+    padding: theme.spacing.md,
+  },
   row: { flexGrow: 1, flexBasis: 240, flexDirection: 'row', alignItems: 'center' },
   cell: { flex: 1 },
 }));

@@ -72,7 +72,9 @@ function FaultRow({ review, group, onPress }: FaultRowProps): ReactElement {
       </AppText>
     ),
   };
-  const label = [formatSpokenName(group.spelling), title, amount, advice].filter(Boolean).join(', ');
+  const label = [formatSpokenName(group.spelling), title, amount, advice]
+    .filter(Boolean)
+    .join(', ');
   // Without its score, the note's bars cannot be looped.
   return review.score ? (
     <ListRow {...content} accessibilityLabel={label} onPress={onPress} />

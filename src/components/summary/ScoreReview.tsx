@@ -21,9 +21,12 @@ interface ScoreReviewProps {
 /** The score in the colours of a session's verdicts. It opens on the first note with a fault. */
 export function ScoreReview({ review, score }: ScoreReviewProps): ReactElement {
   const { noteResults, scoreTitle } = review.session;
-  const { showNoteNames } = usePrefs();
+  const { showNoteNames } = usePrefs().prefs;
   const [resultIndex, setResultIndex] = useState(() =>
-    Math.max(0, noteResults.findIndex(({ verdict }) => verdict !== 'inTune' && verdict !== 'unsure')),
+    Math.max(
+      0,
+      noteResults.findIndex(({ verdict }) => verdict !== 'inTune' && verdict !== 'unsure'),
+    ),
   );
   const selectedNoteIndex = noteResults[resultIndex].noteIndex;
   const cursorNoteIndex = useDerivedValue(() => selectedNoteIndex);
@@ -42,7 +45,9 @@ export function ScoreReview({ review, score }: ScoreReviewProps): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title={scoreTitle} subtitle="Tap a coloured note" />}
-      footer={<NoteDetailCard review={review} resultIndex={resultIndex} onSelect={setResultIndex} />}
+      footer={
+        <NoteDetailCard review={review} resultIndex={resultIndex} onSelect={setResultIndex} />
+      }
       isScrollable={false}
       isFullWidth
     >

@@ -4,12 +4,15 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { type FaultGroup, listFaultGroups } from '@/utils/summary/faultGroups';
 import { composeHeadline } from '@/utils/summary/headline';
 import { type PracticeLoop, selectPracticeLoop } from '@/utils/summary/practiceLoop';
 import type { SessionReview } from '@/utils/summary/sessionReview';
-import { formatDuration } from '@/utils/summary/text';
+import { formatSessionCaption } from '@/utils/summary/text';
 
+import { LessonOutcome } from '../course/LessonOutcome';
+import { DrillComparison } from '../progress/DrillComparison';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -23,10 +26,10 @@ import { SummaryNotices } from './SummaryNotices';
 
 export function SessionSummary({ review }: { review: SessionReview }): ReactElement {
   const router = useRouter();
+  const now = useCurrentDate();
   const { session, score, scoreStatus } = review;
   const groups = useMemo(() => listFaultGroups(review), [review]);
   const canLoop = score !== null && groups.length > 0;
-  const pace = session.timingMode === 'untimed' ? 'No metronome' : `${session.tempo} BPM`;
 
   function openPractice(loop: Partial<PracticeLoop>): void {
     router.replace({
@@ -44,7 +47,7 @@ export function SessionSummary({ review }: { review: SessionReview }): ReactElem
     <ScreenHeader
       exitKind="close"
       title={session.scoreTitle}
-      subtitle={`${pace} · ${formatDuration(session.durationSec)}`}
+      subtitle={formatSessionCaption(session, now)}
     />
   );
   const footer = scoreStatus !== 'deleted' && (
@@ -71,13 +74,19 @@ export function SessionSummary({ review }: { review: SessionReview }): ReactElem
         {composeHeadline(review, groups)}
       </AppText>
       <AccuracyCards session={session} />
+      <LessonOutcome session={session} />
       <SummaryNotices
         review={review}
         groups={groups}
         onTempoPress={(tempo) => openPractice({ tempo })}
       />
+      <DrillComparison session={session} />
       {groups.length > 0 && (
-        <NotesToRepeat review={review} groups={groups} onGroupPress={(group) => loopFaults([group])} />
+        <NotesToRepeat
+          review={review}
+          groups={groups}
+          onGroupPress={(group) => loopFaults([group])}
+        />
       )}
       {score && session.noteResults.length > 0 && (
         <Card style={styles.scoreCard}>

@@ -34,7 +34,11 @@ interface SummaryNoticesProps {
 }
 
 /** Everything that qualifies the figures, each with its way forward. */
-export function SummaryNotices({ review, groups, onTempoPress }: SummaryNoticesProps): ReactElement {
+export function SummaryNotices({
+  review,
+  groups,
+  onTempoPress,
+}: SummaryNoticesProps): ReactElement {
   const router = useRouter();
   const { session, scoreStatus } = review;
   const unsureMessage = describeUnsureNotes(review);
@@ -50,7 +54,10 @@ export function SummaryNotices({ review, groups, onTempoPress }: SummaryNoticesP
           message={describeTooShortNotes(shortNotes, session)}
           action={
             shortNotes.tempo < session.tempo
-              ? { label: `Try ${shortNotes.tempo} BPM`, onPress: () => onTempoPress(shortNotes.tempo) }
+              ? {
+                  label: `Try ${shortNotes.tempo} BPM`,
+                  onPress: () => onTempoPress(shortNotes.tempo),
+                }
               : undefined
           }
         />

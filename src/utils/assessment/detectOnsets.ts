@@ -47,7 +47,9 @@ export function createOnsetDetector(sampleRateHz: number): OnsetDetector {
   const windows = createSlidingWindow(WINDOW_SIZE, HOP_SIZE);
   const computeSpectrum = createSpectrumAnalyzer(WINDOW_SIZE, WINDOW_SIZE);
   const measureFlux = createFluxMeter();
-  const recentFluxes = new Array<SpectralFlux>(MAX_RISE_HOP_COUNT + 1 + PEAK_RADIUS_HOP_COUNT).fill({ attack: 0, change: 0 });
+  const recentFluxes = new Array<SpectralFlux>(MAX_RISE_HOP_COUNT + 1 + PEAK_RADIUS_HOP_COUNT).fill(
+    { attack: 0, change: 0 },
+  );
   let windowCount = 0;
 
   function analyzeWindow(window: Float32Array): Onset[] {
@@ -71,7 +73,9 @@ export function createOnsetDetector(sampleRateHz: number): OnsetDetector {
     }
     const windowIndex = windowCount - fluxesDb.length + index;
     const centreIndex = (windowIndex * HOP_SIZE + WINDOW_SIZE / 2) * factor;
-    return [{ kind, timeSec: (centreIndex + decimator.delaySampleCount) / sampleRateHz, strengthDb }];
+    return [
+      { kind, timeSec: (centreIndex + decimator.delaySampleCount) / sampleRateHz, strengthDb },
+    ];
   }
 
   return {

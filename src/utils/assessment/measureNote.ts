@@ -1,7 +1,7 @@
+import { computeMedian } from '../math/statistics';
 import { FRAME_HOP_SEC } from '../pitch/createPitchTracker';
 import { MIN_FRAME_COUNT, type NoteContext, sliceByTime } from './noteContext';
 import { isDecayOfEarlierNote } from './noteDecay';
-import { MAX_SLIDE_CENTS } from './noteOnset';
 import { findNoteSegment, type NoteSegment } from './noteSegment';
 import { computeCentreCents } from './sustainedPitch';
 import { isSameNote } from './targetPitch';
@@ -12,10 +12,12 @@ export const MIN_MEASURABLE_DURATION_SEC = 0.2;
 /** A note needs confident frames over this share of its length, up to the following duration. */
 const MIN_COVERAGE = { legato: 0.25, staccato: 0.1 };
 const SUFFICIENT_DURATION_SEC = 0.25;
-/** Share of the confident frames that must agree on the pitch. */
-const MIN_AGREEMENT = 0.7;
+/** Frames that may contradict the pitch, for each frame that supports it. */
+const MAX_OUTLIER_RATIO = 0.4;
 /** Naming another note takes more frames than a click or a knock can fill. */
 const MIN_OTHER_NOTE_FRAME_COUNT = 6;
+/** A lone note is near 1, and two strings of similar level are near 0.7. */
+const MIN_OTHER_NOTE_PURITY = 0.85;
 
 export type NoteMeasurement =
   | { kind: 'unsure' }
@@ -27,16 +29,10 @@ const UNSURE: NoteMeasurement = { kind: 'unsure' };
 /** Measures one note. Whatever the evidence does not establish is unsure. */
 export function measureNote(context: NoteContext): NoteMeasurement {
   const segment = findNoteSegment(context);
-  if (segment === null) {
+  if (!segment || !hasEnoughFrames(context, segment) || isDecayOfEarlierNote(context, segment)) {
     return UNSURE;
   }
-  const frameCents = segment.pitchedFrames
-    .map(({ cents }) => cents)
-    .filter((cents) => Math.abs(cents - segment.playedCents) < MAX_SLIDE_CENTS);
-  if (frameCents.length < getRequiredFrameCount(context, segment) || isDecayOfEarlierNote(context, segment)) {
-    return UNSURE;
-  }
-
+  const frameCents = segment.toneFrames.map((frame) => frame.cents);
   const cents = computeCentreCents(frameCents);
   if (!isSameNote(cents, 0)) {
     if (!isClearlyOtherNote(context, segment)) return UNSURE;
@@ -45,21 +41,31 @@ export function measureNote(context: NoteContext): NoteMeasurement {
   return { kind: 'played', cents, frameCents, onsetSec: segment.onset?.timeSec ?? null };
 }
 
-function getRequiredFrameCount({ note }: NoteContext, segment: NoteSegment): number {
+function hasEnoughFrames(
+  { note }: NoteContext,
+  { toneFrames, outlierCount }: NoteSegment,
+): boolean {
   const coverage = note.isStaccato ? MIN_COVERAGE.staccato : MIN_COVERAGE.legato;
-  const durationSec = Math.min(coverage * (note.endSec - note.startSec), SUFFICIENT_DURATION_SEC);
-  return Math.max(MIN_FRAME_COUNT, Math.floor(durationSec / FRAME_HOP_SEC), MIN_AGREEMENT * segment.pitchedFrames.length);
+  const requiredSec = Math.min(coverage * (note.endSec - note.startSec), SUFFICIENT_DURATION_SEC);
+  return (
+    toneFrames.length >= Math.max(MIN_FRAME_COUNT, Math.floor(requiredSec / FRAME_HOP_SEC)) &&
+    outlierCount <= MAX_OUTLIER_RATIO * toneFrames.length
+  );
 }
 
-/** Calling a note wrong takes more evidence than accepting the written one. */
+/**
+ * Calling a note wrong takes more evidence than accepting the written one. Ambiguous or impure
+ * frames may hold the written note, mixed with a string that is still ringing.
+ */
 function isClearlyOtherNote({ note }: NoteContext, segment: NoteSegment): boolean {
-  const frameCount = sliceByTime(segment.pitchedFrames, note.startSec, note.endSec).length;
-  // Such frames may be the written note mixed with a ringing string.
+  const frames = sliceByTime(segment.toneFrames, note.startSec, note.endSec);
   const ambiguousCount = segment.frames.filter(({ isAmbiguous }) => isAmbiguous).length;
-  const mayBeNextNote = (segment.onset?.timeSec ?? note.startSec) > (note.startSec + note.endSec) / 2;
+  const mayBeNextNote =
+    (segment.onset?.timeSec ?? note.startSec) > (note.startSec + note.endSec) / 2;
   return (
-    frameCount >= MIN_OTHER_NOTE_FRAME_COUNT &&
-    ambiguousCount <= (1 - MIN_AGREEMENT) * frameCount &&
+    frames.length >= MIN_OTHER_NOTE_FRAME_COUNT &&
+    ambiguousCount <= MAX_OUTLIER_RATIO * frames.length &&
+    computeMedian(frames.map(({ purity }) => purity)) >= MIN_OTHER_NOTE_PURITY &&
     !mayBeNextNote
   );
 }

@@ -35,6 +35,7 @@ export interface SignalHistory {
 export interface NoteFrame {
   timeSec: number;
   levelDbfs: number;
+  purity: number;
   /** From the note's target; null when the frame is unsure or ambiguous. */
   cents: number | null;
   /** True for a confident reading that is an octave or more from the target. */
@@ -73,9 +74,9 @@ export function createNoteContext(
   const frames = sliceByTime(history.frames, searchStartSec - MIN_ONSET_INTERVAL_SEC, searchEndSec);
   return {
     note,
-    frames: frames.map(({ timeSec, levelDbfs, hz }) => {
+    frames: frames.map(({ timeSec, levelDbfs, purity, hz }) => {
       const cents = convertToCents(hz);
-      return { timeSec, levelDbfs, cents, isAmbiguous: hz !== null && cents === null };
+      return { timeSec, levelDbfs, purity, cents, isAmbiguous: hz !== null && cents === null };
     }),
     onsets: sliceByTime(history.onsets, searchStartSec, searchEndSec),
     searchStartSec,

@@ -14,18 +14,20 @@ const MAX_LEVEL_DROP_DB = 15;
  * nothing new starts, and once the previous note must have been released, the level never holds.
  */
 export function isDecayOfEarlierNote({ note, frames }: NoteContext, segment: NoteSegment): boolean {
-  const { onset, pitchedFrames } = segment;
+  const { onset, toneFrames } = segment;
   if (onset?.hasNewSound) {
     return false;
   }
-  const earlierLevelsDbfs = sliceByTime(frames, -Infinity, note.startSec).map((frame) => frame.levelDbfs);
+  const earlierLevelsDbfs = sliceByTime(frames, -Infinity, note.startSec).map(
+    (frame) => frame.levelDbfs,
+  );
   const minLevelDbfs = Math.max(...earlierLevelsDbfs) - MAX_LEVEL_DROP_DB;
   const releaseSec = Math.min(note.startSec, onset?.timeSec ?? Infinity) + MAX_RELEASE_DELAY_SEC;
   // A short note ends before that, so its last frame decides.
   const lastFrameSec = segment.frames[segment.frames.length - 1].timeSec;
   const firstTestSec = Math.min(releaseSec + FRAME_DURATION_SEC / 2, lastFrameSec);
 
-  return !sliceByTime(pitchedFrames, firstTestSec, Infinity).some(({ timeSec, levelDbfs }) => {
+  return !sliceByTime(toneFrames, firstTestSec, Infinity).some(({ timeSec, levelDbfs }) => {
     const [earlierFrame] = sliceByTime(frames, timeSec - FRAME_DURATION_SEC, Infinity);
     return levelDbfs >= Math.max(minLevelDbfs, earlierFrame.levelDbfs - MAX_STEADY_DECAY_DB);
   });

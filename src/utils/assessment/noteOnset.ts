@@ -60,7 +60,9 @@ export function findToneStartSec(context: NoteContext, playedCents: number): num
 export function findPitchChangeOnset(context: NoteContext, toneStartSec: number): NoteOnset {
   const previousEndSec = findPreviousToneEndSec(context, toneStartSec);
   const earliestSec =
-    previousEndSec === null ? toneStartSec - PITCH_DELAY_SEC.max : previousEndSec - PITCH_OVERLAP_SEC.max;
+    previousEndSec === null
+      ? toneStartSec - PITCH_DELAY_SEC.max
+      : previousEndSec - PITCH_OVERLAP_SEC.max;
   const cues = findOnsetCues(context, {
     startSec: Math.max(context.searchStartSec, earliestSec),
     endSec: toneStartSec - PITCH_DELAY_SEC.min,
@@ -79,11 +81,18 @@ export function findPitchChangeOnset(context: NoteContext, toneStartSec: number)
     toneStartSec - PITCH_DELAY_SEC.typical,
     ...(previousEndSec === null ? [] : [previousEndSec - PITCH_OVERLAP_SEC.typical]),
   ];
-  return { timeSec: decisiveCue?.timeSec ?? computeQuantile(timesSec, CUE_QUANTILE), hasNewSound: true };
+  return {
+    timeSec: decisiveCue?.timeSec ?? computeQuantile(timesSec, CUE_QUANTILE),
+    hasNewSound: true,
+  };
 }
 
 /** Finds a new bow stroke on an unchanged pitch; null when it cannot be told from a held note. */
-export function findBowChange(context: NoteContext, expectedSec: number, earliestSec: number): NoteOnset | null {
+export function findBowChange(
+  context: NoteContext,
+  expectedSec: number,
+  earliestSec: number,
+): NoteOnset | null {
   const cues = findOnsetCues(context, {
     startSec: Math.max(earliestSec, expectedSec - BOW_CHANGE_RADIUS_SEC),
     endSec: expectedSec + BOW_CHANGE_RADIUS_SEC,
@@ -101,7 +110,10 @@ export function findBowChange(context: NoteContext, expectedSec: number, earlies
 function findPreviousToneEndSec(context: NoteContext, toneStartSec: number): number | null {
   const { frames, previousCents } = context;
   const lastFrame = sliceByTime(frames, toneStartSec - PITCH_DELAY_SEC.max, toneStartSec)
-    .filter(({ cents, isAmbiguous }) => isAmbiguous || (cents !== null && isSameNote(cents, previousCents ?? Infinity)))
+    .filter(
+      ({ cents, isAmbiguous }) =>
+        isAmbiguous || (cents !== null && isSameNote(cents, previousCents ?? Infinity)),
+    )
     .pop();
   return lastFrame?.timeSec ?? null;
 }

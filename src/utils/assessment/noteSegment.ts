@@ -10,7 +10,14 @@ import {
   SEARCH_MARGIN_SEC,
   sliceByTime,
 } from './noteContext';
-import { findBowChange, findPitchChangeOnset, findToneStartSec, isPitchChange, type NoteOnset } from './noteOnset';
+import {
+  findBowChange,
+  findPitchChangeOnset,
+  findToneStartSec,
+  isPitchChange,
+  MAX_SLIDE_CENTS,
+  type NoteOnset,
+} from './noteOnset';
 import { isSameNote } from './targetPitch';
 
 /** A pitch must fill this share of the note's confident frames to be taken as the one played. */
@@ -18,14 +25,14 @@ const MIN_PLAYED_FRACTION = 0.2;
 
 /** The stretch of sound that belongs to one note. */
 export interface NoteSegment {
-  /** A first estimate of the pitch. */
-  playedCents: number;
   /** Null when the sound runs on from the previous note. */
   onset: NoteOnset | null;
   /** The sustained part: every frame from the end of the attack to the end of the note. */
   frames: NoteFrame[];
-  /** Those of `frames` that are confident and not at a neighbour's pitch. */
-  pitchedFrames: PitchedFrame[];
+  /** Those of `frames` that are at the pitch played. */
+  toneFrames: PitchedFrame[];
+  /** Confident frames that are at neither that pitch nor a neighbour's. */
+  outlierCount: number;
 }
 
 /** Returns null when no tone can be attributed to the note. */
@@ -35,7 +42,10 @@ export function findNoteSegment(context: NoteContext): NoteSegment | null {
     return null;
   }
   const toneStartSec = findToneStartSec(context, playedCents);
-  const onset = toneStartSec === null ? findBowChange(context, context.note.startSec, context.searchStartSec) : findPitchChangeOnset(context, toneStartSec);
+  const onset =
+    toneStartSec === null
+      ? findBowChange(context, context.note.startSec, context.searchStartSec)
+      : findPitchChangeOnset(context, toneStartSec);
   const startSec = onset?.timeSec ?? context.note.startSec;
   const frames = sliceByTime(
     context.frames,
@@ -43,7 +53,10 @@ export function findNoteSegment(context: NoteContext): NoteSegment | null {
     findEndSec(context, playedCents, startSec),
   );
   const pitchedFrames = excludeNeighbours(frames.filter(isPitched), context, playedCents);
-  return { playedCents, onset, frames, pitchedFrames };
+  const toneFrames = pitchedFrames.filter(
+    ({ cents }) => Math.abs(cents - playedCents) < MAX_SLIDE_CENTS,
+  );
+  return { onset, frames, toneFrames, outlierCount: pitchedFrames.length - toneFrames.length };
 }
 
 /**
@@ -54,13 +67,20 @@ function estimatePlayedCents(context: NoteContext): number | null {
   const { note, searchStartSec } = context;
   const pitchedFrames = context.frames.filter(isPitched);
   const writtenFrames = sliceByTime(pitchedFrames, note.startSec, note.endSec);
-  const nearbyFrames = sliceByTime(pitchedFrames, searchStartSec, note.startSec + SEARCH_MARGIN_SEC);
-  const isRepeatedPitch = !isPitchChange(context.previousCents, 0) || !isPitchChange(context.nextCents, 0);
+  const nearbyFrames = sliceByTime(
+    pitchedFrames,
+    searchStartSec,
+    note.startSec + SEARCH_MARGIN_SEC,
+  );
+  const isRepeatedPitch =
+    !isPitchChange(context.previousCents, 0) || !isPitchChange(context.nextCents, 0);
   const frames = [
     excludeNeighbours(writtenFrames, context, 0),
     isRepeatedPitch ? [] : nearbyFrames.filter(({ cents }) => isSameNote(cents, 0)),
     writtenFrames,
-  ].find(({ length }) => length >= Math.max(MIN_FRAME_COUNT, MIN_PLAYED_FRACTION * writtenFrames.length));
+  ].find(
+    ({ length }) => length >= Math.max(MIN_FRAME_COUNT, MIN_PLAYED_FRACTION * writtenFrames.length),
+  );
   return frames ? computeMedian(frames.map(({ cents }) => cents)) : null;
 }
 
@@ -71,18 +91,30 @@ function findEndSec(context: NoteContext, playedCents: number, startSec: number)
   if (isPitchChange(nextCents, playedCents)) {
     return endSec;
   }
-  const nextOnsetSec = findBowChange(context, nextStartSec, startSec + MIN_ONSET_INTERVAL_SEC)?.timeSec;
-  const isNextNoteEarly = nextOnsetSec === undefined && startSec > (note.startSec + nextStartSec) / 2;
-  return isNextNoteEarly ? startSec : Math.min(endSec, (nextOnsetSec ?? nextStartSec) - FRAME_DURATION_SEC / 2);
+  const nextOnsetSec = findBowChange(
+    context,
+    nextStartSec,
+    startSec + MIN_ONSET_INTERVAL_SEC,
+  )?.timeSec;
+  const isNextNoteEarly =
+    nextOnsetSec === undefined && startSec > (note.startSec + nextStartSec) / 2;
+  return isNextNoteEarly
+    ? startSec
+    : Math.min(endSec, (nextOnsetSec ?? nextStartSec) - FRAME_DURATION_SEC / 2);
 }
 
-function excludeNeighbours(frames: PitchedFrame[], context: NoteContext, ownCents: number): PitchedFrame[] {
+function excludeNeighbours(
+  frames: PitchedFrame[],
+  context: NoteContext,
+  ownCents: number,
+): PitchedFrame[] {
   const isNeighbour = (cents: number, neighbourCents: number | null): boolean =>
     neighbourCents !== null &&
     isPitchChange(neighbourCents, ownCents) &&
     isSameNote(cents, neighbourCents) &&
     Math.abs(cents - neighbourCents) < Math.abs(cents - ownCents);
   return frames.filter(
-    ({ cents }) => !isNeighbour(cents, context.previousCents) && !isNeighbour(cents, context.nextCents),
+    ({ cents }) =>
+      !isNeighbour(cents, context.previousCents) && !isNeighbour(cents, context.nextCents),
   );
 }

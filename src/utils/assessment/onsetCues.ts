@@ -46,10 +46,12 @@ export function findOnsetCues(context: NoteContext, search: OnsetSearch): OnsetC
 }
 
 /** Of the plausible candidates, the one nearest `expectedSec` wins: doubt favours the player. */
-function selectOnset(onsets: readonly Onset[], kind: Onset['kind'], expectedSec: number): Onset | null {
-  const candidates = onsets.filter(
-    (onset) => onset.kind === kind,
-  );
+function selectOnset(
+  onsets: readonly Onset[],
+  kind: Onset['kind'],
+  expectedSec: number,
+): Onset | null {
+  const candidates = onsets.filter((onset) => onset.kind === kind);
   const maxStrengthDb = Math.max(...candidates.map(({ strengthDb }) => strengthDb));
   const getDistanceSec = ({ timeSec }: Onset): number => Math.abs(timeSec - expectedSec);
   const [nearest = null] = candidates
@@ -65,7 +67,10 @@ function removeDelay({ kind, timeSec, strengthDb }: Onset): OnsetCue {
 function findDeepestDip(frames: readonly NoteFrame[], search: OnsetSearch): OnsetCue | null {
   const delaySec = CUE_DELAY_SEC.dip;
   const [deepest = null] = sliceByTime(frames, search.startSec + delaySec, search.endSec + delaySec)
-    .map((frame) => ({ timeSec: frame.timeSec - delaySec, strengthDb: measureDipDb(frames, frame) }))
+    .map((frame) => ({
+      timeSec: frame.timeSec - delaySec,
+      strengthDb: measureDipDb(frames, frame),
+    }))
     .filter(({ strengthDb }) => strengthDb >= MIN_DIP_DB)
     .sort((left, right) => right.strengthDb - left.strengthDb);
   return deepest;
@@ -73,6 +78,8 @@ function findDeepestDip(frames: readonly NoteFrame[], search: OnsetSearch): Onse
 
 function measureDipDb(frames: readonly NoteFrame[], { timeSec, levelDbfs }: NoteFrame): number {
   const { start, end } = DIP_REFERENCE_SEC;
-  const levelsDbfs = sliceByTime(frames, timeSec + start, timeSec + end).map((frame) => frame.levelDbfs);
+  const levelsDbfs = sliceByTime(frames, timeSec + start, timeSec + end).map(
+    (frame) => frame.levelDbfs,
+  );
   return levelsDbfs.length > 0 ? computeMean(levelsDbfs) - levelDbfs : 0;
 }

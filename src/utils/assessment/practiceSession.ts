@@ -1,7 +1,6 @@
-import { format } from 'date-fns/format';
-
 import { findBarIndex, listBars } from '../music/bars';
 import type { Score } from '../music/types';
+import { formatLocalDate } from '../time/localDate';
 import { computeAccuracy, computeExerciseScore } from './accuracy';
 import type { NoteResult, PracticeSession, SessionNoteResult, TimingMode } from './types';
 
@@ -30,7 +29,7 @@ export function createPracticeSession(fields: PracticeSessionFields): PracticeSe
     scoreKind: score.kind,
     keySig: score.keySig,
     startedAt: fields.startedAt.toISOString(),
-    localDate: format(fields.startedAt, 'yyyy-MM-dd'),
+    localDate: formatLocalDate(fields.startedAt),
     durationSec: Math.round(fields.durationSec),
     tempo: fields.tempo,
     pitchAccuracy,

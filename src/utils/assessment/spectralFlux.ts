@@ -38,7 +38,11 @@ export function createFluxMeter(): (magnitudes: ArrayLike<number>) => SpectralFl
     peakMagnitude = Math.max(peakMagnitude * PEAK_DECAY_PER_HOP, ...spectrum);
     const floor = Math.max(ABSOLUTE_FLOOR, peakMagnitude * RELATIVE_FLOOR);
     const riseDb = measureRiseDb(spectrum, spectra[RANGE_HOP_COUNT - 1], floor);
-    const { aboveDb, belowDb } = measureDeparture(spectrum, spectra.slice(0, RANGE_HOP_COUNT), floor);
+    const { aboveDb, belowDb } = measureDeparture(
+      spectrum,
+      spectra.slice(0, RANGE_HOP_COUNT),
+      floor,
+    );
     return { attack: riseDb + aboveDb, change: aboveDb + belowDb };
   };
 }
@@ -48,14 +52,22 @@ function measureRiseDb(spectrum: number[], earlierSpectrum: number[], floor: num
   let sumNepers = 0;
   for (let bin = 1; bin < BIN_COUNT - 1; bin += 1) {
     if (spectrum[bin] > earlierSpectrum[bin]) {
-      const reference = Math.max(earlierSpectrum[bin - 1], earlierSpectrum[bin], earlierSpectrum[bin + 1]);
+      const reference = Math.max(
+        earlierSpectrum[bin - 1],
+        earlierSpectrum[bin],
+        earlierSpectrum[bin + 1],
+      );
       sumNepers += Math.max(0, Math.log((spectrum[bin] + floor) / (reference + floor)));
     }
   }
   return convertSumToMeanDb(sumNepers);
 }
 
-function measureDeparture(spectrum: number[], earlierSpectra: number[][], floor: number): { aboveDb: number; belowDb: number } {
+function measureDeparture(
+  spectrum: number[],
+  earlierSpectra: number[][],
+  floor: number,
+): { aboveDb: number; belowDb: number } {
   const spectrumCount = earlierSpectra.length;
   let aboveNepers = 0;
   let belowNepers = 0;

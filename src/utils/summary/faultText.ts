@@ -79,7 +79,9 @@ function describeFault(fault: Fault, result: SessionNoteResult, review: SessionR
 }
 
 function formatFaultLabel(fault: Fault, result: SessionNoteResult, review: SessionReview): string {
-  return fault === 'wrongNote' ? `Played ${formatPlayedName(result, review)}` : capitalizeText(fault);
+  return fault === 'wrongNote'
+    ? `Played ${formatPlayedName(result, review)}`
+    : capitalizeText(fault);
 }
 
 function getAdvice(group: FaultGroup, review: SessionReview): string {

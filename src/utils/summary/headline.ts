@@ -1,12 +1,7 @@
 import { type Accuracy, computeAccuracy, hasEnoughAssessedNotes } from '../assessment/accuracy';
 import { computeMedian, computeSum } from '../math/statistics';
 import { formatSpokenName } from '../music/spelling';
-import {
-  type Fault,
-  type FaultGroup,
-  isTimingFault,
-  needsTuning,
-} from './faultGroups';
+import { type Fault, type FaultGroup, isTimingFault, needsTuning } from './faultGroups';
 import { formatPlayedName } from './faultText';
 import type { SessionReview } from './sessionReview';
 import { formatNoteSubject } from './text';

@@ -1,3 +1,11 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { SessionSummary } from '../assessment/types';
+import { formatPracticeTime } from '../progress/progressText';
+import { formatCount } from '../text/formatCount';
+import { formatLocalDate } from '../time/localDate';
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -14,10 +22,14 @@ export function formatNoteSubject(noteCount: number): string {
   return noteCount === 1 ? '1 note was' : `${noteCount} notes were`;
 }
 
-/** Returns "54 seconds" or "2 min 5 s". */
-export function formatDuration(durationSec: number): string {
-  if (durationSec < 60) {
-    return durationSec === 1 ? '1 second' : `${durationSec} seconds`;
-  }
-  return `${Math.floor(durationSec / 60)} min ${durationSec % 60} s`;
+/** Returns "72 BPM · 54 seconds", after the date for a session from another day. */
+export function formatSessionCaption(session: SessionSummary, now: Date): string {
+  const { localDate, timingMode, tempo, durationSec } = session;
+  return [
+    localDate !== formatLocalDate(now) && format(parseISO(localDate), 'd MMM yyyy'),
+    timingMode === 'untimed' ? 'No metronome' : `${tempo} BPM`,
+    durationSec < 60 ? formatCount(durationSec, 'second') : formatPracticeTime(durationSec),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
