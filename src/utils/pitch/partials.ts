@@ -22,7 +22,7 @@ const MIN_PEAK_TO_FLOOR_RATIO = 3.2;
 /** 50 dB below the strongest peak, where window side lobes and aliases lie. */
 const MIN_PEAK_TO_MAX_RATIO = 0.003;
 /** Noise peaks almost never rise this far above the detection threshold. */
-const FULL_PRESENCE_DB = 6;
+const FULL_PRESENCE_DB = 9;
 /** Rumble and body resonances lie below this; a note's harmonics continue far above it. */
 const EMPHASIS_CORNER_HZ = 500;
 /** Zero padding widens a peak. Fitted so that 3% of padding leaves an error below 0.001 bin. */

@@ -1,0 +1,74 @@
+import type { StringName } from '../music/types';
+import type { PitchFrame } from '../pitch/types';
+
+/** The hints that measure a known string against its target. */
+export type TuningHint =
+  'pegUp' | 'pegDown' | 'fineTunerUp' | 'fineTunerDown' | 'inTunePending' | 'inTune';
+
+export type TunerHint = TuningHint | 'confirmString' | 'lowConfidence';
+
+/** Why there is no measurement. `waiting`: no note has been steady for long enough. */
+export type UnclearCause = 'waiting' | 'tooQuiet' | 'noSinglePitch' | 'mainsHum';
+
+export interface MeasuredReading {
+  hint: TuningHint;
+  string: StringName;
+  hz: number;
+  cents: number;
+  warning: 'tooTight' | 'checkPeg' | null;
+}
+
+export type TunerReading =
+  | MeasuredReading
+  | { hint: 'confirmString'; hz: number }
+  | { hint: 'lowConfidence'; cause: UnclearCause };
+
+/** A run of confident frames whose pitch moves continuously. */
+export interface PitchTrack {
+  /** The latest frames, oldest first. */
+  frames: readonly { timeSec: number; hz: number; purity: number }[];
+  /** Has moved smoothly for long enough to be a note, unlike most of speech. Stays set. */
+  isSmooth: boolean;
+  /** Has been as steady as an open string, unlike a voice. Stays set. */
+  isSteady: boolean;
+}
+
+/** The string that was last measured or confirmed. */
+export interface FollowedString {
+  string: StringName;
+  hz: number;
+  /** A sound near `hz` counts as this string until then. */
+  expiresAtSec: number;
+}
+
+/** Seconds of measured sound for which each condition has held. */
+export interface TunerTimers {
+  inTuneSec: number;
+  offPitchSec: number;
+  /** "Turn peg up" has shown while the pitch stayed near `cents`. */
+  stall: { cents: number; durationSec: number } | null;
+}
+
+export interface TunerState {
+  reading: TunerReading;
+  /** When `reading` was last supported by a frame. */
+  readingTimeSec: number;
+  /** Null in Auto mode. */
+  selectedString: StringName | null;
+  tunedStrings: readonly StringName[];
+  /** What the latest instruction for the followed string asked the player to turn. */
+  adjuster: 'peg' | 'fineTuner';
+  track: PitchTrack | null;
+  followed: FollowedString | null;
+  lastHzByString: Readonly<Partial<Record<StringName, number>>>;
+  timers: TunerTimers;
+}
+
+export type TunerEvent =
+  | { type: 'frame'; frame: PitchFrame }
+  /** Null selects Auto mode. */
+  | { type: 'selectString'; string: StringName | null }
+  | { type: 'confirmString'; string: StringName }
+  | { type: 'clearTicks' }
+  /** Frame times start again from 0. */
+  | { type: 'restartCapture' };
