@@ -54,7 +54,7 @@ const styles = StyleSheet.create((theme) => ({
   bar: { marginHorizontal: -theme.sizes.screenMargin },
   chips: {
     flexDirection: 'row',
-    gap: theme.spacing.sm,
+    gap: theme.spacing.xs,
     paddingHorizontal: theme.sizes.screenMargin,
   },
 }));

@@ -17,7 +17,9 @@ export function SearchField({ query, onQueryChange }: SearchFieldProps): ReactEl
   const { theme } = useUnistyles();
   return (
     <View style={styles.field}>
-      <Icon icon={Search} size={20} color="textSecondary" />
+      <View style={styles.searchIcon}>
+        <Icon icon={Search} size={20} color="textSecondary" />
+      </View>
       <TextInput
         role="searchbox"
         accessibilityLabel="Search the songbook"
@@ -34,12 +36,14 @@ export function SearchField({ query, onQueryChange }: SearchFieldProps): ReactEl
         style={styles.input}
       />
       {query !== '' && (
-        <IconButton
-          icon={X}
-          variant="plain"
-          accessibilityLabel="Clear search"
-          onPress={() => onQueryChange('')}
-        />
+        <View style={styles.clearButton}>
+          <IconButton
+            icon={X}
+            variant="plain"
+            accessibilityLabel="Clear search"
+            onPress={() => onQueryChange('')}
+          />
+        </View>
       )}
     </View>
   );
@@ -47,20 +51,19 @@ export function SearchField({ query, onQueryChange }: SearchFieldProps): ReactEl
 
 const styles = StyleSheet.create((theme) => ({
   field: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: theme.spacing.md,
+    justifyContent: 'center',
     borderRadius: theme.radii.field,
     backgroundColor: theme.colors.surfaceMuted,
   },
+  searchIcon: { position: 'absolute', left: theme.spacing.md },
+  // Covers the whole field, so that a tap on the icon focuses it too.
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: theme.sizes.touchTarget,
-    paddingHorizontal: theme.spacing.sm,
+    paddingHorizontal: theme.sizes.touchTarget,
     borderRadius: theme.radii.field,
     color: theme.colors.text,
     fontFamily: theme.fonts.regular,
     fontSize: theme.typography.body.fontSize,
   },
+  clearButton: { position: 'absolute', right: 0 },
 }));

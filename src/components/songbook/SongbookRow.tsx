@@ -15,6 +15,8 @@ import { formatKeyName } from '@/utils/music/keys';
 import { listEntryDetails } from '@/utils/songbook/facetOptions';
 import type { ScoreEntry } from '@/utils/songbook/scoreEntry';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function SongbookRow({ entry }: { entry: ScoreEntry }): ReactElement {
   const router = useRouter();
   const isLocked = !canOpenTier(entry.tier, useIsPro());
@@ -42,7 +44,7 @@ export function SongbookRow({ entry }: { entry: ScoreEntry }): ReactElement {
   return (
     <ListRow
       title={entry.title}
-      subtitle={details.join(' · ')}
+      subtitle={details.map((detail) => detail.replace(' ', NO_BREAK_SPACE)).join(' · ')}
       accessibilityLabel={[entry.title, ...spokenDetails].filter(Boolean).join(', ')}
       leading={<KeyTile keySig={entry.keySig} />}
       trailing={isLocked || bestLabel !== null ? status : undefined}
