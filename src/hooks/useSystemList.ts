@@ -21,6 +21,7 @@ const PREFETCH_SCREEN_COUNT = 1;
 /** Returns FlashList props that extend the list as it scrolls and keep the cursor in view. */
 export function useSystemList(
   engraver: Engraver,
+  viewportHeight: number,
   cursorNoteIndex: SharedValue<number> | undefined,
 ): SystemListProps {
   const listRef = useRef<FlashListRef<number>>(null);
@@ -53,14 +54,14 @@ export function useSystemList(
     const list = listRef.current;
     // After a change of width, `followedIndex` belongs to the old layout until the reaction runs.
     if (list && isLoaded && followedIndex !== null && engraver.hasSystem(followedIndex)) {
-      const inset = computeScrollInset(engraver, followedIndex, list.getWindowSize().height);
+      const inset = computeScrollInset(engraver, followedIndex, viewportHeight);
       void list.scrollToIndex({
         index: followedIndex,
         viewOffset: -inset,
         animated: !isReducedMotion,
       });
     }
-  }, [engraver, followedIndex, isLoaded, isReducedMotion]);
+  }, [engraver, followedIndex, isLoaded, isReducedMotion, viewportHeight]);
 
   return {
     ref: listRef,

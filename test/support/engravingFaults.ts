@@ -3,9 +3,10 @@ import type { Bounds, EngravedSystem, Label } from '@/utils/notation/types';
 
 const TOLERANCE = 0.01;
 
-function getLabelBounds({ kind, text, x, y }: Label): Bounds {
-  const halfWidth = estimateLabelWidth(kind, text) / 2;
-  return { left: x - halfWidth, right: x + halfWidth, top: y - getLabelHeight(kind), bottom: y };
+function getLabelBounds({ kind, text, isLeftAligned, x, y }: Label): Bounds {
+  const width = estimateLabelWidth(kind, text);
+  const left = isLeftAligned ? x : x - width / 2;
+  return { left, right: left + width, top: y - getLabelHeight(kind), bottom: y };
 }
 
 function doOverlap(first: Bounds, second: Bounds): boolean {

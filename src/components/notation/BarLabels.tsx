@@ -9,7 +9,7 @@ import type { Label, LabelKind } from '@/utils/notation/types';
 const LABEL_COLORS: Readonly<Record<LabelKind, ColorName>> = {
   finger: 'text',
   chord: 'accent',
-  noteName: 'accent',
+  noteName: 'textSecondary',
   position: 'textSecondary',
   barNumber: 'textSecondary',
 };
@@ -22,12 +22,12 @@ export const BarLabels = memo(function BarLabels({
   const { theme } = useUnistyles();
   return (
     <>
-      {labels.map(({ kind, text, x, y }, index) => (
+      {labels.map(({ kind, text, isLeftAligned, x, y }, index) => (
         <Text
           key={index}
           x={x}
           y={y}
-          textAnchor="middle"
+          textAnchor={isLeftAligned ? 'start' : 'middle'}
           fontFamily={theme.fonts.semibold}
           fontSize={LABEL_FONT_SIZES[kind]}
           fill={theme.colors[LABEL_COLORS[kind]]}

@@ -6,7 +6,7 @@ import { useSystemList } from '@/hooks/useSystemList';
 import type { Score } from '@/utils/music/types';
 import { createEngraver, DEFAULT_NOTATION_OPTIONS } from '@/utils/notation/createEngraver';
 
-import { MeasuredView } from './MeasuredView';
+import { MeasuredView, type Size } from './MeasuredView';
 import { SystemView } from './SystemView';
 import type { ScoreOverlayProps } from './types';
 
@@ -23,7 +23,7 @@ const SCROLL_ANCHORING = { disabled: true };
 export function ScoreView(props: ScoreViewProps): ReactElement {
   return (
     <MeasuredView style={styles.container}>
-      {(width) => <SystemList {...props} width={width} />}
+      {(size) => <SystemList {...props} {...size} />}
     </MeasuredView>
   );
 }
@@ -31,14 +31,15 @@ export function ScoreView(props: ScoreViewProps): ReactElement {
 function SystemList({
   score,
   width,
+  height,
   showNoteNames = false,
   ...overlayProps
-}: ScoreViewProps & { width: number }): ReactElement {
+}: ScoreViewProps & Size): ReactElement {
   const engraver = useMemo(
     () => createEngraver(score, width, { ...DEFAULT_NOTATION_OPTIONS, showNoteNames }),
     [score, width, showNoteNames],
   );
-  const listProps = useSystemList(engraver, overlayProps.cursorNoteIndex);
+  const listProps = useSystemList(engraver, height, overlayProps.cursorNoteIndex);
 
   return (
     <FlashList

@@ -36,7 +36,7 @@ export function StaffExcerpt({ accessibilityLabel, ...props }: StaffExcerptProps
       accessibilityLabel={accessibilityLabel}
       style={styles.container}
     >
-      {(width) => (
+      {({ width }) => (
         <View aria-hidden={hasOwnLabel}>
           <ExcerptSystems {...props} width={width} />
         </View>

@@ -42,7 +42,7 @@ export const SystemDrawing = memo(function SystemDrawing({
 
   return (
     <Svg
-      width={system.width * system.scale}
+      width={Math.round(system.width * system.scale)}
       height={getSystemHeightPoints(system)}
       viewBox={`0 ${system.top} ${system.width} ${system.height}`}
     >

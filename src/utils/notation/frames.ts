@@ -39,7 +39,7 @@ export function getHighlightFrames(system: EngravedSystem): Partial<Record<numbe
 }
 
 export function getSystemHeightPoints(system: EngravedSystem): number {
-  return system.height * system.scale;
+  return Math.round(system.height * system.scale);
 }
 
 export function getBarTouchFrame(system: EngravedSystem, bar: EngravedBar): Frame {

@@ -32,10 +32,12 @@ export interface Drawing {
 
 export type LabelKind = 'finger' | 'chord' | 'noteName' | 'position' | 'barNumber';
 
-/** Text centred on `x`, with its baseline at `y`. */
+/** Text with its baseline at `y`. */
 export interface Label {
   kind: LabelKind;
   text: string;
+  /** The text starts at `x` instead of being centred on it. */
+  isLeftAligned?: boolean;
   x: number;
   y: number;
 }

@@ -1,7 +1,7 @@
 import { computeSum } from '../../math/statistics';
 import { formatAccidentals } from '../../music/keys';
 import { measureChordSymbol } from '../layout/measureColumns';
-import { estimateLabelWidth, getLabelHeight } from '../metrics';
+import { getLabelHeight } from '../metrics';
 import type { Drawing } from '../types';
 import { isSlurredFromPrevious } from '../writing/eventLinks';
 import { formatFingerMark } from '../writing/fingerMarks';
@@ -60,7 +60,7 @@ export function drawChordRow(events: readonly DrawnEvent[], top: number): number
     const spareWidth = (right - x - computeSum(widths)) / widths.length;
     let left = x;
     event.chordSymbols.map(formatAccidentals).forEach((text, index) => {
-      bar.labels.push({ kind: 'chord', text, x: left + estimateLabelWidth('chord', text) / 2, y });
+      bar.labels.push({ kind: 'chord', text, isLeftAligned: true, x: left, y });
       left += widths[index] + spareWidth;
     });
   }

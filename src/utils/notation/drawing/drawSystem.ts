@@ -56,16 +56,18 @@ export function drawSystem(
   if (options.showBarNumbers && plan.index > 0)
     top = Math.min(top, drawBarNumber(bars[0], signs[0]));
   const verdictY = bottom + CURSOR_PADDING + VERDICT_ROW_HEIGHT / 2;
-  if (options.hasVerdictRow) bottom += VERDICT_ROW_HEIGHT;
+  if (options.hasVerdictRow) bottom += CURSOR_PADDING + VERDICT_ROW_HEIGHT;
 
   const signExtent = measureExtent(signs);
   top = Math.min(top, signExtent.top) - SYSTEM_PADDING;
   bottom = Math.max(bottom, signExtent.bottom) + SYSTEM_PADDING;
+  const scale = widthPoints / plan.width;
   return {
-    scale: widthPoints / plan.width,
+    scale,
     width: plan.width,
     top,
-    height: bottom - top,
+    // A whole number of points, because react-native-svg truncates the size of its view.
+    height: Math.ceil((bottom - top) * scale) / scale,
     cursorTop,
     cursorBottom,
     verdictY,
