@@ -18,8 +18,12 @@ export function useRecentSessions(
   const activity = useAppStore('sessions', (state) => state.activity);
   const loadSessions = useCallback(async () => {
     const startedSince = getReportStartTimestamp(lastDate);
-    const page = await repositories.sessions.listSessions({ limit: Infinity, startedSince });
-    return page.sessions.filter(({ startedAt }) => !startedBefore || startedAt < startedBefore);
+    const page = await repositories.sessions.listSessions({
+      limit: Infinity,
+      startedSince,
+      startedBefore,
+    });
+    return page.sessions;
   }, [repositories, lastDate, startedBefore]);
   return useAsyncValue(loadSessions, activity);
 }

@@ -6,13 +6,18 @@ import {
   getViewportFraction,
   layoutFingerboard,
 } from '@/utils/fingering/fingerboardLayout';
-import { formatHandLabel, formatPlacementLabel } from '@/utils/fingering/labels';
+import {
+  formatPlacementLabel,
+  formatPositionName,
+  formatTechniqueLabel,
+} from '@/utils/fingering/labels';
 import type { FingeredNote } from '@/utils/fingering/placements';
 import { clampValue } from '@/utils/math/statistics';
 
 import { BoardAnchor } from './BoardAnchor';
 import { FingerboardSurface, getStringTop } from './FingerboardSurface';
 import { FingerDot } from './FingerDot';
+import { TechniqueTag } from './TechniqueTag';
 
 export interface FingerboardProps {
   /** The note to play. The rest of the hand is drawn around it unless `markedNotes` has any. */
@@ -45,6 +50,7 @@ export function Fingerboard({
         activeString={note?.string}
         onWidthChange={setBoardWidth}
       >
+        {note && <TechniqueTag note={note} />}
         {layout.markers.map((marker) => (
           <BoardAnchor
             key={marker.key}
@@ -61,8 +67,14 @@ export function Fingerboard({
 }
 
 function describeNotes(notes: readonly FingeredNote[]): string {
-  const descriptions = notes.map(
-    (note) => `${formatPlacementLabel(note)}, ${formatHandLabel(note).toLowerCase()}`,
+  const descriptions = notes.map((note) =>
+    [
+      formatPlacementLabel(note),
+      note.position && formatPositionName(note.position),
+      formatTechniqueLabel(note),
+    ]
+      .filter(Boolean)
+      .join(', '),
   );
   return ['Fingerboard', ...new Set(descriptions)].join('. ');
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { formatBowLabel, formatHandLabel, formatPlacementLabel } from '@/utils/fingering/labels';
+import { formatBowLabel, formatPlacementLabel, formatPositionName } from '@/utils/fingering/labels';
 import type { Note } from '@/utils/music/types';
 
 import { Fingerboard, type FingerboardProps } from './Fingerboard';
@@ -15,9 +15,13 @@ interface FingerboardCardProps extends FingerboardProps {
   noteName?: string;
   /** The title while there is no `note`. */
   title?: string;
+  /** Ignored in the compact card, which has no room for it. */
   showBow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
+
+/** Window width, in points at the default text size, from which both labels fit side by side. */
+const MIN_ONE_LINE_HEADER_WIDTH = 380;
 
 /** The fingerboard under a heading that names the string, finger and position. */
 export function FingerboardCard({
@@ -29,16 +33,24 @@ export function FingerboardCard({
   isCompact = false,
   style,
 }: FingerboardCardProps): ReactElement {
-  const details = note ? [showBow && formatBowLabel(note.bow), formatHandLabel(note)] : [];
+  const { width, fontScale } = useWindowDimensions();
+  const isHeaderStacked = !isCompact && width / fontScale < MIN_ONE_LINE_HEADER_WIDTH;
+  const bowLabel = note && showBow && !isCompact && formatBowLabel(note.bow);
+  const details = [bowLabel, note?.position && formatPositionName(note.position)];
   return (
     <Card style={[styles.card(isCompact), style]}>
       {/* One line each, so that the card keeps its height while the notes change. */}
-      <View style={styles.header}>
+      <View style={!isHeaderStacked && styles.headerRow}>
         <AppText variant={isCompact ? 'captionStrong' : 'bodyStrong'} numberOfLines={1}>
           {note ? formatPlacementLabel(note, noteName) : title}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.details}>
-          {details.filter(Boolean).join(' · ')}
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          style={!isHeaderStacked && styles.details}
+        >
+          {details.filter(Boolean).join(' · ') || ' '}
         </AppText>
       </View>
       <Fingerboard note={note} markedNotes={markedNotes} isCompact={isCompact} />
@@ -51,6 +63,6 @@ const styles = StyleSheet.create((theme) => ({
     gap: isCompact ? theme.spacing.sm : theme.spacing.md,
     padding: isCompact ? theme.spacing.md : theme.spacing.lg,
   }),
-  header: { flexDirection: 'row', alignItems: 'baseline', gap: theme.spacing.md },
+  headerRow: { flexDirection: 'row', alignItems: 'baseline', gap: theme.spacing.md },
   details: { flex: 1, textAlign: 'right' },
 }));

@@ -8,7 +8,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import type { SessionHistory } from '@/hooks/useSessionHistory';
-import { formatCount } from '@/utils/progress/progressText';
+import { formatCount } from '@/utils/text/formatCount';
 
 import { SessionRow } from './SessionRow';
 

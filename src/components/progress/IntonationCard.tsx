@@ -9,7 +9,7 @@ import { computeSum } from '@/utils/math/statistics';
 import type { LocationStatistics } from '@/utils/progress/intonation';
 import { listMapRegions } from '@/utils/progress/mapRegions';
 import { isSameLocation, type Location } from '@/utils/progress/pitchSamples';
-import { formatCount } from '@/utils/progress/progressText';
+import { formatCount } from '@/utils/text/formatCount';
 
 import { IntonationMap } from './IntonationMap';
 import { LocationDetail } from './LocationDetail';

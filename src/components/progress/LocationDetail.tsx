@@ -8,9 +8,9 @@ import { hasEnoughNotes, type LocationStatistics } from '@/utils/progress/intona
 import {
   describeLocation,
   describeSpread,
-  formatCount,
   formatLocationName,
 } from '@/utils/progress/progressText';
+import { formatCount } from '@/utils/text/formatCount';
 
 import { SpreadBar, SpreadScale } from './SpreadBar';
 

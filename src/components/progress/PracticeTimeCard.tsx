@@ -4,7 +4,8 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import { computeSum } from '@/utils/math/statistics';
 import type { DailyTotal } from '@/utils/progress/dailyTotals';
-import { formatCount, formatPracticeTime } from '@/utils/progress/progressText';
+import { formatPracticeTime } from '@/utils/progress/progressText';
+import { formatCount } from '@/utils/text/formatCount';
 
 import { ChartCard } from './ChartCard';
 

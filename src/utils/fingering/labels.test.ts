@@ -2,7 +2,7 @@ import { parseNotes } from '../../../test/support/scores';
 import { assignFingering } from './assignFingering';
 import {
   formatFingerName,
-  formatHandLabel,
+  formatTechniqueLabel,
   formatPlacementLabel,
   formatPositionName,
 } from './labels';
@@ -10,7 +10,7 @@ import {
 const [openD, fSharp, bFlat] = assignFingering(parseNotes('D3 F#3 Bb3'));
 
 test('a position label is spelled out', () => {
-  expect(formatPositionName('upper 2nd')).toBe('Upper second position');
+  expect(formatPositionName('4th')).toBe('Fourth position');
 });
 
 test('the thumb is not called an open string', () => {
@@ -25,6 +25,6 @@ test('an open string is labelled without a finger', () => {
   expect(formatPlacementLabel(openD)).toBe('Open D string');
 });
 
-test('the hand label names an extension', () => {
-  expect(formatHandLabel(bFlat)).toBe('First position, extended back');
+test('the technique label names an extension', () => {
+  expect(formatTechniqueLabel(bFlat)).toBe('Backward extension');
 });

@@ -7,7 +7,6 @@ type FingerFields = Pick<Note, 'finger' | 'isThumb'>;
 
 const ORDINALS = ['1st', '2nd', '3rd', '4th', '5th', '6th', '7th'];
 const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh'];
-const EXTENSION_LABELS = { backward: 'extended back', forward: 'extended forward' };
 const BOW_LABELS: Record<BowDirection, string> = { down: 'Down-bow', up: 'Up-bow', none: '' };
 
 /** Returns "3rd finger", "thumb" or "open string"; empty when the note has no finger. */
@@ -26,18 +25,17 @@ export function formatFingerName(note: FingerFields): string {
   return spellOutOrdinal(formatFingerLabel(note));
 }
 
-/** Turns a `Note.position` label into "First position" or "Upper second position". */
+/** Turns a `Note.position` label into "First position" or "Upper 2nd position". */
 export function formatPositionName(position: string): string {
   return capitalizeText(`${spellOutOrdinal(position)} position`);
 }
 
-/** Returns "First position" or "First position, extended back"; empty without a position. */
-export function formatHandLabel({ position, extension }: FingeredNote): string {
-  if (position === null) {
-    return '';
+/** Returns "Harmonic", "Forward extension" or "Backward extension"; empty for a plain note. */
+export function formatTechniqueLabel({ harmonicOffset, extension }: FingeredNote): string {
+  if (harmonicOffset !== undefined) {
+    return 'Harmonic';
   }
-  const positionName = formatPositionName(position);
-  return extension ? `${positionName}, ${EXTENSION_LABELS[extension]}` : positionName;
+  return extension ? capitalizeText(`${extension} extension`) : '';
 }
 
 /** Returns "D string · 3rd finger" or "Open D string". `noteName` replaces the string's name. */
@@ -46,8 +44,7 @@ export function formatPlacementLabel(note: FingeredNote, noteName?: string): str
     return `Open ${note.string} string`;
   }
   const subject = noteName ?? (note.string && `${note.string} string`);
-  const harmonicLabel = note.harmonicOffset !== undefined && 'harmonic';
-  return [subject, formatFingerLabel(note), harmonicLabel].filter(Boolean).join(' · ');
+  return [subject, formatFingerLabel(note)].filter(Boolean).join(' · ');
 }
 
 /** Returns "Down-bow" or "Up-bow"; empty for "none". */
@@ -55,9 +52,8 @@ export function formatBowLabel(bow: BowDirection): string {
   return BOW_LABELS[bow];
 }
 
+/** Spells out a leading ordinal only, which keeps "upper 2nd" short enough for one line. */
 function spellOutOrdinal(label: string): string {
-  return label
-    .split(' ')
-    .map((word) => ORDINAL_WORDS[ORDINALS.indexOf(word)] ?? word)
-    .join(' ');
+  const [firstWord, ...otherWords] = label.split(' ');
+  return [ORDINAL_WORDS[ORDINALS.indexOf(firstWord)] ?? firstWord, ...otherWords].join(' ');
 }

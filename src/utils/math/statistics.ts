@@ -14,7 +14,8 @@ export function computeMean(values: readonly number[]): number {
 /** Interpolates linearly between order statistics; `fraction` is in [0, 1]. */
 export function computeQuantile(values: readonly number[], fraction: number): number {
   assertNotEmpty(values);
-  const sortedValues = [...values].sort((left, right) => left - right);
+  // A typed array sorts numerically without a comparator, which is several times faster on Hermes.
+  const sortedValues = new Float64Array(values).sort();
   const rank = fraction * (sortedValues.length - 1);
   const lowerValue = sortedValues[Math.floor(rank)];
   const upperValue = sortedValues[Math.ceil(rank)];

@@ -21,11 +21,6 @@ export interface Finding {
 
 const CORRECTIONS = { flat: 'toward the bridge', sharp: 'toward the scroll' };
 
-/** Returns "1 note" or "1,240 notes". */
-export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-GB')} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** Returns "40 s", "12 min" or "3 h 5 min". */
 export function formatPracticeTime(durationSec: number): string {
   const minutes = Math.round(durationSec / 60);
