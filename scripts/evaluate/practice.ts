@@ -1,6 +1,7 @@
 import { computeAccuracy } from '@/utils/assessment/accuracy';
 import { isSameNote } from '@/utils/assessment/targetPitch';
 import type { Verdict } from '@/utils/assessment/types';
+import { isInTune } from '@/utils/assessment/verdict';
 import { computeMedian } from '@/utils/math/statistics';
 import { createNote } from '@/utils/music/score';
 
@@ -8,6 +9,8 @@ import { assessRecording } from '../../test/support/assessRecording';
 import { listRecordings, readAnnotations, type Recording } from '../support/recordings';
 import { decodeAudio } from '../support/sox';
 import { formatPercent, printTable, type TableRow } from '../support/table';
+import { assessOverRingingString, compareCaptures } from './practice/robustness';
+import { loadCellos } from './practice/sourceNotes';
 import { runSplicedTrials, type Trial } from './practice/splicedTrials';
 import type { Fault } from './practice/splicePerformance';
 
@@ -15,7 +18,10 @@ const VERDICTS: Verdict[] = ['inTune', 'sharp', 'flat', 'early', 'late', 'missed
 
 export function printEvaluation(directory: string): void {
   const recordings = listRecordings(directory);
-  printTable('Assessment of spliced performances', summarizeTrials(runSplicedTrials(recordings)));
+  const cellos = loadCellos(recordings);
+  printTable('Assessment of spliced performances', summarizeTrials(runSplicedTrials(cellos)));
+  printTable('Exercise score of one performance, by capture', cellos.map(compareCaptures));
+  printTable('Correct notes over a string ringing 6 dB lower', cellos.map(assessOverRingingString));
   printTable('Assessment of recorded phrases', recordings.flatMap(summarizePhrase));
 }
 
@@ -52,6 +58,7 @@ function summarizeGroup(label: string, trials: readonly Trial[]): TableRow {
     'Correct: unsure': formatShare(['none'], isUnsure),
     '25 cents named': formatShare(['sharp', 'flat'], isNamed),
     '150 ms named': formatShare(['early', 'late'], isNamed),
+    'Semitone: in tune': formatShare(['semitone'], ({ result }) => isInTune(result)),
     'Silent: unsure': formatShare(['silent'], isUnsure),
   };
 }

@@ -5,6 +5,7 @@ import { computeCents, convertMidiToHz, DEFAULT_TUNING } from '@/utils/music/tun
 import { measureLevelDbfs } from '@/utils/pitch/level';
 
 import { splitSignal } from '../../../test/support/signals';
+import type { Recording } from '../../support/recordings';
 import { decodeAudio } from '../../support/sox';
 import type { MonoAudio } from '../../support/wav';
 
@@ -20,7 +21,27 @@ export interface SourceNote extends MonoAudio {
   contour: { timeSec: number; cents: number }[];
 }
 
-export function loadSourceNote(filePath: string, midi: number): SourceNote {
+export interface Cello {
+  name: string;
+  sources: SourceNote[];
+}
+
+/** Loads the sustained notes of each source that has any. */
+export function loadCellos(recordings: readonly Recording[]): Cello[] {
+  const sustainedNotes = recordings.filter(
+    ({ kind, articulation }) => kind === 'note' && articulation.startsWith('sustain'),
+  );
+  return [...new Set(sustainedNotes.map(({ source }) => source))].map((name) => ({
+    name,
+    sources: sustainedNotes
+      .flatMap(({ source, filePath, midi }) =>
+        source === name && midi !== null ? [loadSourceNote(filePath, midi)] : [],
+      )
+      .filter(({ contour }) => contour.length > 0),
+  }));
+}
+
+function loadSourceNote(filePath: string, midi: number): SourceNote {
   const audio = decodeAudio(filePath);
   return { ...audio, midi, attackSec: findAttackSec(audio), contour: trackContour(audio, midi) };
 }

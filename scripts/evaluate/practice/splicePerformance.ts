@@ -13,17 +13,18 @@ export const FIRST_BEAT_TIME_SEC = 1;
 
 const NOTE_COUNT = 32;
 const REPEAT_PROBABILITY = 0.2;
-const FAULT_PROBABILITY = 0.3;
+const FAULT_PROBABILITY = 0.35;
 const MAX_TRANSPOSITION_SEMITONES = 2;
+const MAX_LEVEL_DBFS = -24;
 const LEVEL_SPREAD_DB = 6;
 /** A slurred note is cut from this far after the recorded attack. */
 const SLUR_OFFSET_SEC = 0.4;
 /** The median deviation leaves out this much of the note's start. */
 const ATTACK_DURATION_SEC = 0.093;
 
-const FAULTS = ['sharp', 'flat', 'early', 'late', 'silent'] as const;
+const FAULTS = ['sharp', 'flat', 'early', 'late', 'silent', 'semitone'] as const;
 export type Fault = (typeof FAULTS)[number] | 'none';
-const FAULT_CENTS: Partial<Record<Fault, number>> = { sharp: 25, flat: -25 };
+const FAULT_CENTS: Partial<Record<Fault, number>> = { sharp: 25, flat: -25, semitone: -100 };
 const FAULT_SHIFT_SEC: Partial<Record<Fault, number>> = { early: -0.15, late: 0.15 };
 
 export interface SpliceStyle {
@@ -99,8 +100,8 @@ function generateMelody(plan: SplicePlan, getRandom: RandomGenerator): Note[] {
 }
 
 /** Resamples a recording so that the median pitch of the part used is the fractional `midi`. */
-function renderNote(
-  { sources, style }: SplicePlan,
+export function renderNote(
+  { sources, style }: Pick<SplicePlan, 'sources' | 'style'>,
   midi: number,
   durationSec: number,
   getRandom: RandomGenerator,
@@ -124,7 +125,7 @@ function renderNote(
       return gain * interpolateSample(source, startSec + timeSec * speed);
     },
   );
-  return scaleToLevel(samples, -24 - LEVEL_SPREAD_DB * getRandom());
+  return scaleToLevel(samples, MAX_LEVEL_DBFS - LEVEL_SPREAD_DB * getRandom());
 }
 
 function interpolateSample({ samples, sampleRateHz }: SourceNote, timeSec: number): number {
@@ -134,7 +135,7 @@ function interpolateSample({ samples, sampleRateHz }: SourceNote, timeSec: numbe
   return samples[index] + (samples[index + 1] - samples[index]) * (position - index);
 }
 
-function listNearbySources(sources: readonly SourceNote[], midi: number): SourceNote[] {
+export function listNearbySources(sources: readonly SourceNote[], midi: number): SourceNote[] {
   return sources.filter((source) => Math.abs(source.midi - midi) <= MAX_TRANSPOSITION_SEMITONES);
 }
 

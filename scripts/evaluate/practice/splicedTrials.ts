@@ -3,8 +3,7 @@ import { getSecondsPerQuarter } from '@/utils/music/bars';
 
 import { assessRecording } from '../../../test/support/assessRecording';
 import { applyCondition, type Condition, CONDITIONS } from '../../support/conditions';
-import type { Recording } from '../../support/recordings';
-import { loadSourceNote } from './sourceNotes';
+import type { Cello } from './sourceNotes';
 import {
   type Fault,
   FIRST_BEAT_TIME_SEC,
@@ -22,7 +21,7 @@ export const STYLES: Record<string, SpliceStyle> = {
   detached: { slurProbability: 0, releaseSec: 0.1, heldFraction: 0.75 },
 };
 
-export const RHYTHMS = [
+const RHYTHMS = [
   { tempoBpm: 60, durationsBeats: [0.5, 1, 1, 1.5] },
   { tempoBpm: 80, durationsBeats: [0.5, 1, 1, 2] },
   { tempoBpm: 100, durationsBeats: [0.5, 1, 1, 2] },
@@ -46,15 +45,9 @@ export interface Trial {
 }
 
 /** Splices and assesses one melody for each cello, style and tempo. */
-export function runSplicedTrials(recordings: readonly Recording[]): Trial[] {
-  const sustainedNotes = recordings.filter(
-    ({ kind, articulation }) => kind === 'note' && articulation.startsWith('sustain'),
-  );
+export function runSplicedTrials(cellos: readonly Cello[]): Trial[] {
   const trials: Trial[] = [];
-  for (const cello of new Set(sustainedNotes.map(({ source }) => source))) {
-    const sources = sustainedNotes.flatMap(({ source, filePath, midi }) =>
-      source === cello && midi !== null ? [loadSourceNote(filePath, midi)] : [],
-    );
+  for (const { name: cello, sources } of cellos) {
     for (const [styleName, style] of Object.entries(STYLES)) {
       for (const rhythm of RHYTHMS) {
         const labels = { cello, style: styleName, tempo: `${rhythm.tempoBpm} BPM` };

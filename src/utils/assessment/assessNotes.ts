@@ -1,18 +1,23 @@
-import { clampValue } from '../math/statistics';
-import { computeRemovedOffsetSec, MAX_REMOVED_OFFSET_SEC } from './latency';
+import { clampValue, computeMedian } from '../math/statistics';
 import { measureNote } from './measureNote';
 import {
   createNoteContext,
   type ExpectedNote,
   type PreviousSound,
-  SEARCH_MARGIN_SEC,
   type SignalHistory,
   sliceByTime,
 } from './noteContext';
 import { computeInTuneFraction } from './sustainedPitch';
+import { computeUnambiguousCents, isSameNote } from './targetPitch';
 import type { NoteResult } from './types';
 import { selectVerdict } from './verdict';
 
+/** Without a measured latency, a constant onset offset up to this size is not counted as an error. */
+const MAX_REMOVED_OFFSET_SEC = 0.4;
+/** A larger offset is still followed, so that late notes are not taken for wrong ones. */
+const MAX_FOLLOWED_OFFSET_SEC = 0.7;
+/** Assumed until a note is heard. The search margin around it covers any removable offset. */
+const DEFAULT_OFFSET_SEC = 0.2;
 /** Notes whose onsets make up the running median. */
 const RUNNING_MEDIAN_NOTE_COUNT = 32;
 
@@ -56,7 +61,7 @@ export function assessNotes(
   }
 }
 
-/** The delay at which notes currently arrive: the latency, or else the recent median. */
+/** The delay at which notes currently arrive. */
 export function estimateRunningOffsetSec(
   performance: Performance,
   assessedNotes: readonly AssessedNote[],
@@ -64,6 +69,7 @@ export function estimateRunningOffsetSec(
   return estimateOffsetSec(performance, assessedNotes.slice(-RUNNING_MEDIAN_NOTE_COUNT));
 }
 
+/** Returns the measured latency, or else the median onset offset of `assessedNotes`. */
 export function estimateOffsetSec(
   performance: Performance,
   assessedNotes: readonly AssessedNote[],
@@ -75,8 +81,13 @@ export function estimateOffsetSec(
     note.kind === 'played' && note.onsetOffsetSec !== null ? [note.onsetOffsetSec] : [],
   );
   return offsetsSec.length > 0
-    ? computeRemovedOffsetSec(offsetsSec)
+    ? clampValue(computeMedian(offsetsSec), -MAX_REMOVED_OFFSET_SEC, MAX_FOLLOWED_OFFSET_SEC)
     : estimateEntryOffsetSec(performance);
+}
+
+/** Returns the part of `offsetSec` that does not count as the player's lateness. */
+export function limitRemovedOffsetSec({ latencySec }: Performance, offsetSec: number): number {
+  return latencySec ?? Math.min(offsetSec, MAX_REMOVED_OFFSET_SEC);
 }
 
 export function createNoteResult(
@@ -129,16 +140,20 @@ function shiftNote(note: ExpectedNote, offsetSec: number): ExpectedNote {
   return { ...note, startSec: note.startSec + offsetSec, endSec: note.endSec + offsetSec };
 }
 
-/** Before any onset is timed, the first tone after the first written start gives the offset. */
-function estimateEntryOffsetSec({ notes, history }: Performance): number {
-  const startSec = notes[0]?.startSec ?? 0;
-  const frames = sliceByTime(
-    history.frames,
-    startSec,
-    startSec + MAX_REMOVED_OFFSET_SEC + SEARCH_MARGIN_SEC / 3,
+/** Before any onset is timed, the first frame at the first note's pitch gives the offset. */
+function estimateEntryOffsetSec({ notes, history, isHarmonyChart }: Performance): number {
+  const [note, next] = notes;
+  if (note === undefined) {
+    return 0;
+  }
+  // A longer search could take a repetition of the first note for the note itself.
+  const maxOffsetSec =
+    next?.targetHz === note.targetHz ? MAX_REMOVED_OFFSET_SEC : MAX_FOLLOWED_OFFSET_SEC;
+  const firstFrame = sliceByTime(history.frames, note.startSec, note.startSec + maxOffsetSec).find(
+    ({ hz }) => {
+      const cents = hz === null ? null : computeUnambiguousCents(hz, note.targetHz, isHarmonyChart);
+      return cents !== null && isSameNote(cents, 0);
+    },
   );
-  const firstFrame = frames.find(({ hz }) => hz !== null);
-  return firstFrame
-    ? clampValue(firstFrame.timeSec - startSec, 0, MAX_REMOVED_OFFSET_SEC)
-    : MAX_REMOVED_OFFSET_SEC / 2;
+  return firstFrame ? firstFrame.timeSec - note.startSec : DEFAULT_OFFSET_SEC;
 }

@@ -2,9 +2,6 @@ import { clampValue, computeMedian } from '../math/statistics';
 import { CLICK_DURATION_SEC } from './click';
 import { createClickDetector } from './detectClicks';
 
-/** Without a measured latency, a constant onset offset up to this size is removed. */
-export const MAX_REMOVED_OFFSET_SEC = 0.4;
-
 /** Range of the measured round trip. It can be slightly negative, as the clock offset is estimated. */
 const MIN_LATENCY_SEC = -0.05;
 const MAX_LATENCY_SEC = 0.6;
@@ -59,13 +56,4 @@ export function estimateLatencySec(
   }
   const minClickCount = clampValue(scheduledTimesSec.length, 1, 2);
   return largestCluster.length >= minClickCount ? computeMedian(largestCluster) : null;
-}
-
-/** Returns the offset to remove when timing is assessed for steadiness only. */
-export function computeRemovedOffsetSec(onsetOffsetsSec: readonly number[]): number {
-  return clampValue(
-    computeMedian(onsetOffsetsSec),
-    -MAX_REMOVED_OFFSET_SEC,
-    MAX_REMOVED_OFFSET_SEC,
-  );
 }

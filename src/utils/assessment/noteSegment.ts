@@ -44,7 +44,7 @@ export function findNoteSegment(context: NoteContext): NoteSegment | null {
   const toneStartSec = findToneStartSec(context, playedCents);
   const onset =
     toneStartSec === null
-      ? findBowChange(context, context.note.startSec, context.searchStartSec)
+      ? findOnsetInSoundingTone(context, playedCents)
       : findPitchChangeOnset(context, toneStartSec);
   const startSec = onset?.timeSec ?? context.note.startSec;
   const frames = sliceByTime(
@@ -84,6 +84,15 @@ function estimatePlayedCents(context: NoteContext): number | null {
   return frames ? computeMedian(frames.map(({ cents }) => cents)) : null;
 }
 
+/** Without a new bow stroke, a pitch other than the previous note's began before the search range. */
+function findOnsetInSoundingTone(context: NoteContext, playedCents: number): NoteOnset | null {
+  const { note, previousCents, searchStartSec } = context;
+  const earlyOnset = isPitchChange(previousCents, playedCents)
+    ? { timeSec: searchStartSec, hasNewSound: false }
+    : null;
+  return findBowChange(context, note.startSec, searchStartSec) ?? earlyOnset;
+}
+
 /** A late note keeps its length, unless the next note repeats its pitch and so has to end it. */
 function findEndSec(context: NoteContext, playedCents: number, startSec: number): number {
   const { note, nextCents, nextStartSec } = context;
@@ -91,18 +100,13 @@ function findEndSec(context: NoteContext, playedCents: number, startSec: number)
   if (isPitchChange(nextCents, playedCents)) {
     return endSec;
   }
-  const nextOnsetSec = findBowChange(
-    context,
-    nextStartSec,
-    startSec + MIN_ONSET_INTERVAL_SEC,
-  )?.timeSec;
-  const isNextNoteEarly =
-    nextOnsetSec === undefined && startSec > (note.startSec + nextStartSec) / 2;
-  return isNextNoteEarly
-    ? startSec
-    : Math.min(endSec, (nextOnsetSec ?? nextStartSec) - FRAME_DURATION_SEC / 2);
+  const nextOnset = findBowChange(context, nextStartSec, startSec + MIN_ONSET_INTERVAL_SEC);
+  const mayBeNextNote = !nextOnset?.hasNewSound && startSec > (note.startSec + nextStartSec) / 2;
+  const lastFrameSec = (nextOnset?.timeSec ?? nextStartSec) - FRAME_DURATION_SEC / 2;
+  return mayBeNextNote ? startSec : Math.min(endSec, lastFrameSec);
 }
 
+/** Drops the previous note's pitch, and the next note's unless `ownCents` still follows it. */
 function excludeNeighbours(
   frames: PitchedFrame[],
   context: NoteContext,
@@ -113,8 +117,12 @@ function excludeNeighbours(
     isPitchChange(neighbourCents, ownCents) &&
     isSameNote(cents, neighbourCents) &&
     Math.abs(cents - neighbourCents) < Math.abs(cents - ownCents);
+  const lastOwnIndex = frames
+    .map(({ cents }) => isSameNote(cents, ownCents) && !isNeighbour(cents, context.nextCents))
+    .lastIndexOf(true);
   return frames.filter(
-    ({ cents }) =>
-      !isNeighbour(cents, context.previousCents) && !isNeighbour(cents, context.nextCents),
+    ({ cents }, index) =>
+      !isNeighbour(cents, context.previousCents) &&
+      (index < lastOwnIndex || !isNeighbour(cents, context.nextCents)),
   );
 }

@@ -7,6 +7,7 @@ import {
   createNoteResult,
   estimateOffsetSec,
   estimateRunningOffsetSec,
+  limitRemovedOffsetSec,
   type Performance,
 } from './assessNotes';
 import type { Assessor, AssessorOptions } from './assessor';
@@ -76,7 +77,10 @@ export function createPracticeAssessor(options: PracticeAssessorOptions): Assess
       (note) => note.endSec + SEARCH_MARGIN_SEC <= getTimeSec(),
     );
     return assessedNotes.slice(firstIndex).map((note, index) => {
-      const offsetSec = estimateRunningOffsetSec(performance, assessedNotes);
+      const offsetSec = limitRemovedOffsetSec(
+        performance,
+        estimateRunningOffsetSec(performance, assessedNotes),
+      );
       return createNoteResult(note, firstNoteIndex + firstIndex + index, offsetSec);
     });
   }
@@ -96,7 +100,10 @@ export function createPracticeAssessor(options: PracticeAssessorOptions): Assess
         finalNotes,
         (note) => (note.startSec + note.endSec) / 2 <= getTimeSec(),
       );
-      const offsetSec = estimateOffsetSec(performance, finalNotes);
+      const offsetSec = limitRemovedOffsetSec(
+        performance,
+        estimateOffsetSec(performance, finalNotes),
+      );
       return {
         noteResults: finalNotes.map((note, index) =>
           createNoteResult(note, firstNoteIndex + index, offsetSec),

@@ -1,0 +1,59 @@
+import {
+  generateToneAt,
+  getNoteHz,
+  listVerdicts,
+  SAMPLE_RATE_HZ,
+  synthesizeMelody,
+} from '../../../test/support/assessment';
+import { parseNotes } from '../../../test/support/scores';
+import { splitSignal } from '../../../test/support/signals';
+import { createNoteMatcher } from './noteMatcher';
+
+function matchSignal(melody, samples, options = {}) {
+  const matcher = createNoteMatcher({
+    sampleRateHz: SAMPLE_RATE_HZ,
+    notes: parseNotes(melody),
+    ...options,
+  });
+  const updates = splitSignal(samples, 1024).map((buffer) => matcher.pushSamples(buffer));
+  return { ...matcher.getAssessment(), isComplete: updates.at(-1).isComplete };
+}
+
+test('notes match in any rhythm and are not timed', () => {
+  expect(matchSignal('D3 E3', synthesizeMelody('D3:0.5 r:2 E3:2'))).toMatchObject({
+    isComplete: true,
+    timingMode: 'untimed',
+    noteResults: [
+      { verdict: 'inTune', onsetErrorMs: null },
+      { verdict: 'inTune', onsetErrorMs: null },
+    ],
+  });
+});
+
+test.each(['F3', 'F#4'])('%s does not match F#3', (playedNote) => {
+  expect(matchSignal('F#3', synthesizeMelody(playedNote)).noteResults).toEqual([]);
+});
+
+test('a note that is only passed through does not match', () => {
+  expect(matchSignal('F#3', synthesizeMelody('E3 F#3:0.1 G3')).noteResults).toEqual([]);
+});
+
+test('an out-of-tune note matches with its verdict', () => {
+  const samples = synthesizeMelody('F#3', { deviations: { 0: { centsOff: -25 } } });
+  expect(matchSignal('F#3', samples).noteResults).toMatchObject([
+    { verdict: 'flat', centsOff: -25 },
+  ]);
+});
+
+test('one long bow matches only the first of several repeated notes', () => {
+  const samples = generateToneAt(0, { hz: getNoteHz('D3'), durationSec: 3 });
+  expect(listVerdicts(matchSignal('D3 D3 D3', samples))).toBe('inTune');
+});
+
+test('each new bow stroke matches one repeated note', () => {
+  expect(listVerdicts(matchSignal('D3 D3 D3', synthesizeMelody('D3 D3')))).toBe('inTune inTune');
+});
+
+test('a harmony chart matches the root in any octave', () => {
+  expect(matchSignal('G2', synthesizeMelody('G3'), { isHarmonyChart: true }).isComplete).toBe(true);
+});

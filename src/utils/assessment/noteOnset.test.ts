@@ -1,0 +1,68 @@
+import {
+  assessMelody,
+  assessSignal,
+  generateClicks,
+  generateToneAt,
+  getNoteHz,
+  listVerdicts,
+  SAMPLE_RATE_HZ,
+} from '../../../test/support/assessment';
+import { mixSignals, shiftByCents } from '../../../test/support/signals';
+
+/** Onsets are dated to about one hop of 23 ms. */
+const ONSET_PRECISION_MS = 40;
+
+test.each([
+  ['D3 E3 F#3', -150, 'early'],
+  ['D3 E3 F#3', 150, 'late'],
+  ['D3 E3 F#3', 40, 'inTune'],
+  ['D3 D3 D3', -150, 'early'],
+  ['D3 D3 D3', 150, 'late'],
+  ['C2 C3 C2', 150, 'late'],
+])('the middle note of %s, shifted by %i ms, is %s', (melody, onsetErrorMs, verdict) => {
+  const assessment = assessMelody(melody, { deviations: { 1: { onsetErrorMs } }, tempo: 120 });
+  expect(listVerdicts(assessment)).toBe(`inTune ${verdict} inTune`);
+});
+
+test.each([
+  [500, 'late'],
+  [-400, 'early'],
+])('an entry that is %i ms out is still %s', (onsetErrorMs, verdict) => {
+  const { noteResults } = assessMelody('D3:2 E3:2 F#3', { deviations: { 1: { onsetErrorMs } } });
+  expect(noteResults[1].verdict).toBe(verdict);
+});
+
+test('a slurred pitch change is an onset', () => {
+  const hz = (timeSec) => getNoteHz(timeSec < 1.15 ? 'E3' : 'F3');
+  const { noteResults } = assessSignal('E3 F3', generateToneAt(0, { hz, durationSec: 2 }));
+  expect(Math.abs(noteResults[1].onsetErrorMs - 150)).toBeLessThan(ONSET_PRECISION_MS);
+});
+
+test('a slow swell is dated from its start', () => {
+  const swell = generateToneAt(1, { hz: getNoteHz('G2'), durationSec: 1 }).map(
+    (sample, index) => sample * Math.min(1, (index / SAMPLE_RATE_HZ - 2) / 0.4),
+  );
+  const samples = mixSignals(generateToneAt(0, { hz: getNoteHz('D3'), durationSec: 1.05 }), swell);
+  expect(listVerdicts(assessSignal('D3 G2', samples))).toBe('inTune inTune');
+});
+
+describe('a repeated note that sounds like a held one', () => {
+  const untimedResult = { noteIndex: 1, centsOff: 0, onsetErrorMs: null, verdict: 'inTune' };
+  const heldTone = generateToneAt(0, { hz: getNoteHz('D3'), durationSec: 2 });
+
+  test('counts for pitch and is left out of timing', () => {
+    expect(assessSignal('D3 D3', heldTone).noteResults[1]).toEqual(untimedResult);
+  });
+
+  test('gets no onset from a loud metronome click', () => {
+    const samples = mixSignals(heldTone, generateClicks([1, 2]));
+    expect(assessSignal('D3 D3', samples).noteResults[1]).toEqual(untimedResult);
+  });
+
+  test('gets no onset from vibrato', () => {
+    const hz = (timeSec) =>
+      shiftByCents(getNoteHz('E4'), 30 * Math.sin(2 * Math.PI * 5.5 * timeSec));
+    const { noteResults } = assessSignal('E4 E4', generateToneAt(0, { hz, durationSec: 2 }));
+    expect(noteResults[1].onsetErrorMs).toBeNull();
+  });
+});
