@@ -3,7 +3,7 @@ durationMin: 7
 steps:
   - title: In tune from end to end
     text: >-
-      Intonation means playing in tune. Until now, Endpin has judged the middle of each note’s pitch. In
+      Intonation means playing in tune. Until now, Endpin has judged each note by its typical pitch. In
       this unit a note must also stay within 10 cents for at least 70% of its length. Timing does not
       count toward your score.
     example:

@@ -26,7 +26,7 @@ steps:
   - title: Low F sharp
     text: >-
       The C string works the same way. Keep your first finger on D and open the hand, so that the
-      second plays E and the fourth plays F sharp. It should sound very close to the open G.
+      second plays E and the fourth plays F sharp. It lies just a half step below the open G.
     teaches: [note:F#2]
     example:
       abc: 'D,, "_C:1:forward"E,, "_C:1:forward"F,, G,, |'

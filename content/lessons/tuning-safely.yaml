@@ -13,8 +13,7 @@ steps:
       focus: 3
   - title: Fine tuners for small changes
     text: >-
-      Flat means too low and sharp means too high. The tuner measures the gap in cents; 100 cents is
-      one piano key. Within 25 cents, use the fine tuner. Looking at the screw’s head, clockwise
+      Flat means too low and sharp means too high. The tuner measures the gap in cents, 100 from one piano key to the next. Within 25 cents, use the fine tuner. Looking at the screw’s head, clockwise
       raises the pitch. If it runs out of travel, unscrew it and use the peg.
     illustration: tailpiece
   - title: Pegs for large changes

@@ -10,16 +10,12 @@ import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { useImportQuota } from '@/hooks/useAccess';
-import { FREE_MONTHLY_IMPORT_LIMIT } from '@/utils/entitlement/accessPolicy';
+import { formatImportQuota } from '@/utils/ideas/ideaText';
 import { STRING_NAMES } from '@/utils/music/tuning';
 
 export function Shortcuts(): ReactElement {
   const router = useRouter();
   const { remainingImportCount } = useImportQuota();
-  const quotaLabel =
-    remainingImportCount === null
-      ? 'A file or a hum'
-      : `${remainingImportCount} of ${FREE_MONTHLY_IMPORT_LIMIT} left this month`;
 
   return (
     <View style={styles.row}>
@@ -32,7 +28,7 @@ export function Shortcuts(): ReactElement {
       <ShortcutCard
         icon={FileMusic}
         title="Import"
-        detail={quotaLabel}
+        detail={formatImportQuota(remainingImportCount)}
         onPress={() => router.navigate('/ideas')}
       />
     </View>

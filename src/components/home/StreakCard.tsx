@@ -69,7 +69,12 @@ function getDayColors(day: WeekDay): Record<'fill' | 'border' | 'content', Color
 
 const styles = StyleSheet.create((theme) => ({
   card: { gap: theme.spacing.md },
-  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: theme.spacing.sm,
+  },
   labelGroup: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs },
   week: { flexDirection: 'row', justifyContent: 'space-between', gap: theme.spacing.xs },
   day: (fill: ColorName, border: ColorName) => ({

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
@@ -27,6 +27,9 @@ interface LessonPageProps {
   children: ReactNode;
 }
 
+/** With large text the controls scroll, so that they cannot push the primary button off screen. */
+const MAX_CONTROLS_HEIGHT_FRACTION = 0.45;
+
 /** The layout that every page of a lesson shares. */
 export function LessonPage({
   title,
@@ -37,6 +40,7 @@ export function LessonPage({
   children,
 }: LessonPageProps): ReactElement {
   const { pageIndex, pageCount, setPageIndex } = pagination;
+  const maxControlsHeight = MAX_CONTROLS_HEIGHT_FRACTION * useWindowDimensions().height;
   const exercisePageIndex = pageCount - 1;
   const isExercise = pageIndex === exercisePageIndex;
   const overline = isExercise ? 'Exercise' : `Step ${pageIndex + 1} of ${pageCount}`;
@@ -60,7 +64,11 @@ export function LessonPage({
 
   const footer = (
     <View style={styles.stack}>
-      {controls}
+      {controls && (
+        <ScrollView alwaysBounceVertical={false} style={{ maxHeight: maxControlsHeight }}>
+          <View style={styles.stack}>{controls}</View>
+        </ScrollView>
+      )}
       <View style={styles.navigation}>
         {pageIndex > 0 && (
           <IconButton

@@ -21,7 +21,7 @@ export interface WeekDay {
 
 /**
  * Counts the days of the current run. A run that ended yesterday is still current, because today
- * is not over. So is one that reaches tomorrow, which happens after travelling west.
+ * is not over. So is one that reaches tomorrow, as after a move to a time zone that is behind.
  */
 export function countStreakDays(ranges: readonly DateRange[], today: string): number {
   const yesterday = shiftLocalDate(today, -1);
