@@ -15,7 +15,6 @@ const SCORE = createTestScore('D3 E3 F#3 G3 A3 D3', {
   timeSig: '2/4',
   tempo: 120,
 });
-const D3_HZ = 146.83;
 
 let appState;
 
@@ -169,8 +168,8 @@ describe('tools', () => {
   });
 
   test.each([
-    ['the written note', D3_HZ, 'inTune'],
-    ['a semitone too high', D3_HZ * 2 ** (1 / 12), null],
+    ['the written note', 146.83, 'inTune'],
+    ['a semitone too high', 155.56, null],
   ])('in wait mode, %s at %d Hz gives the verdict %s', async (_, hz, expectedVerdict) => {
     const { audio } = await renderPractice(SCORE);
     await selectMode(/^Wait for me/);
@@ -196,11 +195,11 @@ describe('tools', () => {
 
   test('the fingerboard helper can be turned on', async () => {
     await renderPractice(SCORE, { prefs: { fingerHelperDefault: false } });
-    expect(screen.queryByText('D · open string')).toBeNull();
+    expect(screen.queryByText('Open D string')).toBeNull();
 
     await pressButton('Fingerboard helper');
 
-    expect(screen.getByText('D · open string')).toBeOnTheScreen();
+    expect(screen.getByText('Open D string')).toBeOnTheScreen();
   });
 });
 
@@ -232,6 +231,18 @@ describe('without the microphone', () => {
 
     expect(screen.getByText('You reached the end')).toBeOnTheScreen();
     expect([app.audio.sounds, await listSessions(app)]).toEqual([[], []]);
+  });
+
+  test('silent reading uses no audio hardware, so it works during a call', async () => {
+    const { audio } = await renderWithHardware({ isBusy: true });
+    await pressButton('Play');
+    await pressButton('Read silently');
+
+    await pressButton('Play');
+    await advanceTime(3000);
+
+    expect(screen.getByText('Bar 2 of 3')).toBeOnTheScreen();
+    expect(audio.getActiveMode()).toBeNull();
   });
 
   test('a busy microphone can be tried again', async () => {

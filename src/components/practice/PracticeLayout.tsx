@@ -60,10 +60,10 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: theme.spacing.md,
   }),
   scoreCard: { flex: 1, padding: 0, overflow: 'hidden' },
-  score: { flex: 1, paddingHorizontal: theme.spacing.sm },
+  score: { flex: 1, paddingTop: theme.spacing.sm, paddingHorizontal: theme.spacing.sm },
   bottomPanel: {
     width: '100%',
-    maxWidth: theme.sizes.maxContentWidth,
+    maxWidth: 820,
     maxHeight: '55%',
     alignSelf: 'center',
     gap: theme.spacing.md,

@@ -9,8 +9,7 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLivePassStore } from '@/context/livePassStore';
 import type { PracticeControls } from '@/hooks/usePracticeSession';
-import { describePause, MODE_TEXTS } from '@/utils/practice/labels';
-import type { Activity } from '@/utils/practice/types';
+import { describePause, formatAttempt, MODE_TEXTS } from '@/utils/practice/labels';
 
 import { BeatIndicator } from './BeatIndicator';
 import { PitchTraceView } from './PitchTraceView';
@@ -27,7 +26,7 @@ export function StatusStrip({ onSkipPress, ...props }: StatusStripProps): ReactE
   const { activity } = props.state;
   return (
     <View style={styles.strip}>
-      {activity ? <RunningStatus activity={activity} /> : <StoppedStatus {...props} />}
+      {activity ? <RunningStatus state={props.state} /> : <StoppedStatus {...props} />}
       {activity === 'wait' && (
         <IconButton icon={SkipForward} accessibilityLabel="Skip this note" onPress={onSkipPress} />
       )}
@@ -35,7 +34,9 @@ export function StatusStrip({ onSkipPress, ...props }: StatusStripProps): ReactE
   );
 }
 
-function RunningStatus({ activity }: { activity: Activity }): ReactElement {
+function RunningStatus({
+  state: { activity, attempt },
+}: Pick<PracticeControls, 'state'>): ReactElement {
   const beat = useLivePassStore(({ progress }) => progress?.beat);
   const trace = useLivePassStore(({ progress }) => progress?.trace);
 
@@ -47,7 +48,12 @@ function RunningStatus({ activity }: { activity: Activity }): ReactElement {
       return <Prompt text="Listen" />;
     }
     if (!beat || beat.isCountIn) {
-      return <Prompt text={beat ? 'Count-in' : 'Get ready'} />;
+      return (
+        <Prompt
+          text={beat ? 'Count-in' : 'Get ready'}
+          caption={attempt && formatAttempt(attempt)}
+        />
+      );
     }
     return activity === 'reading' ? <Prompt text="Read along" /> : <VerdictLegend />;
   }
@@ -60,11 +66,16 @@ function RunningStatus({ activity }: { activity: Activity }): ReactElement {
   );
 }
 
-function Prompt({ text }: { text: string }): ReactElement {
+function Prompt({ text, caption }: { text: string; caption?: string | null }): ReactElement {
   return (
-    <StripText variant="subheading" style={styles.trailingText}>
-      {text}
-    </StripText>
+    <View style={styles.prompt}>
+      <StripText variant="subheading">{text}</StripText>
+      {caption ? (
+        <StripText variant="caption" color="textSecondary">
+          {caption}
+        </StripText>
+      ) : null}
+    </View>
   );
 }
 
@@ -84,12 +95,7 @@ function StoppedStatus({
           accessibilityLabel={`Mode: ${title}`}
           onPress={onModePress}
         />
-        <StripText
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={2}
-          style={styles.trailingText}
-        >
+        <StripText variant="caption" color="textSecondary" numberOfLines={2} style={styles.hint}>
           Tap a bar to start there
         </StripText>
       </>
@@ -126,5 +132,6 @@ const styles = StyleSheet.create((theme) => ({
     borderTopColor: theme.colors.border,
   },
   pauseText: { flex: 1, paddingLeft: theme.spacing.sm },
-  trailingText: { flex: 1, paddingRight: theme.spacing.sm, textAlign: 'right' },
+  prompt: { flex: 1, alignItems: 'flex-end', paddingRight: theme.spacing.sm },
+  hint: { flex: 1, paddingRight: theme.spacing.sm, textAlign: 'right' },
 }));

@@ -5,6 +5,7 @@ import { createTimedPass } from '@/utils/practice/timedPass';
 import type { Activity, PassResult, RunSettings } from '@/utils/practice/types';
 import { createWaitPass } from '@/utils/practice/waitPass';
 
+import { createSilentAudioService } from './silentAudioService';
 import type { AudioService, AudioStream, StreamMode, StreamStopReason } from './types';
 
 const STREAM_MODES: Readonly<Record<Activity, StreamMode>> = {
@@ -74,7 +75,8 @@ export function startPracticeRun(
     }
   }
 
-  const closeStream = audio.openStream({
+  const isSilent = settings.activity === 'reading' && !settings.hasClicks;
+  const closeStream = (isSilent ? createSilentAudioService() : audio).openStream({
     mode: STREAM_MODES[settings.activity],
     onStart: (stream) => startPass(stream, settings.startBar),
     onTick: handleTick,

@@ -1,7 +1,8 @@
+import { computeAccuracy } from '../assessment/accuracy';
 import { SAME_NOTE_CENTS } from '../assessment/targetPitch';
 import { PITCH_TOLERANCE_CENTS } from '../assessment/verdict';
 import { getActiveRange, getFullRange } from './barRange';
-import type { PracticeState } from './practiceState';
+import type { PracticeAttempt, PracticeState } from './practiceState';
 import type { BarRange, PracticeMode } from './types';
 
 export interface StatusText {
@@ -10,7 +11,7 @@ export interface StatusText {
 }
 
 export const MODE_TEXTS: Readonly<Record<PracticeMode, StatusText>> = {
-  metronome: { title: 'Play in time', detail: 'A count-in, then feedback on pitch and timing.' },
+  metronome: { title: 'Play in time', detail: 'Feedback on your pitch and timing.' },
   wait: {
     title: 'Wait for me',
     detail: 'No metronome. The music moves on when you play the note.',
@@ -50,12 +51,17 @@ export function formatBarPosition(barNumber: number, { bars, loopRange }: Practi
   return barNumber === 0 ? position : `${position} of ${getFullRange(bars).toBar}`;
 }
 
+export function formatAttempt({ noteResults }: PracticeAttempt): string {
+  const { inTuneCount, assessedCount } = computeAccuracy(noteResults);
+  return assessedCount > 0 ? `${inTuneCount} of ${assessedCount} in tune` : 'No clear notes yet';
+}
+
 /** Describes where a stopped run stands; null before anything has happened. */
 export function describePause(state: PracticeState): StatusText | null {
   const barName = formatBarName(state.startBar);
-  const detail = state.attempt ? 'Saved so far' : 'Press play when ready';
+  const detail = state.attempt ? formatAttempt(state.attempt) : 'Press play when ready';
   if (state.problem === 'interrupted') {
-    return { title: `Interrupted at ${barName}`, detail };
+    return { title: 'Interrupted', detail };
   }
   if (state.isFinished) {
     return { title: 'You reached the end', detail: 'Press play to go again' };

@@ -141,14 +141,14 @@ function restart(state: PracticeState): PracticeState {
 }
 
 function selectMode(state: PracticeState, mode: PracticeMode): PracticeState {
-  return mode === state.mode
-    ? state
-    : {
-        ...closeAttempt(state, state.startBar),
-        mode,
-        hasClicks: mode !== 'reading',
-        problem: null,
-      };
+  const isReading = mode === 'reading';
+  const nextState = mode === state.mode ? state : closeAttempt(state, state.startBar);
+  return {
+    ...nextState,
+    mode,
+    hasClicks: !isReading,
+    problem: isReading ? null : nextState.problem,
+  };
 }
 
 /** A bar outside the loop ends the loop. A stray touch during a run changes nothing. */

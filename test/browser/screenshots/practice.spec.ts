@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import {
   captureScreen,
@@ -12,20 +12,37 @@ import { clickButton, openApp } from '../support/openApp';
 const ODE_TO_JOY = '/practice/beethoven-ode-to-joy';
 const ALL_VIEWPORTS = [PHONE, SMALL_PHONE, LANDSCAPE_PHONE, TABLET];
 
+test.beforeEach(({ page }) => page.clock.install());
+
+/** From here on the music moves only with `page.clock.runFor`, so every picture is repeatable. */
+async function startOnPausedClock(page: Page, buttonName: string) {
+  await expect(page.getByRole('button', { name: /^Bar 1:/ })).toBeVisible();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await clickButton(page, buttonName);
+}
+
+async function captureRun(page: Page, name: string, viewports = [SMALL_PHONE, PHONE]) {
+  for (const viewport of viewports) {
+    await page.setViewportSize(viewport);
+    await page.clock.runFor(750);
+    await captureScreen(page, name, [viewport]);
+  }
+}
+
 test('practice with the metronome', async ({ page }) => {
   await openApp(page, `${ODE_TO_JOY}?microphone=cello`);
   await expect(page.getByText('Bar 1 of 16')).toBeVisible();
   await captureScreen(page, 'practice-ready');
 
-  await clickButton(page, 'Play');
-  await expect(page.getByText('Count-in')).toBeVisible();
-  await captureScreen(page, 'practice-count-in', [PHONE]);
+  await startOnPausedClock(page, 'Play');
+  await page.clock.runFor(1200);
+  await captureRun(page, 'practice-count-in');
 
-  await expect(page.getByText('Bar 3 of 16')).toBeVisible();
-  await captureScreen(page, 'practice-playing', ALL_VIEWPORTS);
+  await page.clock.runFor(8300);
+  await captureRun(page, 'practice-playing', ALL_VIEWPORTS);
 
   await clickButton(page, 'Pause');
-  await captureScreen(page, 'practice-paused');
+  await captureRun(page, 'practice-paused');
 });
 
 test('practice tools', async ({ page }) => {
@@ -38,11 +55,12 @@ test('practice tools', async ({ page }) => {
   await captureScreen(page, 'practice-loop');
   await clickButton(page, /^Loop /);
 
-  await clickButton(page, 'Listen');
-  await captureScreen(page, 'practice-listening');
-
   await clickButton(page, 'Practice options');
   await captureScreen(page, 'practice-options');
+  await clickButton(page, 'Dismiss');
+
+  await startOnPausedClock(page, 'Listen');
+  await captureRun(page, 'practice-listening');
 });
 
 test('practice in wait mode', async ({ page }) => {
@@ -50,16 +68,15 @@ test('practice in wait mode', async ({ page }) => {
   await clickButton(page, 'Practice options');
   await page.getByRole('radio', { name: /^Wait for me/ }).click();
   await clickButton(page, 'Dismiss');
-  await clickButton(page, 'Play');
-  await expect(page.getByText('Go higher')).toBeVisible();
-  await captureScreen(page, 'practice-waiting');
+  await startOnPausedClock(page, 'Play');
+  await captureRun(page, 'practice-waiting');
 });
 
 test('practice on the long notes of a harmony chart', async ({ page }) => {
-  await openApp(page, '/practice/chart-twelve-bar-blues?microphone=cello&subscription=pro');
-  await clickButton(page, 'Play');
-  await expect(page.getByText(/^Bar 2 of/)).toBeVisible();
-  await captureScreen(page, 'practice-trace');
+  await openApp(page, '/practice/chart-canon?microphone=cello&subscription=pro');
+  await startOnPausedClock(page, 'Play');
+  await page.clock.runFor(11_500);
+  await captureRun(page, 'practice-trace');
 });
 
 test('practice without permission', async ({ page }) => {
@@ -68,9 +85,9 @@ test('practice without permission', async ({ page }) => {
   await captureScreen(page, 'practice-denied', [LANDSCAPE_PHONE, SMALL_PHONE, PHONE]);
 
   await clickButton(page, 'Read silently');
-  await clickButton(page, 'Play');
-  await expect(page.getByText('Read along')).toBeVisible();
-  await captureScreen(page, 'practice-reading');
+  await startOnPausedClock(page, 'Play');
+  await page.clock.runFor(5000);
+  await captureRun(page, 'practice-reading');
 });
 
 test('practice with a busy microphone', async ({ page }) => {
