@@ -1,3 +1,5 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+
 import { loadUserData } from '@/context/appStores';
 import { useServices } from '@/context/ServicesProvider';
 import {
@@ -64,7 +66,7 @@ export function useBackup(): BackupActions {
     if (file.status !== 'picked') {
       return file.status === 'tooLarge' ? 'tooLarge' : null;
     }
-    const result = parseBackup(file.bytes);
+    const result = parseBackup(legacyHookDecode(file.bytes));
     return result.status === 'valid' ? applyBackup(result.backup) : result.status;
   }
 

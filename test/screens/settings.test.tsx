@@ -86,6 +86,22 @@ test('a failed deletion is reported', async () => {
   expect(screen.getByText(/Couldn’t delete your data/)).toBeOnTheScreen();
 });
 
+test.each(['utf8', 'utf16le'] as const)(
+  'a backup re-saved as %s with a byte order mark is restored',
+  async (encoding) => {
+    const app = await renderSettings();
+    const { backup } = await app.repositories.backup.createBackup();
+
+    app.files.setNextFile(
+      'backup.txt',
+      Uint8Array.from(Buffer.from(`\uFEFF${JSON.stringify(backup, null, 2)}`, encoding)),
+    );
+    await pressButton(/^Restore from backup/);
+
+    expect(screen.getByText(/Backup restored/)).toBeOnTheScreen();
+  },
+);
+
 test('an exported backup can be restored from Onboarding', async () => {
   const app = await renderSettings();
   await pressButton(/^Export backup/);

@@ -44,8 +44,7 @@ const backupSchema = headerSchema.shape({
 });
 
 /** Validates every record, so that a restore never starts on a file that it cannot finish. */
-export function parseBackup(bytes: Uint8Array): BackupParseResult {
-  const json = new TextDecoder().decode(bytes);
+export function parseBackup(json: string): BackupParseResult {
   try {
     const data: unknown = JSON.parse(json);
     if (validateStrictly(headerSchema, data).version > BACKUP_VERSION) {
