@@ -123,10 +123,13 @@ function assessInterval({ sources }: Cello, openMidi: number, midi: number): Ver
   const getRandom = createSeededRandom(midi);
   const plan = { sources, style: STYLE };
   const samples = mixSignals(
-    scaleToLevel(renderNote(plan, openMidi, 2 * durationSec, getRandom), -30),
+    scaleToLevel(
+      renderNote(plan, { midi: openMidi, durationSec: 2 * durationSec }, getRandom),
+      -30,
+    ),
     concatenateSignals(
       generateSilence(durationSec, sampleRateHz),
-      scaleToLevel(renderNote(plan, midi, durationSec, getRandom), -24),
+      scaleToLevel(renderNote(plan, { midi, durationSec }, getRandom), -24),
     ),
   );
   const notes = [

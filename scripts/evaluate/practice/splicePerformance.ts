@@ -68,9 +68,9 @@ export function splicePerformance(plan: SplicePlan): SplicedPerformance {
     const durationSec = plan.style.heldFraction
       ? plan.style.heldFraction * note.durationBeats * secondsPerQuarter
       : boundariesSec[index + 1] - boundariesSec[index];
-    const midi = note.midi + (FAULT_CENTS[faults[index]] ?? 0) / 100;
+    const tone = { midi: note.midi, cents: FAULT_CENTS[faults[index]], durationSec };
     const offset = Math.round(boundariesSec[index] * SPLICE_SAMPLE_RATE_HZ);
-    renderNote(plan, midi, durationSec, getRandom).forEach((sample, sampleIndex) => {
+    renderNote(plan, tone, getRandom).forEach((sample, sampleIndex) => {
       samples[offset + sampleIndex] += sample;
     });
   });
@@ -99,14 +99,13 @@ function generateMelody(plan: SplicePlan, getRandom: RandomGenerator): Note[] {
   return notes;
 }
 
-/** Resamples a recording so that the median pitch of the part used is the fractional `midi`. */
+/** Resamples a recording so that the median pitch of the part used is `cents` from `midi`. */
 export function renderNote(
   { sources, style }: Pick<SplicePlan, 'sources' | 'style'>,
-  midi: number,
-  durationSec: number,
+  { midi, cents = 0, durationSec }: { midi: number; cents?: number; durationSec: number },
   getRandom: RandomGenerator,
 ): Float32Array {
-  const source = pickRandom(listNearbySources(sources, Math.round(midi)), getRandom);
+  const source = pickRandom(listNearbySources(sources, midi), getRandom);
   const isSlurred = getRandom() < style.slurProbability;
   const startSec = source.attackSec + (isSlurred ? SLUR_OFFSET_SEC : 0);
   const nominalSpeed = 2 ** ((midi - source.midi) / 12);
@@ -115,7 +114,7 @@ export function renderNote(
     startSec + ATTACK_DURATION_SEC * nominalSpeed,
     startSec + durationSec * nominalSpeed,
   );
-  const speed = nominalSpeed / 2 ** (sourceCents / 1200);
+  const speed = nominalSpeed * 2 ** ((cents - sourceCents) / 1200);
   const fadeInSec = isSlurred ? 0.04 : 0.005;
   const samples = generateSilence(durationSec + style.releaseSec, SPLICE_SAMPLE_RATE_HZ).map(
     (_, index) => {
