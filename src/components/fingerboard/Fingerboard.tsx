@@ -27,7 +27,7 @@ export interface FingerboardProps {
 }
 
 const REGULAR_METRICS = { rowHeight: 30, maxDotSize: 27 };
-const COMPACT_METRICS = { rowHeight: 19, maxDotSize: 22 };
+const COMPACT_METRICS = { rowHeight: 19, maxDotSize: 19 };
 /** The smallest dot that still holds a legible digit. */
 const MIN_DOT_SIZE = 17;
 

@@ -1,8 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { createDraftScore } from '../arrangement/createIdeaScore';
 import { addFingeringAndBowing } from '../fingering/addFingeringAndBowing';
-import { createNote, createScore } from '../music/score';
-import type { Clef, Note, Score } from '../music/types';
+import { createNote } from '../music/score';
+import type { KeyChange, Note, Score } from '../music/types';
 import { CLOSING_PHRASES, OPENING_PHRASES, type PhraseNote } from './drillPhrases';
 import { assignRoles, listLocationPlacements } from './drillRoles';
 import { selectDrillTargets } from './drillTargets';
@@ -12,7 +13,6 @@ import { getLocationKeySig } from './locationKey';
 interface Section {
   startBeat: number;
   keySig: string;
-  clef: Clef;
   notes: Note[];
 }
 
@@ -21,10 +21,6 @@ const DRILL_ID_PREFIX = 'drill-';
 const SECTION_COUNT = 4;
 const SECTION_BEATS = 32;
 const DRILL_TEMPO_BPM = 64;
-/** A4, the middle of the A string: the course teaches every note up to it before tenor clef. */
-const MAX_BASS_CLEF_MIDI = 69;
-/** E5, above the third ledger line of the tenor staff. */
-const MAX_TENOR_CLEF_MIDI = 76;
 
 /** `localDate` is YYYY-MM-DD. */
 export function getDrillId(localDate: string): string {
@@ -53,28 +49,25 @@ export function generateDrill(
   const sections = selectPhrases(localDate).map((phrase, index) =>
     createSection(phrase, targets[index % targets.length], locations, index * SECTION_BEATS),
   );
-  const keyChanges = listChanges(sections, 'keySig');
-  const clefChanges = listChanges(sections, 'clef');
-  const openingClef = sections[0].clef;
-  const isMixedClef = clefChanges.length > 1 || openingClef === 'treble';
-
-  return addFingeringAndBowing(
-    createScore({
-      id: getDrillId(localDate),
-      title: 'Daily drill',
-      kind: 'exercise',
-      tier: 'pro',
-      tempo: DRILL_TEMPO_BPM,
-      clef: isMixedClef ? 'mixed' : openingClef,
-      clefChanges: isMixedClef
-        ? clefChanges.map(({ startBeat, clef }) => ({ startBeat, clef }))
-        : [],
-      keySig: sections[0].keySig,
-      keyChanges: keyChanges.slice(1).map(({ startBeat, keySig }) => ({ startBeat, keySig })),
-      notes: sections.flatMap((section) => section.notes),
-      createdAt: `${localDate}T00:00:00.000Z`,
-    }),
-  );
+  const draft = createDraftScore({
+    notes: sections.flatMap((section) => section.notes),
+    quartersPerMinute: DRILL_TEMPO_BPM,
+    timeSig: '4/4',
+    pickupBeats: 0,
+    keySig: sections[0].keySig,
+    keyChanges: listKeyChanges(sections),
+    meterChanges: [],
+    clefChanges: [],
+  });
+  return addFingeringAndBowing({
+    ...draft,
+    id: getDrillId(localDate),
+    title: 'Daily drill',
+    kind: 'exercise',
+    tier: 'pro',
+    ownerCreated: false,
+    createdAt: `${localDate}T00:00:00.000Z`,
+  });
 }
 
 function createSection(
@@ -91,19 +84,13 @@ function createSection(
     notes.push(createNote({ ...notesByRole[role], ...rhythm, startBeat: nextBeat }));
     nextBeat += rhythm.durationBeats;
   }
-  return { startBeat, keySig, clef: selectClef(target.midi), notes };
+  return { startBeat, keySig, notes };
 }
 
-function selectClef(targetMidi: number): Clef {
-  if (targetMidi <= MAX_BASS_CLEF_MIDI) {
-    return 'bass';
-  }
-  return targetMidi <= MAX_TENOR_CLEF_MIDI ? 'tenor' : 'treble';
-}
-
-/** Returns the first section and each one whose `field` differs from the previous section's. */
-function listChanges(sections: readonly Section[], field: 'keySig' | 'clef'): Section[] {
-  return sections.filter((section, index) => section[field] !== sections[index - 1]?.[field]);
+function listKeyChanges(sections: readonly Section[]): KeyChange[] {
+  return sections
+    .filter((section, index) => index > 0 && section.keySig !== sections[index - 1].keySig)
+    .map(({ startBeat, keySig }) => ({ startBeat, keySig }));
 }
 
 /** Pairs opening with closing phrases. The lists have coprime lengths, so pairs change over time. */

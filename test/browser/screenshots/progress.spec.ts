@@ -3,8 +3,12 @@ import { subDays } from 'date-fns/subDays';
 
 import type { Repositories } from '@/services/storage/repositories';
 import type { PracticeSession } from '@/utils/assessment/types';
+import { generateDrill } from '@/utils/progress/generateDrill';
+import { analyzeIntonation } from '@/utils/progress/intonation';
+import { formatLocalDate } from '@/utils/time/localDate';
 
 import { createSampleSessions, saveSampleHistory } from '../../../dev/history/sampleHistory';
+import { simulateSessions } from '../../../dev/history/simulateSessions';
 import { createTestSession } from '../../support/sessions';
 import { captureScreen } from '../support/captureScreen';
 import { clickButton, failStorageWrites, openApp } from '../support/openApp';
@@ -74,4 +78,23 @@ test('progress before any practice', async ({ page }) => {
   await openApp(page, '/progress');
   await expect(page.getByText('Your progress starts here')).toBeVisible();
   await captureScreen(page, 'progress-empty');
+});
+
+test('the summary of a drill', async ({ page }) => {
+  const sessions = createSampleSessions(subDays(new Date(), 1));
+  const drill = generateDrill(analyzeIntonation(sessions), formatLocalDate(new Date()))!;
+  const [attempt] = simulateSessions(
+    {
+      scatterCents: 5,
+      getBiasCents: (note) => (note.finger === 3 && note.string === 'D' ? -12 : -2),
+    },
+    { scores: [drill], sessionCount: 1, seed: 2 },
+  );
+  await openApp(
+    page,
+    `/summary/${attempt.id}?subscription=pro`,
+    seedSessions([...sessions, attempt]),
+  );
+  await page.getByText(/^Typical cents off/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'progress-drill-summary');
 });
