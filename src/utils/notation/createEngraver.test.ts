@@ -66,6 +66,14 @@ describe('line breaks', () => {
     expect(systems.map((system) => system.bars[0].notes.length)).toEqual([16, 16]);
   });
 
+  it('keeps a pickup on the line of a dense first bar', () => {
+    const systems = engraveScore(
+      createTestScore('D3:0.25 '.repeat(17), { pickupBeats: 0.25, keySig: 'G' }),
+      280,
+    );
+    expect(listBarNumbers(systems)).toEqual([[0, 1]]);
+  });
+
   it('finds the system in which a note starts', () => {
     const engraver = createEngraver(score, WIDTH);
     expect([0, 7, 8, 15].map(engraver.findSystemIndex)).toEqual([0, 0, 1, 1]);

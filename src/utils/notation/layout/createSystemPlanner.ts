@@ -33,6 +33,10 @@ export function createSystemPlanner(
     return bar ? measureColumns(bar, options) : [];
   };
   let pendingColumns = measureNextBar();
+  if (score.pickupBeats > 0) {
+    // A pickup is laid out as part of the first bar, so that one note does not fill a system.
+    pendingColumns.push(...measureNextBar());
+  }
   let previousStaff: StaffState | null = null;
   let systemCount = 0;
   let endNoteIndex = 0;

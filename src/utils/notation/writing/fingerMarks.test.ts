@@ -25,8 +25,9 @@ describe('position marks', () => {
     expect(listMarks(['D', '4th'], ['D', '4th'], ['D', '1st'])).toEqual(['4th on D', null, '1st']);
   });
 
-  it('marks a string crossing above first position', () => {
-    expect(listMarks(['D', '4th'], ['A', '4th'])).toEqual(['4th on D', 'on A']);
+  it('names a lower string once within a position', () => {
+    const marks = listMarks(['A', '4th'], ['D', '4th'], ['A', '4th'], ['D', '4th']);
+    expect(marks).toEqual(['4th', 'on D', null, null]);
   });
 
   it('defers a shift made on an open string to the next stopped note', () => {

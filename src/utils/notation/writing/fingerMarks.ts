@@ -3,7 +3,7 @@ import type { Note, StringName } from '../../music/types';
 
 /** The hand is taken to start here, and a finger number alone identifies the string. */
 const DEFAULT_POSITION = '1st';
-/** A shift out of first position is taken to be on this string unless it names another. */
+/** A shift is taken to be on this string unless it names another. */
 const DEFAULT_STRING: StringName = 'A';
 
 /** Returns the finger number, after an "x" when it is extended. The thumb has a symbol instead. */
@@ -20,11 +20,11 @@ export function formatFingerMark(note: Note): string | null {
 
 /**
  * Returns a function to call on each note in order. It gives the position at a shift, and outside
- * first position the string wherever that changes: "4th", "4th on D" or "on A".
+ * first position each lower string on its first use after the shift: "4th", "4th on D" or "on G".
  */
 export function createPositionMarker(): (note: Note) => string | null {
   let currentPosition = DEFAULT_POSITION;
-  let impliedString = DEFAULT_STRING;
+  let knownStrings = new Set([DEFAULT_STRING]);
 
   return (note) => {
     if (note.position === null || note.string === null || isOpenString(note)) {
@@ -34,13 +34,13 @@ export function createPositionMarker(): (note: Note) => string | null {
     if (note.position !== currentPosition) {
       // The finger and pitch distinguish "upper 2nd" from "lower 2nd".
       words.push(note.position.replace(/^(upper|lower) /, ''));
+      knownStrings = new Set([DEFAULT_STRING]);
     }
-    const isShifted = note.position !== DEFAULT_POSITION;
-    if (isShifted && note.string !== impliedString) {
+    if (note.position !== DEFAULT_POSITION && !knownStrings.has(note.string)) {
       words.push(`on ${note.string}`);
     }
     currentPosition = note.position;
-    impliedString = isShifted ? note.string : DEFAULT_STRING;
+    knownStrings.add(note.string);
     return words.length > 0 ? words.join(' ') : null;
   };
 }
