@@ -131,6 +131,17 @@ describe('stopping early', () => {
     expect(await listSessions(app)).toMatchObject([{ id, isPartial: false, exerciseScore: 1 }]);
   });
 
+  test('a pause goes back to where the playing stopped', async () => {
+    const { audio } = await renderPractice(SCORE);
+    await (
+      await startPerformance(audio, SCORE, { range: { fromBar: 1, toBar: 1 } })
+    ).advanceToBeat(4.8);
+
+    await pressButton('Pause');
+
+    expect(screen.getByText('Paused at bar 2')).toBeOnTheScreen();
+  });
+
   test('Finish opens the summary of a partial session', async () => {
     const app = await renderPractice(SCORE);
     await (await startPerformance(app.audio, SCORE)).advanceToBeat(2);

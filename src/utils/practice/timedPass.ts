@@ -1,5 +1,6 @@
 import type { Assessor } from '../assessment/assessor';
 import { createPracticeAssessor } from '../assessment/practiceAssessor';
+import type { NoteResult } from '../assessment/types';
 import { getBeatTimeSec } from '../synthesis/melody';
 import type { Passage } from './barRange';
 import {
@@ -74,8 +75,18 @@ export function createTimedPass(settings: RunSettings, passage: Passage, timelin
         noteResults,
         timingMode,
         durationSec: Math.max(0, Math.min(currentTimeSec, timeline.endTimeSec) - firstBeatTimeSec),
-        resumeNoteIndex: getNextNoteIndex(passage, assessor ? noteResults.length : endedNoteCount),
+        resumeNoteIndex: getNextNoteIndex(
+          passage,
+          assessor ? countPlayedNotes(noteResults, notes.length) : endedNoteCount,
+        ),
       };
     },
   };
+}
+
+/** A player stops before they reach for Pause, so trailing unsure notes are still to be played. */
+function countPlayedNotes(noteResults: readonly NoteResult[], noteCount: number): number {
+  return noteResults.length === noteCount
+    ? noteCount
+    : noteResults.findLastIndex(({ verdict }) => verdict !== 'unsure') + 1;
 }
