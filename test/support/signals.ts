@@ -10,6 +10,10 @@ export const BOWED_HARMONICS: readonly number[] = Array.from(
   { length: 24 },
   (_, index) => 1 / (index + 1),
 );
+/** Odd harmonics 20 dB down, which tempts a detector into the octave above. */
+export const WEAK_ODD_HARMONICS: readonly number[] = BOWED_HARMONICS.map((amplitude, index) =>
+  index % 2 === 0 ? amplitude / 10 : amplitude,
+);
 
 interface SignalOptions {
   durationSec: number;

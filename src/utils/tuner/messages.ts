@@ -9,7 +9,7 @@ export interface TunerMessage {
 
 const UNCLEAR_MESSAGES: Readonly<Record<UnclearCause, TunerMessage>> = {
   waiting: { title: 'Listening…', detail: 'Keep the bow moving on one open string.' },
-  tooQuiet: { title: 'Play an open string', detail: 'It’s too quiet to hear a note.' },
+  tooQuiet: { title: 'Play a string', detail: 'It’s too quiet to hear a note.' },
   noSinglePitch: { title: 'Listening unclear', detail: 'Bow one string with a long, even stroke.' },
   mainsHum: {
     title: 'Listening unclear',
@@ -18,8 +18,8 @@ const UNCLEAR_MESSAGES: Readonly<Record<UnclearCause, TunerMessage>> = {
 };
 
 const STRING_QUESTION: TunerMessage = {
-  title: 'Which string is this?',
-  detail: 'Tap it below before you turn a peg.',
+  title: 'Which string?',
+  detail: 'Tap the one you are playing before you turn a peg.',
 };
 
 export function describeReading({ reading, tunedStrings }: TunerState): TunerMessage {
@@ -40,8 +40,8 @@ function describeMeasurement(
       };
     case 'checkPeg':
       return {
-        title: 'Is it the right peg?',
-        detail: `The pitch hasn’t moved. Follow the ${string} string up to its peg before you turn any more.`,
+        title: 'Check the peg',
+        detail: `The pitch hasn’t moved. Are you turning the ${string} peg?`,
       };
     case 'pegUp':
       return {

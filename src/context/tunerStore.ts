@@ -1,0 +1,69 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { computeMean } from '@/utils/math/statistics';
+import type { Tuning } from '@/utils/music/types';
+import { MIN_LEVEL_DBFS } from '@/utils/pitch/thresholds';
+import type { PitchFrame } from '@/utils/pitch/types';
+import type { TunerEvent, TunerReading, TunerState } from '@/utils/tuner/types';
+import { INITIAL_TUNER_STATE, updateTunerState } from '@/utils/tuner/updateTunerState';
+
+/** Digits that change faster than this cannot be read. */
+const READOUT_INTERVAL_SEC = 0.2;
+
+interface LiveTunerState {
+  tuning: Tuning;
+  tuner: TunerState;
+  /** `tuner.reading`, refreshed when its hint changes and otherwise once per readout interval. */
+  readout: TunerReading;
+  readoutTimeSec: number;
+  /** Of the latest frames; a frame below the minimum level counts as 0. */
+  confidence: number;
+  applyFrames: (frames: readonly PitchFrame[]) => void;
+  applyEvent: (event: TunerEvent) => void;
+  setTuning: (tuning: Tuning) => void;
+}
+
+/** Changes with every microphone buffer, so each part of the screen selects only what it draws. */
+export type TunerStore = StoreApi<LiveTunerState>;
+
+export function createTunerStore(initialTuning: Tuning): TunerStore {
+  return createStore<LiveTunerState>((set, get) => ({
+    tuning: initialTuning,
+    tuner: INITIAL_TUNER_STATE,
+    readout: INITIAL_TUNER_STATE.reading,
+    readoutTimeSec: 0,
+    confidence: 0,
+
+    applyFrames(frames) {
+      if (frames.length === 0) return;
+      const { timeSec } = frames[frames.length - 1];
+      const confidence = computeMean(
+        frames.map((frame) => (frame.levelDbfs < MIN_LEVEL_DBFS ? 0 : frame.confidence)),
+      );
+      set((state) => {
+        const tuner = frames.reduce(
+          (current, frame) => updateTunerState(current, { type: 'frame', frame }, state.tuning),
+          state.tuner,
+        );
+        const isReadoutDue =
+          tuner.reading.hint !== state.readout.hint ||
+          timeSec - state.readoutTimeSec >= READOUT_INTERVAL_SEC;
+        return isReadoutDue
+          ? { tuner, confidence, readout: tuner.reading, readoutTimeSec: timeSec }
+          : { tuner, confidence };
+      });
+    },
+
+    applyEvent(event) {
+      set((state) => {
+        const tuner = updateTunerState(state.tuner, event, state.tuning);
+        return { tuner, readout: tuner.reading, readoutTimeSec: 0, confidence: 0 };
+      });
+    },
+
+    setTuning(tuning) {
+      set({ tuning });
+      get().applyEvent({ type: 'clearTicks' });
+    },
+  }));
+}
