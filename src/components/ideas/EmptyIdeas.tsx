@@ -2,9 +2,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import Hand from 'lucide-react-native/icons/hand';
 import Mic from 'lucide-react-native/icons/mic';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { createDraftScore, createIdeaScore } from '@/utils/arrangement/createIdeaScore';
+import { createMelody } from '@/utils/arrangement/melody';
+import { createNote } from '@/utils/music/score';
+import type { Score } from '@/utils/music/types';
+
+import { StaffExcerpt } from '../notation/StaffExcerpt';
+import { Card } from '../ui/Card';
 import { HeroCard } from '../ui/HeroCard';
 import { IconBadge } from '../ui/IconBadge';
 import { RowContent } from '../ui/ListRow';
@@ -27,7 +34,18 @@ const FEATURES: readonly { icon: LucideIcon; title: string; subtitle: string }[]
   },
 ];
 
+/** D3 F♯3 A3 B3 | A3 E3 F♯3 D3, in quarter notes. */
+const EXAMPLE_NOTES = [50, 54, 57, 59, 57, 52, 54, 50].map((midi, startBeat) =>
+  createNote({ midi, startBeat, durationBeats: 1 }),
+);
+
+function createExampleScore(): Score {
+  const draft = createDraftScore(createMelody({ notes: EXAMPLE_NOTES, keySig: 'D' }));
+  return createIdeaScore(draft, { title: 'Example' });
+}
+
 export function EmptyIdeas(): ReactElement {
+  const [exampleScore] = useState(createExampleScore);
   return (
     <>
       <HeroCard overline="No ideas yet" title="Import a file or hum a melody" />
@@ -41,6 +59,12 @@ export function EmptyIdeas(): ReactElement {
           />
         ))}
       </View>
+      <Card>
+        <StaffExcerpt
+          score={exampleScore}
+          accessibilityLabel="Two example bars, with fingers and bow directions"
+        />
+      </Card>
     </>
   );
 }

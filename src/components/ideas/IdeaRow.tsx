@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { StyleSheet } from 'react-native-unistyles';
@@ -33,6 +33,15 @@ export function IdeaRow({
   onPress,
   onOpenSheet,
 }: IdeaRowProps): ReactElement {
+  const isSwipedRef = useRef(false);
+
+  /** The release that ends a swipe, and a tap that closes the row, do not open the idea. */
+  function openIdea(): void {
+    if (!isSwipedRef.current) {
+      onPress();
+    }
+  }
+
   function renderActions(swipeable: SwipeableMethods): ReactElement {
     const openSheet = (page: IdeaSheetPage): void => {
       swipeable.close();
@@ -59,6 +68,8 @@ export function IdeaRow({
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
       renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
     >
       <View style={styles.row}>
@@ -68,7 +79,7 @@ export function IdeaRow({
             subtitle={subtitle}
             leading={<KeyTile keySig={idea.keySig} />}
             trailing={null}
-            onPress={onPress}
+            onPress={openIdea}
           />
         </View>
         <IconButton

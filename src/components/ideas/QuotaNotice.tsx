@@ -15,7 +15,7 @@ export function QuotaNotice(): ReactElement {
   return (
     <Notice
       icon={Lock}
-      message={`Your free imports and hums return on 1 ${nextMonth}.`}
+      message={`Your free imports and hums return on 1\u00a0${nextMonth}.`}
       action={{ label: 'See Pro', onPress: () => router.navigate('/paywall') }}
     />
   );

@@ -7,12 +7,14 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { PartPreview } from '@/hooks/usePartReview';
 import {
   describeChanges,
+  describeDraft,
   describeRangeFix,
   describeRangeProblem,
 } from '@/utils/arrangement/arrangementText';
 import type { RangeFix } from '@/utils/arrangement/range';
 
 import { ScoreView } from '../notation/ScoreView';
+import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 
@@ -61,12 +63,17 @@ export function PartPreviewPanel({
         />
       )}
       <Card style={styles.card}>
-        <View style={styles.score}>
-          <ScoreView
-            score={draft}
-            highlightedNoteIndices={outOfRangeIndices}
-            cursorNoteIndex={cursorNoteIndex}
-          />
+        <AppText variant="caption" color="textSecondary" style={styles.caption}>
+          {describeDraft(draft)}
+        </AppText>
+        <View style={styles.scoreFrame}>
+          <View style={styles.score}>
+            <ScoreView
+              score={draft}
+              highlightedNoteIndices={outOfRangeIndices}
+              cursorNoteIndex={cursorNoteIndex}
+            />
+          </View>
         </View>
       </Card>
       {changesMessage !== '' && <Notice message={changesMessage} />}
@@ -75,13 +82,9 @@ export function PartPreviewPanel({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  card: { flexGrow: 1, minHeight: 160, overflow: 'hidden' },
+  card: { flexGrow: 1, padding: theme.spacing.sm },
+  caption: { paddingHorizontal: theme.spacing.sm, paddingVertical: theme.spacing.xs },
+  scoreFrame: { flexGrow: 1, minHeight: 120 },
   // Positioned absolutely, so that the list of systems has a bounded height in a scrolling screen.
-  score: {
-    position: 'absolute',
-    top: 0,
-    right: theme.spacing.sm,
-    bottom: 0,
-    left: theme.spacing.sm,
-  },
+  score: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
 }));

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { PartReview } from '@/hooks/usePartReview';
@@ -33,35 +33,42 @@ export function ReviewOptions({ parts, review }: ReviewOptionsProps): ReactEleme
   const { choices, preview } = review;
   const octaveShifts = preview?.outOfRangeIndices.length === 0 ? preview.octaveShifts : [];
   return (
-    <View style={styles.row}>
-      {parts.length > 1 && (
-        <ChoiceChip
-          title="Part"
-          label={parts.find((part) => part.partIndex === choices.partIndex)?.label ?? 'Part'}
-          choices={parts.map(({ partIndex, label }) => ({ value: partIndex, title: label }))}
-          selectedValue={choices.partIndex}
-          onSelect={review.selectPart}
-        />
-      )}
-      {preview && (
-        <ChoiceChip
-          title="Clef"
-          label={getClefLabel(preview.draft)}
-          choices={CLEF_CHOICES}
-          selectedValue={choices.clef}
-          onSelect={review.selectClef}
-        />
-      )}
-      {octaveShifts.length > 1 && (
-        <ChoiceChip
-          title="Octave"
-          label={getOctaveLabel(choices.octaveShift)}
-          choices={octaveShifts.map(createOctaveChoice).reverse()}
-          selectedValue={choices.octaveShift}
-          onSelect={review.selectOctaveShift}
-        />
-      )}
-    </View>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+    >
+      <View style={styles.row}>
+        {parts.length > 1 && (
+          <ChoiceChip
+            title="Part"
+            label={parts.find((part) => part.partIndex === choices.partIndex)?.label ?? 'Part'}
+            choices={parts.map(({ partIndex, label }) => ({ value: partIndex, title: label }))}
+            selectedValue={choices.partIndex}
+            onSelect={review.selectPart}
+          />
+        )}
+        {preview && (
+          <ChoiceChip
+            title="Clef"
+            label={getClefLabel(preview.draft)}
+            choices={CLEF_CHOICES}
+            selectedValue={choices.clef}
+            onSelect={review.selectClef}
+          />
+        )}
+        {octaveShifts.length > 1 && (
+          <ChoiceChip
+            title="Octave"
+            label={getOctaveLabel(choices.octaveShift)}
+            choices={octaveShifts.map(createOctaveChoice).reverse()}
+            selectedValue={choices.octaveShift}
+            onSelect={review.selectOctaveShift}
+          />
+        )}
+      </View>
+    </ScrollView>
   );
 }
 
@@ -100,5 +107,6 @@ function createOctaveChoice(value: number): Choice<number> {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },
+  scroller: { flexGrow: 0, marginHorizontal: -theme.sizes.screenMargin },
+  row: { flexDirection: 'row', gap: theme.spacing.sm, paddingHorizontal: theme.sizes.screenMargin },
 }));

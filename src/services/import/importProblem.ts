@@ -1,6 +1,4 @@
-import { MAX_BAR_COUNT, PartTooLongError } from '@/utils/arrangement/limits';
-import { MAX_NOTE_COUNT } from '@/utils/music/limits';
-import { formatCount } from '@/utils/text/formatCount';
+import { type PartLengthUnit, PartTooLongError } from '@/utils/arrangement/limits';
 
 import { BYTES_PER_MEGABYTE, MAX_DECOMPRESSED_BYTES, MAX_FILE_BYTES } from './limits';
 
@@ -20,8 +18,7 @@ export type ImportProblem =
   | { kind: 'truncated' }
   | { kind: 'malformed'; barNumber?: number }
   | { kind: 'noNotes' }
-  | { kind: 'tooManyNotes' }
-  | { kind: 'tooManyBars' };
+  | { kind: 'partTooLong'; unit: PartLengthUnit; maxCount: number };
 
 export class ImportError extends Error {
   constructor(
@@ -39,7 +36,7 @@ export function getImportProblem(error: unknown): ImportProblem {
     return error.problem;
   }
   if (error instanceof PartTooLongError) {
-    return { kind: error.unit === 'notes' ? 'tooManyNotes' : 'tooManyBars' };
+    return { kind: 'partTooLong', unit: error.unit, maxCount: error.maxCount };
   }
   return { kind: 'malformed' };
 }
@@ -77,9 +74,7 @@ export function describeImportProblem(problem: ImportProblem): string {
       return `The file is damaged${problem.barNumber === undefined ? '' : ` around bar ${problem.barNumber}`}. Download or export it again.`;
     case 'noNotes':
       return 'There are no pitched notes to play, only rests or drums.';
-    case 'tooManyNotes':
-      return `This part has more than ${formatCount(MAX_NOTE_COUNT, 'note')}, counting its repeats. Export one movement at a time.`;
-    case 'tooManyBars':
-      return `This part has more than ${formatCount(MAX_BAR_COUNT, 'bar')}, counting its repeats. Export one movement at a time.`;
+    case 'partTooLong':
+      return `This part has more than ${problem.maxCount.toLocaleString('en-GB')} ${problem.unit}, counting its repeats. Export one movement at a time.`;
   }
 }

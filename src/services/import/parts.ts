@@ -7,7 +7,7 @@ export interface PlayablePart {
   label: string;
 }
 
-const CELLO_PROGRAM = 42;
+export const CELLO_PROGRAM = 42;
 /** "Cello" and "violoncello" in the main languages of printed scores, and their abbreviations. */
 const CELLO_NAME = /\bcell[oi]|violonc|wioloncz|\bchelo|виолончель|チェロ|大提琴|\b(vc|vcl|vlc)\b/i;
 

@@ -38,6 +38,7 @@ const MIDI_FILE = createMidiFile([
   [createTempoEvent(72), [0, 0xff, 0x58, 4, 6, 3, 24, 8], [0, 0xff, 0x59, 2, 2, 0]],
   listNoteEvents(parseNotes('D3 E3:0.5 F#3:0.5 r G3:0.25 A3:2')),
 ]);
+const TOO_MANY_NOTES = { kind: 'partTooLong', unit: 'notes', maxCount: 10_000 };
 
 const createLongMidiFile = (noteCount) =>
   createMidiFile([listNoteEvents(parseNotes('D3:0.5 '.repeat(noteCount)))]);
@@ -84,8 +85,12 @@ describe('the cause is named for', () => {
       () => createMxlFile(new Uint8Array(MAX_DECOMPRESSED_BYTES + 1)),
       { kind: 'archiveTooLarge' },
     ],
-    ['10,001 notes', () => createLongMidiFile(MAX_NOTE_COUNT + 1), { kind: 'tooManyNotes' }],
-    ['a note a million bars long', () => createMusicXmlFile('C3:4000000'), { kind: 'tooManyBars' }],
+    ['10,001 notes', () => createLongMidiFile(MAX_NOTE_COUNT + 1), TOO_MANY_NOTES],
+    [
+      'a note a million bars long',
+      () => createMusicXmlFile('C3:4000000'),
+      { kind: 'partTooLong', unit: 'bars', maxCount: 10_000 },
+    ],
   ])('%s', async (_, createFile, expectedProblem) => {
     expect(await getProblem(createFile())).toEqual(expectedProblem);
   });
@@ -101,9 +106,15 @@ test.each([
 test('repeats count toward the note limit', async () => {
   const measure = `${formatNotesXml('D3').repeat(200)}<barline><repeat direction="backward" times="60"/></barline>`;
 
-  expect(await getProblem(encodeUtf8(formatScoreXml([{ measures: [measure] }])))).toEqual({
-    kind: 'tooManyNotes',
-  });
+  expect(await getProblem(encodeUtf8(formatScoreXml([{ measures: [measure] }])))).toEqual(
+    TOO_MANY_NOTES,
+  );
+});
+
+test('a MusicXML part with too many notes is refused before its measures are parsed', async () => {
+  const measures = ['<unclosed>', formatNotesXml('D3').repeat(MAX_NOTE_COUNT + 1)];
+
+  expect(await getProblem(encodeUtf8(formatScoreXml([{ measures }])))).toEqual(TOO_MANY_NOTES);
 });
 
 test('the note limit applies only to the chosen part', async () => {
@@ -154,7 +165,7 @@ describe.each([
   ['MusicXML', () => encodeUtf8(SCORE_XML)],
   ['.mxl', () => createMxlFile(SCORE_XML)],
 ])('a damaged %s file', (_, createFile) => {
-  test('is refused wherever it is cut short of its notes', async () => {
+  test('is refused wherever it is cut short', async () => {
     const bytes = await createFile();
     const property = fc.asyncProperty(fc.nat(bytes.length - 1), async (byteCount) => {
       expect((await importDefaultPart(bytes.slice(0, byteCount))).status).toBe('failed');

@@ -184,6 +184,19 @@ describe('markings', () => {
     expect(listSlurs(arrangement)).toEqual([undefined, undefined]);
   });
 
+  test('a key signature with no mode takes it from the notes', async () => {
+    const key = '<attributes><key><fifths>-2</fifths></key></attributes>';
+
+    expect((await arrangeMeasures(key + formatNotesXml('G2 D3 F#3 G3'))).melody.keySig).toBe('Gm');
+  });
+
+  test('a B flat instrument is given its sounding key', async () => {
+    const attributes =
+      '<attributes><key><fifths>2</fifths><mode>major</mode></key><transpose><chromatic>-2</chromatic></transpose></attributes>';
+
+    expect((await arrangeMeasures(attributes + formatBar('D4'))).melody.keySig).toBe('C');
+  });
+
   test('clef changes are kept', async () => {
     const { melody } = await arrangeMeasures(
       formatClef('F', 4) + formatBar('C3'),

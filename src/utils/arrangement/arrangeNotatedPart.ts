@@ -1,13 +1,15 @@
 import { getBarDurationBeats, getEndBeat } from '../music/bars';
+import { convertKeySigToFifths, KEY_SIGS } from '../music/keys';
 import { BEAT_EPSILON } from '../music/limits';
 import type { MeterChange } from '../music/types';
 import { createBarredMelody } from './createBarredMelody';
+import { estimateKeySig } from './estimateKeySig';
 import { assertNoteCount } from './limits';
 import { DEFAULT_QUARTERS_PER_MINUTE } from './melody';
 import { concatenateMeasures, countNotes, listMeasureStartBeats } from './partNotes';
 import { listPlayedMeasures } from './playingOrder';
 import { selectTopLine } from './selectTopLine';
-import type { Arrangement, NotatedPart, SourceMeasure, SourceNote } from './types';
+import type { Arrangement, Melody, NotatedPart, SourceMeasure, SourceNote } from './types';
 
 /** Divisions of a quarter note that written rhythms use, simplest first. */
 const BEAT_DIVISIONS = [1, 2, 4, 3, 8, 6, 5, 16, 12, 7, 9, 10, 24, 32];
@@ -50,7 +52,16 @@ export function arrangeNotatedPart(part: NotatedPart): Arrangement | null {
     hasExpandedRepeats: measures.length > part.measures.length,
     isQuantized: false,
   };
-  return { melody, changes };
+  return { melody: part.hasKeyMode ? melody : inferKeyMode(melody), changes };
+}
+
+/** Chooses between the major and the minor key of the opening signature. */
+function inferKeyMode(melody: Melody): Melody {
+  const fifths = convertKeySigToFifths(melody.keySig);
+  const candidates = KEY_SIGS.filter((keySig) => convertKeySigToFifths(keySig) === fifths);
+  const endBeat = melody.keyChanges[0]?.startBeat ?? Infinity;
+  const openingNotes = melody.notes.filter((note) => note.startBeat < endBeat);
+  return { ...melody, keySig: estimateKeySig(openingNotes, candidates) };
 }
 
 /** Stops at the limit, since repeats can multiply a part many times over. */

@@ -51,8 +51,8 @@ export async function arrangeSequencedPart(
     shouldKeepClefs: false,
   });
   const changes = {
-    omittedNoteCount: part.notes.length - melody.notes.length,
-    omittedGraceNoteCount: 0,
+    omittedNoteCount: part.notes.length - line.length,
+    omittedGraceNoteCount: line.length - melody.notes.length,
     omittedRestBarCount,
     roundedMicrotoneCount: 0,
     hasExpandedRepeats: false,

@@ -1,6 +1,7 @@
 import { findBarIndex, listBars } from '../music/bars';
+import { formatKeyName } from '../music/keys';
 import { MIN_CELLO_MIDI } from '../music/limits';
-import type { Note } from '../music/types';
+import type { Note, Score } from '../music/types';
 import { formatCount } from '../text/formatCount';
 import {
   canApplyRangeFix,
@@ -16,6 +17,11 @@ export interface RangeFixText {
   subtitle: string;
   /** Shown once the fix is applied. */
   outcome: string;
+}
+
+/** Returns "G major · 24 notes · 80 BPM". */
+export function describeDraft({ keySig, notes, tempo }: Score): string {
+  return `${formatKeyName(keySig)} · ${formatCount(notes.length, 'note')} · ${tempo} BPM`;
 }
 
 /** Tells the player how the line differs from the file; empty when it does not. */

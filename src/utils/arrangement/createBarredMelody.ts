@@ -2,7 +2,7 @@ import { type Bar, findBarIndex, getBarDurationBeats, getEndBeat, listBars } fro
 import { BEAT_EPSILON } from '../music/limits';
 import { createNote } from '../music/score';
 import type { KeyChange, MeterChange, Note } from '../music/types';
-import { assertBarCount } from './limits';
+import { assertBarCount, assertSignatureChangeCount } from './limits';
 import { DEFAULT_KEY_SIG } from './melody';
 import { applySlurs } from './slurs';
 import { removeRedundantChanges } from './timeline';
@@ -62,6 +62,7 @@ export function createBarredMelody(line: SourceLine): {
     meterChanges: listMeterChanges(bars),
     clefChanges: line.shouldKeepClefs ? listClefChanges(sourceNotes) : [],
   };
+  assertSignatureChangeCount(melody);
   return { melody, omittedRestBarCount: sourceBars.length - bars.length };
 }
 

@@ -25,13 +25,13 @@ const COST_PER_KEY_ACCIDENTAL = 0.05;
 const MAX_NOTE_WEIGHT_BEATS = 2;
 
 /** Returns the most likely key of at least one note, such as "D" or "F#m". */
-export function estimateKeySig(notes: readonly PitchedEvent[]): string {
+export function estimateKeySig(notes: readonly PitchedEvent[], candidates = KEY_SIGS): string {
   const weightsByChroma = new Array<number>(12).fill(0);
   for (const { midi, durationBeats } of notes) {
     weightsByChroma[getChroma(midi)] += Math.min(durationBeats, MAX_NOTE_WEIGHT_BEATS);
   }
   const finalChroma = getChroma(notes[notes.length - 1].midi);
-  return findMinimum(KEY_SIGS, (keySig) => computeKeyCost(keySig, weightsByChroma, finalChroma));
+  return findMinimum(candidates, (keySig) => computeKeyCost(keySig, weightsByChroma, finalChroma));
 }
 
 function computeKeyCost(

@@ -1,12 +1,17 @@
-import { MAX_NOTE_COUNT } from '@/utils/music/limits';
+import { MAX_NOTE_COUNT } from '../music/limits';
+import type { Melody } from './types';
 
 /** Bounds the work and storage for a part of few notes and very long rests or many repeats. */
 export const MAX_BAR_COUNT = 10_000;
+/** Clef, key and meter changes together. Keeps an idea within Android's 2 MB storage row. */
+export const MAX_SIGNATURE_CHANGE_COUNT = 4000;
+
+export type PartLengthUnit = 'notes' | 'bars' | 'clef, key and time changes';
 
 export class PartTooLongError extends RangeError {
   constructor(
-    readonly unit: 'notes' | 'bars',
-    maxCount: number,
+    readonly unit: PartLengthUnit,
+    readonly maxCount: number,
     count: number,
   ) {
     super(`part must have at most ${maxCount} ${unit}, got at least ${count}`);
@@ -15,13 +20,24 @@ export class PartTooLongError extends RangeError {
 }
 
 export function assertNoteCount(noteCount: number): void {
-  if (noteCount > MAX_NOTE_COUNT) {
-    throw new PartTooLongError('notes', MAX_NOTE_COUNT, noteCount);
-  }
+  assertCount('notes', MAX_NOTE_COUNT, noteCount);
 }
 
 export function assertBarCount(barCount: number): void {
-  if (barCount > MAX_BAR_COUNT) {
-    throw new PartTooLongError('bars', MAX_BAR_COUNT, barCount);
+  assertCount('bars', MAX_BAR_COUNT, barCount);
+}
+
+export function assertSignatureChangeCount({
+  clefChanges,
+  keyChanges,
+  meterChanges,
+}: Melody): void {
+  const changeCount = clefChanges.length + keyChanges.length + meterChanges.length;
+  assertCount('clef, key and time changes', MAX_SIGNATURE_CHANGE_COUNT, changeCount);
+}
+
+function assertCount(unit: PartLengthUnit, maxCount: number, count: number): void {
+  if (count > maxCount) {
+    throw new PartTooLongError(unit, maxCount, count);
   }
 }

@@ -30,6 +30,7 @@ const SUBDIVISIONS = [
   { count: 3, cost: 4.5 },
   { count: 6, cost: 8 },
   { count: 8, cost: 9 },
+  { count: 5, cost: 14 },
 ];
 /** Two onsets in one slot lose a note, which is worse than any subdivision. */
 const COLLISION_COST = 12;

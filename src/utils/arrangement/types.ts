@@ -42,6 +42,8 @@ export interface NotatedPart {
   kind: 'notated';
   measures: SourceMeasure[];
   graceNoteCount: number;
+  /** False when the key signatures do not say major or minor, as MuseScore's do not. */
+  hasKeyMode: boolean;
 }
 
 /** A part of a MIDI file. All lists are sorted by `startBeat`. */
@@ -67,7 +69,7 @@ export interface Melody extends Pick<
 
 /** How a melody differs from the part that it was made from. */
 export interface ArrangementChanges {
-  /** Lower notes of chords and other voices, and notes too short to write. */
+  /** Lower notes of chords and other voices. */
   omittedNoteCount: number;
   omittedGraceNoteCount: number;
   omittedRestBarCount: number;

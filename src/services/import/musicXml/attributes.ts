@@ -2,7 +2,7 @@ import { DEFAULT_TIME_SIG } from '@/utils/arrangement/melody';
 import { computeSum } from '@/utils/math/statistics';
 import type { Clef } from '@/utils/music/types';
 
-import { normalizeTimeSig } from '../normalize';
+import { normalizeKeySig, normalizeTimeSig } from '../normalize';
 import {
   findChild,
   findChildren,
@@ -22,7 +22,8 @@ export interface PartAttributes {
   divisionsPerQuarter: number;
   timeSig: string;
   writtenFifths: number;
-  isMinor: boolean;
+  /** Empty when the key names none. */
+  mode: string;
   transposition: Transposition;
   clefsByStaff: Map<number, Clef | undefined>;
 }
@@ -42,7 +43,7 @@ export function createPartAttributes(): PartAttributes {
     divisionsPerQuarter: 1,
     timeSig: DEFAULT_TIME_SIG,
     writtenFifths: 0,
-    isMinor: false,
+    mode: '',
     transposition: { semitones: 0, steps: 0 },
     clefsByStaff: new Map(),
   };
@@ -58,7 +59,7 @@ export function updateAttributes(attributes: PartAttributes, element: XmlElement
   const key = findChild(element, 'key');
   if (key) {
     attributes.writtenFifths = getChildNumber(key, 'fifths') ?? 0;
-    attributes.isMinor = ['minor', 'aeolian'].includes(getChildText(key, 'mode'));
+    attributes.mode = getChildText(key, 'mode');
   }
   const time = findChild(element, 'time');
   if (time) {
@@ -73,9 +74,9 @@ export function updateAttributes(attributes: PartAttributes, element: XmlElement
   }
 }
 
-/** Returns the sharps (positive) or flats (negative) of the key at sounding pitch. */
-export function getSoundingFifths({ writtenFifths, transposition }: PartAttributes): number {
-  return writtenFifths + STEPS_PER_OCTAVE * transposition.semitones - 12 * transposition.steps;
+export function getSoundingKeySig({ writtenFifths, mode, transposition }: PartAttributes): string {
+  const addedFifths = STEPS_PER_OCTAVE * transposition.semitones - 12 * transposition.steps;
+  return normalizeKeySig(writtenFifths + addedFifths, mode === 'minor' || mode === 'aeolian');
 }
 
 /** Adds up composite signatures: 3+2/8 is 5/8, and 2/4 + 3/8 is 7/8. */

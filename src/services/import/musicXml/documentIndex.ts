@@ -7,6 +7,8 @@ export interface IndexedPart {
   /** Offsets of the content of each of the part's measures in the document. */
   measureRanges: { startOffset: number; endOffset: number }[];
   pitchCount: number;
+  /** Tie, grace and cue marks. Each can make at most one pitch something other than a new note. */
+  exclusionCount: number;
 }
 
 export interface DocumentIndex {
@@ -26,13 +28,14 @@ interface Tag {
 }
 
 const STRUCTURE_TOKEN =
-  /<(?:\/?(part|measure|score-partwise|score-timewise)|(pitch|museScore))[\s/>]|<!--|<!\[CDATA\[|<\?/;
+  /<(?:\/?(part|measure|score-partwise|score-timewise)|(pitch|tied?|grace|cue|museScore))[\s/>]|<!--|<!\[CDATA\[|<\?/;
 /** Sections whose text may look like tags. */
 const SECTION_TERMINATORS: Readonly<Record<string, string>> = {
   '<!--': '-->',
   '<![CDATA[': ']]>',
   '<?': '?>',
 };
+const EXCLUSION_NAMES = ['tie', 'tied', 'grace', 'cue'];
 const ID_ATTRIBUTE = /\sid\s*=\s*["']([^"']*)/;
 
 /**
@@ -44,6 +47,7 @@ export async function indexDocument(xml: string, task: CooperativeTask): Promise
   const rootTag = readRootTag(readTag);
   // A partwise score nests measures in parts, and a timewise score parts in measures.
   const innerName = rootTag.name === 'score-partwise' ? 'measure' : 'part';
+  const outerName = innerName === 'measure' ? 'part' : 'measure';
   const parts = new Map<string, IndexedPart>();
   let part: IndexedPart | undefined;
   let contentOffset: number | null = null;
@@ -54,7 +58,7 @@ export async function indexDocument(xml: string, task: CooperativeTask): Promise
     if (tag.name === 'part' && tag.isOpening) {
       part = getPart(parts, ID_ATTRIBUTE.exec(tag.text)?.[1] ?? '');
     }
-    if (tag.name === 'pitch' || tag.name === innerName) {
+    if (tag.name !== outerName) {
       const isMeasureStart = tag.name === innerName && tag.isOpening;
       if (!part || isMeasureStart !== (contentOffset === null)) {
         throw new SyntaxError(`unexpected ${tag.text} at offset ${tag.startOffset}`);
@@ -75,6 +79,8 @@ export async function indexDocument(xml: string, task: CooperativeTask): Promise
 function applyContentTag(part: IndexedPart, tag: Tag, startOffset: number): number | null {
   if (tag.name === 'pitch') {
     part.pitchCount += 1;
+  } else if (EXCLUSION_NAMES.includes(tag.name)) {
+    part.exclusionCount += 1;
   } else if (tag.isClosing) {
     part.measureRanges.push({ startOffset, endOffset: Math.max(startOffset, tag.startOffset) });
     return null;
@@ -83,7 +89,7 @@ function applyContentTag(part: IndexedPart, tag: Tag, startOffset: number): numb
 }
 
 function getPart(parts: Map<string, IndexedPart>, id: string): IndexedPart {
-  const part = parts.get(id) ?? { id, measureRanges: [], pitchCount: 0 };
+  const part = parts.get(id) ?? { id, measureRanges: [], pitchCount: 0, exclusionCount: 0 };
   parts.set(id, part);
   return part;
 }

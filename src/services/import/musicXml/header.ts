@@ -1,4 +1,5 @@
 import { normalizeText } from '../normalize';
+import { CELLO_PROGRAM } from '../parts';
 import type { PartSummary } from '../types';
 import { findChild, findChildren, getChildText, type XmlElement } from './xmlElement';
 
@@ -35,9 +36,12 @@ function readInstrument(scorePart: XmlElement): Pick<PartSummary, 'name' | 'prog
   const programNumber = Number(
     getChildText(findChild(scorePart, 'midi-instrument'), 'midi-program'),
   );
+  // Some files give no program, and a part may be named only "Solo".
+  const sound = getChildText(findChild(scorePart, 'score-instrument'), 'instrument-sound');
+  const soundProgram = sound.startsWith('strings.cello') ? CELLO_PROGRAM : null;
   return {
     name: normalizeText(getChildText(scorePart, 'part-name')),
-    program: programNumber >= 1 ? programNumber - 1 : null,
+    program: soundProgram ?? (programNumber >= 1 ? programNumber - 1 : null),
   };
 }
 

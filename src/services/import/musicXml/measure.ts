@@ -1,10 +1,9 @@
 import type { SourceMeasure, SourceNote } from '@/utils/arrangement/types';
 import { getBarDurationBeats } from '@/utils/music/bars';
 
-import { normalizeKeySig } from '../normalize';
 import {
   createPartAttributes,
-  getSoundingFifths,
+  getSoundingKeySig,
   type PartAttributes,
   updateAttributes,
 } from './attributes';
@@ -56,7 +55,7 @@ export function readMeasure(measure: XmlElement, state: PartState): SourceMeasur
   return {
     durationBeats: endBeat || getBarDurationBeats(attributes.timeSig),
     timeSig: attributes.timeSig,
-    keySig: normalizeKeySig(getSoundingFifths(attributes), attributes.isMinor),
+    keySig: getSoundingKeySig(attributes),
     notes,
     directions: readDirections(measure),
   };

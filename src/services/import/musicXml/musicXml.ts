@@ -53,6 +53,7 @@ async function readPart(source: PartSource, task: CooperativeTask): Promise<Nota
   const { xml, part, isCello } = source;
   const measureCount = part.measureRanges.length;
   assertBarCount(measureCount);
+  assertNoteCount(part.pitchCount - part.exclusionCount);
   const state = createPartState(isCello);
   const measures: SourceMeasure[] = [];
   let noteCount = 0;
@@ -71,7 +72,12 @@ async function readPart(source: PartSource, task: CooperativeTask): Promise<Nota
       await task.yieldProgress(index / measureCount);
     }
   }
-  return { kind: 'notated', measures, graceNoteCount: state.graceNoteCount };
+  return {
+    kind: 'notated',
+    measures,
+    graceNoteCount: state.graceNoteCount,
+    hasKeyMode: state.attributes.mode !== '',
+  };
 }
 
 function readTopPartDirections(
