@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createFakeStorage } from '../support/fakeStorage';
 import { saveTestIdeas } from '../support/ideas';
 import { pressButton, renderApp } from '../support/renderApp';
 
@@ -88,9 +87,9 @@ test('deleting an idea does not give back its import', async () => {
 });
 
 test('an idea that could not be read appears after a retry', async () => {
-  const storage = createFakeStorage();
+  const { storage, relaunch } = await renderIdeas(['Air']);
   storage.shouldFailRead = (key) => key.includes('idea-');
-  await renderIdeas(['Air'], { services: { storage } });
+  await relaunch('/ideas');
   storage.shouldFailRead = () => false;
 
   await pressButton('Try again');
