@@ -2,6 +2,8 @@ import { Chord, Note as TonalNote } from 'tonal';
 
 import { listLessons } from '@/services/catalog/lessonCatalog';
 import { listSongbookEntries, loadBundledScore } from '@/services/catalog/scoreCatalog';
+import { MIN_MEASURABLE_DURATION_SEC } from '@/utils/assessment/measureNote';
+import { getSecondsPerQuarter } from '@/utils/music/bars';
 import { validateScore } from '@/utils/music/validateScore';
 
 import { listFingeringConcepts } from '../support/scoreConcepts';
@@ -149,6 +151,16 @@ test('every score has a level and a sentence on what it trains', () => {
   expect(
     listIds(scores.filter(({ level, description }) => !level || !description?.endsWith('.'))),
   ).toEqual([]);
+});
+
+test('every note is long enough to be measured at the practice tempo', () => {
+  const hasShortNote = ({ notes, tempo, beatUnit }) =>
+    notes.some(
+      (note) =>
+        note.durationBeats * getSecondsPerQuarter(tempo, beatUnit) < MIN_MEASURABLE_DURATION_SEC,
+    );
+
+  expect(listIds(scores.filter(hasShortNote))).toEqual([]);
 });
 
 test('titles are distinct', () => {

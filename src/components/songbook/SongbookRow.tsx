@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
@@ -30,6 +30,11 @@ export function SongbookRow({ entry }: { entry: ScoreEntry }): ReactElement {
     isLocked && 'Needs Pro',
   ];
 
+  function openPractice(): void {
+    Keyboard.dismiss();
+    router.navigate(`/practice/${entry.id}`);
+  }
+
   const status = (
     <View style={styles.status}>
       {isLocked && <ProBadge />}
@@ -48,7 +53,7 @@ export function SongbookRow({ entry }: { entry: ScoreEntry }): ReactElement {
       accessibilityLabel={[entry.title, ...spokenDetails].filter(Boolean).join(', ')}
       leading={<KeyTile keySig={entry.keySig} />}
       trailing={isLocked || bestLabel !== null ? status : undefined}
-      onPress={() => router.navigate(`/practice/${entry.id}`)}
+      onPress={openPractice}
     />
   );
 }
