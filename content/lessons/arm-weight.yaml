@@ -3,15 +3,15 @@ durationMin: 7
 steps:
   - title: Lean instead of pressing
     text: >-
-      Set the bow on the G string near the frog and let your shoulder drop, as if resting your arm on
-      a table. Nudge the string from side to side without making a sound. That grip comes from weight
-      alone. Now draw the bow.
+      Set the bow on the G string near the frog and let your shoulder drop, as if resting your arm
+      on a table. Nudge the string from side to side without making a sound. That grip comes from
+      weight alone. Now draw the bow.
     bow: { string: G, direction: down, section: lowerHalf, speed: slow }
   - title: The tip needs more
     text: >-
       The sound fades as your hand travels away from the string. To keep it level, turn your forearm
-      slightly inward as you near the tip, so that more weight passes through your index finger. Ease
-      off on the way back.
+      slightly inward as you near the tip, so that more weight passes through your index finger.
+      Ease off on the way back.
     bow: { string: G, direction: both, section: upperHalf }
     selfCheck:
       - My right shoulder stays low at the tip.

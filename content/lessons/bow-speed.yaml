@@ -10,9 +10,9 @@ steps:
       - I reach the middle of the bow halfway through the note.
   - title: Half the time, half the bow
     text: >-
-      To keep the sound even, keep the speed the same and change the length. Take a whole bow for the
-      half note, then two half bows near the tip. The next half note brings you back for two half bows
-      near the frog.
+      To keep the sound even, keep the speed the same and change the length. Take a whole bow for
+      the half note, then two half bows near the tip. The next half note brings you back for two
+      half bows near the frog.
     example:
       abc: 'vD,2 uD, vD, | uA,2 vA, uA, |'
   - title: Two notes to a beat

@@ -12,8 +12,9 @@ steps:
       focus: 2
   - title: Onto the C string
     text: >-
-      The same fingers on the C string give C, D, E and F, all below the staff. This string is thick,
-      so use the fleshy pads of your fingers and hang your arm’s weight from them instead of squeezing.
+      The same fingers on the C string give C, D, E and F, all below the staff. This string is
+      thick, so use the fleshy pads of your fingers and hang your arm’s weight from them instead of
+      squeezing.
     teaches: [note:D2, note:E2, note:F2]
     example:
       abc: 'C,, D,, E,, F,, |'
@@ -21,8 +22,9 @@ steps:
       focus: 2
   - title: Change pattern halfway
     text: >-
-      C major has no sharps. It uses the third finger on the two low strings and the second finger on
-      the two high ones. Here is the upper octave, starting from your fourth finger on the G string.
+      C major has no sharps. It uses the third finger on the two low strings and the second finger
+      on the two high ones. Here is the upper octave, starting from your fourth finger on the G
+      string.
     example:
       abc: 'C, D, E, F, | G, A, B, C |'
       show: [staff, fingerboard]

@@ -3,8 +3,9 @@ durationMin: 9
 steps:
   - title: A new clef in mid-line
     text: >-
-      Cello music changes clef whenever the tune climbs or falls far enough. The new clef holds until the
-      next one. This scale rises all the way, even though the notes seem to drop at the change.
+      Cello music changes clef whenever the tune climbs or falls far enough. The new clef holds
+      until the next one. This scale rises all the way, even though the notes seem to drop at the
+      change.
     teaches: [clefChange]
     example:
       abc: 'D, E, F, G, | [K:clef=tenor] A, B, C D |'
@@ -13,8 +14,8 @@ steps:
       focus: 5
   - title: And back to bass
     text: >-
-      The return catches more players than the departure. Here the notes seem to jump up, but the tune
-      keeps falling by step. Name the first note after each change before you start.
+      The return catches more players than the departure. Here the notes seem to jump up, but the
+      tune keeps falling by step. Name the first note after each change before you start.
     example:
       abc: 'D C B, A, | [K:clef=bass] G, F, E, D, |'
       clef: tenor
@@ -46,5 +47,5 @@ steps:
 exercise:
   score: the-whole-cello
   text: >-
-    Your last piece climbs from the low strings to the heel of the neck and comes home by way of the C
-    string. Find both clef changes first. Then take your time and enjoy the sound.
+    Your last piece climbs from the low strings to the heel of the neck and comes home by way of the
+    C string. Find both clef changes first. Then take your time and enjoy the sound.

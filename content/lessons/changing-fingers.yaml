@@ -3,8 +3,8 @@ durationMin: 8
 steps:
   - title: From 4 up to 1
     text: >-
-      To carry a scale past D, your first finger must take over on E. It is already on the string, on
-      B, so this is the slide you know. Lift the other fingers as it passes beneath them.
+      To carry a scale past D, your first finger must take over on E. It is already on the string,
+      on B, so this is the slide you know. Lift the other fingers as it passes beneath them.
     example:
       abc: '"_A:1"!2!C !4!D "_A:4"!1!E2 |'
       key: G
@@ -21,8 +21,8 @@ steps:
       focus: 2
   - title: Hide the guide
     text: >-
-      Make the B shorter each time, until the fourth finger falls just as the first arrives. The guide
-      note disappears from the sound, but your arm still travels to it.
+      Make the B shorter each time, until the fourth finger falls just as the first arrives. The
+      guide note disappears from the sound, but your arm still travels to it.
     example:
       abc: '"_A:4"!3!F !1!E "_A:1"!4!D2 |'
       key: G
@@ -32,5 +32,5 @@ steps:
 exercise:
   score: over-the-rooftops
   text: >-
-    This G major tune changes position wherever D and E meet, and once from D to G. Listen for a scale
-    so even that nobody could tell where the shifts are.
+    This G major tune changes position wherever D and E meet, and once from D to G. Listen for a
+    scale so even that nobody could tell where the shifts are.

@@ -3,9 +3,9 @@ durationMin: 9
 steps:
   - title: One phrase, first fingering
     text: >-
-      This phrase rises to E, just beyond first position. One answer is to go to the heel for it. The E
-      is easy to find, but you make two long shifts for a single note, and the first falls in the middle
-      of a slur, where it will be heard.
+      This phrase rises to E, just beyond first position. One answer is to go to the heel for it.
+      The E is easy to find, but you make two long shifts for a single note, and the first falls in
+      the middle of a slur, where it will be heard.
     example:
       abc: '("_A:1"!1!B, !2!C) (!4!D "_A:4"!1!E) | "_A:1"!4!D2 (!2!C !1!B,) |'
       key: G
@@ -22,8 +22,8 @@ steps:
       focus: 3
   - title: Three things to look for
     text: >-
-      There is seldom just one right fingering. Find the highest note of the phrase, try each position
-      that reaches it, and keep the one that passes most of these tests.
+      There is seldom just one right fingering. Find the highest note of the phrase, try each
+      position that reaches it, and keep the one that passes most of these tests.
     selfCheck:
       - Several notes in a row lie under my hand.
       - I shift during an open string, a rest or a change of bow.
@@ -41,5 +41,5 @@ steps:
 exercise:
   score: two-paths
   text: >-
-    The same E is played by the third finger when it is the top of the phrase, and by the first when the
-    tune goes higher. Before you play, work out the reason for each shift.
+    The same E is played by the third finger when it is the top of the phrase, and by the first when
+    the tune goes higher. Before you play, work out the reason for each shift.

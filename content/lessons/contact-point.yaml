@@ -14,8 +14,8 @@ steps:
     bow: { string: D, direction: both, contactPoint: fingerboard, speed: fast }
   - title: Near the bridge
     text: >-
-      Here the string is stiff. Use a slower, heavier bow, and the sound becomes bright and strong. A
-      glassy whistle means that the bow is too fast or too light for this spot.
+      Here the string is stiff. Use a slower, heavier bow, and the sound becomes bright and strong.
+      A glassy whistle means that the bow is too fast or too light for this spot.
     bow: { string: G, direction: both, contactPoint: bridge, speed: slow }
   - title: Choose the spot
     text: You need one long, strong note in a single slow bow. Where do you play it?

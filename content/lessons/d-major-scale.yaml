@@ -3,8 +3,8 @@ durationMin: 7
 steps:
   - title: The same shape on A
     text: >-
-      Take the pattern you know, open, 1, 3, 4, across to the A string. It gives A, B, C sharp and D.
-      C sharp has a ledger line of its own above the staff, and D sits on top of that line.
+      Take the pattern you know, open, 1, 3, 4, across to the A string. It gives A, B, C sharp and
+      D. C sharp has a ledger line of its own above the staff, and D sits on top of that line.
     teaches: [note:C#4, note:D4]
     example:
       abc: 'A, B, C D |'
@@ -13,8 +13,8 @@ steps:
       focus: 3
   - title: Eight notes up
     text: >-
-      Join the two strings and you have a major scale, from D to the D an octave above. While the open
-      A sounds, your fingers have a whole beat to move across.
+      Join the two strings and you have a major scale, from D to the D an octave above. While the
+      open A sounds, your fingers have a whole beat to move across.
     example:
       abc: 'D, E, F, G, | A, B, C D |'
       key: D
@@ -42,5 +42,5 @@ steps:
 exercise:
   score: wedding-bells
   text: >-
-    Climb the scale, come back down, then skip through it like a peal of bells. The top D should sound
-    like your open D, an octave higher.
+    Climb the scale, come back down, then skip through it like a peal of bells. The top D should
+    sound like your open D, an octave higher.

@@ -3,8 +3,8 @@ durationMin: 7
 steps:
   - title: From the bottom line
     text: >-
-      Your open D is the bottom line. E, F and G climb from there toward the open A in the middle. The
-      five lines, from the bottom, are D, F, A, C and E.
+      Your open D is the bottom line. E, F and G climb from there toward the open A in the middle.
+      The five lines, from the bottom, are D, F, A, C and E.
     example:
       abc: 'D, E, F, G, | A,4 |'
       clef: tenor
@@ -12,8 +12,9 @@ steps:
       focus: 1
   - title: One string higher
     text: >-
-      Here is the same picture with a bass clef. It starts on the G string instead of the D. Tenor clef
-      always reads five notes higher, a fifth, which is exactly the distance from one string to the next.
+      Here is the same picture with a bass clef. It starts on the G string instead of the D. Tenor
+      clef always reads five notes higher, a fifth, which is exactly the distance from one string to
+      the next.
     example:
       abc: 'G,, A,, B,, C, | D,4 |'
       show: [staff, fingerboard]
@@ -29,7 +30,8 @@ steps:
       hint: Keep the fourth finger and move one string higher.
       explanation: Fourth finger on the D string is G.
   - title: Where the shortcut slips
-    text: In bass clef the second line takes the third finger. Name this note, then choose its finger.
+    text: >-
+      In bass clef the second line takes the third finger. Name this note, then choose its finger.
     example:
       abc: 'F,4 |'
       clef: tenor
@@ -37,9 +39,11 @@ steps:
       choices: [Second, Third]
       answer: Second
       hint: The note is F, and there is no sharp in the key signature.
-      explanation: F natural takes the second finger. The shortcut finds the string, but only the name settles the finger.
+      explanation: >-
+        F natural takes the second finger. The shortcut finds the string, but only the name settles
+        the finger.
 exercise:
   score: the-lower-road
   text: >-
-    All of this lies in first position on the D and A strings. If the old clef creeps back, stop and find
-    the two open strings: bottom line and middle line.
+    All of this lies in first position on the D and A strings. If the old clef creeps back, stop and
+    find the two open strings: bottom line and middle line.

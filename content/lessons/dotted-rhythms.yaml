@@ -25,8 +25,9 @@ steps:
       explanation: Wait until you have heard the second click, then move.
   - title: Starting before the bar
     text: >-
-      Many tunes begin with an upbeat, a note that leads into the first full bar. Count “1, 2” and come
-      in on 3. Play it up-bow, starting near the middle, so that the strong beat gets a down-bow.
+      Many tunes begin with an upbeat, a note that leads into the first full bar. Count “1, 2” and
+      come in on 3. Play it up-bow, starting near the middle, so that the strong beat gets a
+      down-bow.
     teaches: [pickup]
     example:
       abc: 'uD, | vG,3/2 A,/ B, | A,2'
@@ -36,5 +37,5 @@ steps:
 exercise:
   score: the-road-home
   text: >-
-    Save bow on each dotted note, and give the eighth only a light, short stroke. Let it lean forward
-    into the next note, like the first syllable of “again”.
+    Save bow on each dotted note, and give the eighth only a light, short stroke. Let it lean
+    forward into the next note, like the first syllable of “again”.

@@ -18,7 +18,8 @@ steps:
       show: [staff, fingerboard]
       focus: 2
   - title: Read the evidence
-    text: Your fourth finger matches its open string, but your first finger is sharp. What is the cause?
+    text: >-
+      Your fourth finger matches its open string, but your first finger is sharp. What is the cause?
     question:
       choices: [The hand is too closed, The hand is too open, The whole hand is too high]
       answer: The hand is too closed
@@ -36,5 +37,5 @@ steps:
 exercise:
   score: boat-song
   text: >-
-    Every falling octave lands on your first finger. Place that finger while the open string is still
-    sounding, so that only the bow has to move.
+    Every falling octave lands on your first finger. Place that finger while the open string is
+    still sounding, so that only the bow has to move.

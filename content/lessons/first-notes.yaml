@@ -10,8 +10,8 @@ steps:
   - title: Set the endpin
     text: >-
       Sit down and lay the cello across your lap, holding its neck. Loosen the screw, draw out about
-      a forearm’s length of endpin, and tighten the screw firmly. On a hard floor, stand the tip in a
-      rubber stop so that it cannot slide.
+      a forearm’s length of endpin, and tighten the screw firmly. On a hard floor, stand the tip in
+      a rubber stop so that it cannot slide.
     illustration: endpin
   - title: Let the cello come to you
     text: >-
@@ -44,8 +44,8 @@ steps:
   - title: Check the two strings
     text: >-
       Open the tuner and pluck D, then A. If one is a little off, turn its fine tuner, the small
-      screw on the tailpiece: clockwise for higher. If the tuner asks for a peg, go gently and follow
-      its picture. The next lesson covers pegs in full.
+      screw on the tailpiece: clockwise for higher. If the tuner asks for a peg, go gently and
+      follow its picture. The next lesson covers pegs in full.
     illustration: tailpiece
     hasTunerLink: true
 exercise:

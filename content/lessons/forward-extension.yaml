@@ -3,9 +3,9 @@ durationMin: 9
 steps:
   - title: A note out of reach
     text: >-
-      In D major every C is sharp, even the one on the G string, a half step past your fourth finger.
-      Leave finger 1 on A and move your thumb and the other three fingers a half step toward the
-      bridge. Now 2 plays B and 4 plays C sharp.
+      In D major every C is sharp, even the one on the G string, a half step past your fourth
+      finger. Leave finger 1 on A and move your thumb and the other three fingers a half step toward
+      the bridge. Now 2 plays B and 4 plays C sharp.
     teaches: [extension:forward, note:C#3]
     example:
       abc: 'A,, "_G:1:forward"B,, "_G:1:forward"C, D, |'
@@ -14,9 +14,9 @@ steps:
       focus: 3
   - title: Open between 1 and 2
     text: >-
-      This forward extension is the shape you made for B flat, one half step further along. The little
-      finger never stretches by itself. Let your elbow come forward, and stop for a rest if anything
-      aches.
+      This forward extension is the shape you made for B flat, one half step further along. The
+      little finger never stretches by itself. Let your elbow come forward, and stop for a rest if
+      anything aches.
     example:
       abc: '"_G:1:forward"A,, "_G:1:forward"B,, "_G:1:forward"A,, "_G:1:forward"C, |'
       key: D
@@ -41,10 +41,12 @@ steps:
     question:
       choices: [The first, The second, The last]
       answer: The last
-      hint: Apply the key signature to each note. F sharp on the D string is an ordinary third finger.
-      explanation: The last note is C sharp on the G string. Open your hand during the open D before it.
+      hint: >-
+        Apply the key signature to each note. F sharp on the D string is an ordinary third finger.
+      explanation: >-
+        The last note is C sharp on the G string. Open your hand during the open D before it.
 exercise:
   score: deep-waters
   text: >-
-    Watch for a 2 over B or low E: it tells you that the hand is open. Let it close and rest whenever
-    the music allows.
+    An x before a finger number tells you that the hand is open. Let it close and rest whenever the
+    music allows.

@@ -3,16 +3,16 @@ durationMin: 6
 steps:
   - title: A built-in tuner
     text: >-
-      A landmark is a place that you can check without looking. Here is the first. In first position,
-      your fourth finger always sounds an octave above the next lower string.
+      A landmark is a place that you can check without looking. Here is the first. In first
+      position, your fourth finger always sounds an octave above the next lower string.
     example:
       abc: 'D, D G,, G, | C,, C, z2 |'
       show: [staff, fingerboard]
       focus: 2
   - title: Watch the neighbour
     text: >-
-      Play a strong G on the D string and look at the open G string beside it. When your finger is in
-      exactly the right place, that string shivers by itself and the note opens up.
+      Play a strong G on the D string and look at the open G string beside it. When your finger is
+      in exactly the right place, that string shivers by itself and the note opens up.
     example:
       abc: 'G,4 |'
     selfCheck:
@@ -30,5 +30,5 @@ steps:
 exercise:
   score: across-the-valley
   text: >-
-    Three phrases begin with an open string and its octave. Keep the low note in your ear, and correct
-    the high one by moving your whole hand.
+    Three phrases begin with an open string and its octave. Keep the low note in your ear, and
+    correct the high one by moving your whole hand.

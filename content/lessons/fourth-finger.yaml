@@ -3,8 +3,9 @@ durationMin: 7
 steps:
   - title: Find G
     text: >-
-      G is a half step above F sharp, so your little finger lands next in line. It never works alone:
-      keep the other three down to share the load. This G is written in the top space of the staff.
+      G is a half step above F sharp, so your little finger lands next in line. It never works
+      alone: keep the other three down to share the load. This G is written in the top space of the
+      staff.
     teaches: [note:G3, finger:4]
     example:
       abc: 'D, E, F, G, |'
@@ -24,7 +25,8 @@ steps:
   - title: Help the little finger
     text: >-
       If G is hard to reach, your hand has probably tilted back toward the pegs. Square it to the
-      string and bring your elbow a little forward. Then walk down, lifting only the fingers you must.
+      string and bring your elbow a little forward. Then walk down, lifting only the fingers you
+      must.
     example:
       abc: 'G, F, E, D, |'
       key: D

@@ -4,8 +4,8 @@ steps:
   - title: Touch the middle
     text: >-
       Find the point on the A string halfway from nut to bridge, out over the cello’s body. Lay your
-      third finger there without pressing and draw a quick bow. The clear, fluty note is a harmonic, an
-      octave above the open string. A small circle marks it.
+      third finger there without pressing and draw a quick bow. The clear, fluty note is a harmonic,
+      an octave above the open string. A small circle marks it.
     teaches: [harmonic:12, note:A4]
     example:
       abc: 'A,2 !open!!3!"_A"A2 |'
@@ -14,8 +14,8 @@ steps:
   - title: Get there comfortably
     text: >-
       Raise your elbow before you set off, so that your forearm clears the cello’s shoulder, and let
-      your thumb come out from behind the neck. If you hear only a hiss, glide slowly along until the
-      note rings.
+      your thumb come out from behind the neck. If you hear only a hiss, glide slowly along until
+      the note rings.
     example:
       abc: 'D,2 !open!!3!"_D"D2 |'
     selfCheck:
@@ -23,8 +23,9 @@ steps:
       - My bow is a little nearer the bridge than usual.
   - title: Straight across
     text: >-
-      All four strings are the same length, so their halfway points lie side by side. Each sounds the
-      name of its own string, an octave higher.
+      All four strings are the same length, so their halfway points lie side by side. Each sounds
+      the name of its own string, an octave higher. The small label under a note tells you which
+      string to use.
     example:
       abc: '!open!!3!"_C"C, !open!!3!"_G"G, !open!!3!"_D"D !open!!3!"_A"A |'
       show: [staff, fingerboard]
@@ -35,9 +36,11 @@ steps:
       choices: ['Yes, exactly', 'It is close, but may not be exact']
       answer: It is close, but may not be exact
       hint: Slide a few millimetres while it rings. Does the pitch follow your finger?
-      explanation: A harmonic forgives a small miss. It shows you the neighbourhood, and a pressed note needs more care.
+      explanation: >-
+        A harmonic forgives a small miss. It shows you the neighbourhood, and a pressed note needs
+        more care.
 exercise:
   score: distant-horns
   text: >-
-    Move your hand up during the first open string and keep it there, lifting the finger for each open
-    note. Harmonics like a generous, flowing bow.
+    Move your hand up during the first open string and keep it there, lifting the finger for each
+    open note. Harmonics like a generous, flowing bow.

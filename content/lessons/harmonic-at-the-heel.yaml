@@ -3,9 +3,9 @@ durationMin: 7
 steps:
   - title: A third of the way along
     text: >-
-      In fourth position your first finger stands a third of the way along the string, and there is a
-      harmonic here too. Press A on the D string, then ease off until you are only touching. The note
-      leaps up an octave.
+      In fourth position your first finger stands a third of the way along the string, and there is
+      a harmonic here too. Press A on the D string, then ease off until you are only touching. The
+      note leaps up an octave.
     teaches: [harmonic:7]
     example:
       abc: '"_D:4"!1!A,2 !open!!1!"_D"A2 |'
@@ -40,5 +40,5 @@ steps:
 exercise:
   score: glass-bells
   text: >-
-    Keep your thumb at the heel. Your first finger has two jobs on one spot: a feather’s touch for the
-    notes with circles, and full weight for those without.
+    Keep your thumb at the heel. Your first finger has two jobs on one spot: a feather’s touch for
+    the notes with circles, and full weight for those without.

@@ -3,14 +3,14 @@ durationMin: 7
 steps:
   - title: A ladder of ledger lines
     text: >-
-      This is fourth position on the A string, followed by the halfway harmonic, as you have read them
-      until now. Play them once to put the sounds in your ear.
+      This is fourth position on the A string, followed by the halfway harmonic, as you have read
+      them until now. Play them once to put the sounds in your ear.
     example:
       abc: '"_A:4"!1!E !2!F !4!G2 | !open!!3!"_A"A4 |'
   - title: The ladder put away
     text: >-
-      This is what tenor clef is for. E is now the top line, so think “top line, thumb at the heel”. F
-      rests above it, G takes one ledger line, and the harmonic sits on top of that.
+      This is what tenor clef is for. E is now the top line, so think “top line, thumb at the heel”.
+      F rests above it, G takes one ledger line, and the harmonic sits on top of that.
     example:
       abc: '"_A:4"!1!E !2!F !4!G2 | !open!!3!"_A"A4 |'
       clef: tenor
@@ -39,5 +39,5 @@ steps:
 exercise:
   score: skylark
   text: >-
-    Use the open A in bar 5 to travel to the harmonic. In the rest after it, drop your thumb back to the
-    heel, ready for G.
+    Use the open A in bar 5 to travel to the harmonic. In the rest after it, drop your thumb back to
+    the heel, ready for G.

@@ -9,9 +9,9 @@ steps:
     illustration: bowParts
   - title: Shape the hand
     text: >-
-      Hold the stick in your left hand. Let your right hand hang loose and drape its fingers over the
-      stick at the frog. The middle finger reaches the metal ring. Behind it, the tip of your bent
-      thumb meets the stick just in front of the frog.
+      Hold the stick in your left hand. Let your right hand hang loose and drape its fingers over
+      the stick at the frog. The middle finger reaches the metal ring. Behind it, the tip of your
+      bent thumb meets the stick just in front of the frog.
     illustration: bowHold
     selfCheck:
       - My thumb is gently bent, opposite my middle finger.
@@ -19,9 +19,9 @@ steps:
       - My fingers are rounded and slightly apart, with no squeezing.
   - title: Rest it on the string
     text: >-
-      Set the hair on the D string near the frog, halfway between the fingerboard and the bridge. Let
-      the string carry the bow. Now draw your hand out to your right and bring it back, keeping the
-      bow parallel to the bridge.
+      Set the hair on the D string near the frog, halfway between the fingerboard and the bridge.
+      Let the string carry the bow. Now draw your hand out to your right and bring it back, keeping
+      the bow parallel to the bridge.
     bow: { string: D, direction: both, section: lowerHalf }
   - title: Your first bowed notes
     text: >-
@@ -33,5 +33,6 @@ steps:
 exercise:
   score: first-bows
   text: >-
-    Stay in the half of the bow nearest your hand and change direction on each note. The bow signs can wait until the next unit. If your thumb
-    tightens, put the bow down, shake out your hand and begin again. Playing should never hurt.
+    Stay in the half of the bow nearest your hand and change direction on each note. The bow signs
+    can wait until the next unit. If your thumb tightens, put the bow down, shake out your hand and
+    begin again. Playing should never hurt.

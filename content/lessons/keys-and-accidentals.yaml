@@ -15,7 +15,7 @@ steps:
     text: >-
       A sign written just before a note is an accidental. It overrules the key signature for that
       line or space until the end of the bar. Here the first C is sharp. After the bar line, C is
-      natural again.
+      natural again, and a natural sign, ♮, reminds you.
     teaches: [accidental]
     example:
       abc: 'D ^C D2 | C B, A,2 |'
@@ -24,8 +24,8 @@ steps:
       focus: 2
   - title: The natural sign
     text: >-
-      A natural, ♮, cancels a sharp. The key signature asks for F sharp, but this F is natural, so
-      your second finger plays it instead of your third.
+      A natural can also cancel the key signature. G major asks for F sharp, but this F is natural,
+      so your second finger plays it instead of your third.
     example:
       abc: 'G, =F, E, D, |'
       key: G
@@ -45,5 +45,5 @@ steps:
 exercise:
   score: a-change-of-mind
   text: >-
-    Find the two accidentals before you start. After each one, the same note comes back as the key
-    signature has it, so be ready to swap your second and third fingers again.
+    Find the C sharp and the F natural before you start. After each one, the same note comes back as
+    the key signature has it, so be ready to swap your second and third fingers again.

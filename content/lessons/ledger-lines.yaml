@@ -4,16 +4,16 @@ steps:
   - title: The cellar
     text: >-
       Everything below the staff belongs to the C string. F hangs under the bottom line, E is on the
-      first ledger line, D hangs under that, and C is on the second. Count the little lines before you
-      look at the note.
+      first ledger line, D hangs under that, and C is on the second. Count the little lines before
+      you look at the note.
     example:
       abc: 'F,, E,, D,, C,, |'
       show: [staff, fingerboard]
       focus: 2
   - title: The attic
     text: >-
-      In first position, everything above the staff belongs to the A string. B rests on the top line,
-      middle C is on the first ledger line, and D rests on that.
+      In first position, everything above the staff belongs to the A string. B rests on the top
+      line, middle C is on the first ledger line, and D rests on that.
     example:
       abc: 'A, B, C D |'
       show: [staff, fingerboard]
@@ -39,5 +39,5 @@ steps:
 exercise:
   score: cellar-and-attic
   text: >-
-    A low voice asks, a high voice answers, and the low one has the last word. Use each rest to carry
-    both arms across to the far string.
+    A low voice asks, a high voice answers, and the low one has the last word. Use each rest to
+    carry both arms across to the far string.

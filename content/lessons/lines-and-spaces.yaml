@@ -3,16 +3,17 @@ durationMin: 7
 steps:
   - title: The five lines
     text: >-
-      From the bottom, the lines are G, B, D, F and A. Three are your open strings, so there are only
-      two to learn. The clef helps with one of them: its two dots sit either side of the F line.
+      From the bottom, the lines are G, B, D, F and A. Three are your open strings, so there are
+      only two to learn. The clef helps with one of them: its two dots sit either side of the F
+      line.
     example:
       abc: 'G,, B,, D, F, | A,4 |'
       show: [staff, fingerboard]
       focus: 4
   - title: The four spaces
     text: >-
-      The spaces are A, C, E and G. Your hand already knows the pattern. The space just above an open
-      string takes the first finger, and the space just below one takes the fourth.
+      The spaces are A, C, E and G. Your hand already knows the pattern. The space just above an
+      open string takes the first finger, and the space just below one takes the fourth.
     example:
       abc: 'A,, C, E, G, |'
       show: [staff, fingerboard]

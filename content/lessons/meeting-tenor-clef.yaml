@@ -3,16 +3,17 @@ durationMin: 7
 steps:
   - title: Four old friends
     text: >-
-      Here are A, B, C and D on the A string, in bass clef. They are already spilling off the top of the
-      staff, and higher notes need still more ledger lines. Cellists solve this with a second clef.
+      Here are A, B, C and D on the A string, in bass clef. They are already spilling off the top of
+      the staff, and higher notes need still more ledger lines. Cellists solve this with a second
+      clef.
     example:
       abc: 'A, B, C D |'
       show: [staff, fingerboard]
       focus: 3
   - title: The same notes in tenor clef
     text: >-
-      These are the very same sounds and fingers. The centre of the tenor clef points at the fourth line
-      from the bottom and names it middle C. Your open A is now on the middle line.
+      These are the very same sounds and fingers. The centre of the tenor clef points at the fourth
+      line from the bottom and names it middle C. Your open A is now on the middle line.
     teaches: [clef:tenor]
     example:
       abc: 'A, B, C D |'
@@ -42,5 +43,5 @@ steps:
 exercise:
   score: new-address
   text: >-
-    There are only four notes, all on the A string in first position. Say each name as you play it, so
-    that you learn the notes as well as the finger numbers.
+    There are only four notes, all on the A string in first position. Say each name as you play it,
+    so that you learn the notes as well as the finger numbers.

@@ -3,18 +3,18 @@ durationMin: 6
 steps:
   - title: Bottom, middle, top
     text: >-
-      The curl at the start is the bass clef, the cello’s home. The higher a note sits, the higher it
-      sounds. Three open strings are easy to spot: G on the bottom line, D on the middle line and A on
-      the top line.
+      The curl at the start is the bass clef, the cello’s home. The higher a note sits, the higher
+      it sounds. Three open strings are easy to spot: G on the bottom line, D on the middle line and
+      A on the top line.
     example:
       abc: 'G,, D, A, z |'
       show: [staff, fingerboard]
       focus: 1
   - title: C lives below
     text: >-
-      The C string is too low for the staff, so two short ledger lines extend it downward. To bow it,
-      let your right hand sink toward your knee. A thick string starts slowly, so give it a little
-      more weight.
+      The C string is too low for the staff, so two short ledger lines extend it downward. To bow
+      it, let your right hand sink toward your knee. A thick string starts slowly, so give it a
+      little more weight.
     example:
       abc: 'G,, G,, C,, C,, |'
       show: [staff, fingerboard]

@@ -12,8 +12,8 @@ steps:
       focus: 3
   - title: Find middle C
     text: >-
-      On the A string, the second finger plays C natural. This is the piano’s middle C. Your thumb is
-      right behind this finger, so the hand should feel at its most balanced here.
+      On the A string, the second finger plays C natural. This is the piano’s middle C. Your thumb
+      is right behind this finger, so the hand should feel at its most balanced here.
     teaches: [note:C4]
     example:
       abc: 'A, B, C2 |'
@@ -21,8 +21,8 @@ steps:
       focus: 3
   - title: A darker pattern
     text: >-
-      Open, 1, 2, 4 has the shaded sound called minor. Only one note has changed. Fingers 1 and 4 stay
-      exactly where they were, and the third goes down together with the fourth.
+      Open, 1, 2, 4 has the shaded sound called minor. Only one note has changed. Fingers 1 and 4
+      stay exactly where they were, and the third goes down together with the fourth.
     example:
       abc: 'D, E, F, G, | A, B, C D |'
     selfCheck:
@@ -40,5 +40,5 @@ steps:
 exercise:
   score: old-ballad
   text: >-
-    Every F and C here takes the second finger. If one is far too high, the third finger has probably
-    gone down out of habit.
+    Every F and C here takes the second finger. If one is far too high, the third finger has
+    probably gone down out of habit.

@@ -14,8 +14,8 @@ steps:
       focus: 2
   - title: Upper second position
     text: >-
-      Move up a whole step instead, and your first finger takes the third’s place on C sharp. Now the
-      ringing D is under finger 2, and finger 4 reaches E.
+      Move up a whole step instead, and your first finger takes the third’s place on C sharp. Now
+      the ringing D is under finger 2, and finger 4 reaches E.
     teaches: [position:upper 2nd]
     example:
       abc: '"_A:1"!1!B, "_A:2+"!1!C !2!D !4!E |'
@@ -24,8 +24,9 @@ steps:
       focus: 2
   - title: Small, but still a shift
     text: >-
-      The distance is so short that it is tempting to reach and leave the thumb behind. Move the arm.
-      On the D string, upper second position gives F sharp, G and an A that matches your open string.
+      The distance is so short that it is tempting to reach and leave the thumb behind. Move the
+      arm. On the D string, upper second position gives F sharp, G and an A that matches your open
+      string.
     example:
       abc: '"_D:1"!1!E, "_D:2+"!1!F, !2!G, !4!A, |'
       key: D

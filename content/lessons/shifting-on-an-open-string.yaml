@@ -11,8 +11,8 @@ steps:
       - My hand arrives in the same rounded shape that it left in.
   - title: Travel while A sounds
     text: >-
-      An open string needs no fingers, so it gives you free time. Leave first position as soon as the
-      A begins, and have your first finger waiting over E before its beat.
+      An open string needs no fingers, so it gives you free time. Leave first position as soon as
+      the A begins, and have your first finger waiting over E before its beat.
     teaches: [shift]
     example:
       abc: '"_A:1"!2!C !1!B, !0!A,2 | "_A:4"!1!E4 |'
@@ -20,9 +20,9 @@ steps:
       focus: 4
   - title: The way home
     text: >-
-      Going back is harder, because there is no heel to stop you. Hear the note in your head, let the
-      arm swing back, then play. If you miss, repeat the whole journey instead of sliding the finger
-      into tune.
+      Going back is harder, because there is no heel to stop you. Hear the note in your head, let
+      the arm swing back, then play. If you miss, repeat the whole journey instead of sliding the
+      finger into tune.
     example:
       abc: '"_A:4"!2!F !1!E !0!A,2 | "_A:1"!4!D4 |'
       show: [staff, fingerboard]
@@ -30,5 +30,5 @@ steps:
 exercise:
   score: the-ferry
   text: >-
-    Each long open A is a crossing between first and fourth position. Keep the bow calm while your left
-    arm travels.
+    Each long open A is a crossing between first and fourth position. Keep the bow calm while your
+    left arm travels.

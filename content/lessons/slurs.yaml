@@ -36,5 +36,5 @@ steps:
 exercise:
   score: rocking-the-cradle
   text: >-
-    Rock gently between the strings, two beats to every bow until the last note. The second note of a
-    slur likes to arrive early, so wait for its click.
+    Rock gently between the strings, two beats to every bow until the last note. The second note of
+    a slur likes to arrive early, so wait for its click.

@@ -9,8 +9,8 @@ steps:
     illustration: stringLevels
   - title: Stay close to the next string
     text: >-
-      While you play D, tilt the bow until it almost touches A. The crossing is then a tiny movement,
-      made just as the bow changes direction.
+      While you play D, tilt the bow until it almost touches A. The crossing is then a tiny
+      movement, made just as the bow changes direction.
     example:
       abc: 'D, A, D, A, | D,4 |'
     selfCheck:

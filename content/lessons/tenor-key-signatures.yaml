@@ -3,8 +3,8 @@ durationMin: 7
 steps:
   - title: Two sharps, rearranged
     text: >-
-      D major still has F sharp and C sharp, but the signs move to the new F and C lines. In tenor clef
-      the first sharp sits low and the second high, the opposite of what you are used to.
+      D major still has F sharp and C sharp, but the signs move to the new F and C lines. In tenor
+      clef the first sharp sits low and the second high, the opposite of what you are used to.
     teaches: [tenorKey:D]
     example:
       abc: 'D, E, F, G, | A, B, C D |'
@@ -14,8 +14,8 @@ steps:
       focus: 3
   - title: One sharp, in every octave
     text: >-
-      G major’s one sharp is on the second line. It also applies to the F above the staff, a long way
-      from the sign and easy to forget. Both take the third finger here.
+      G major’s one sharp is on the second line. It also applies to the F above the staff, a long
+      way from the sign and easy to forget. Both take the third finger here.
     teaches: [tenorKey:G]
     example:
       abc: '"_D:1"!3!F, !4!G, !0!A,2 | "_A:4"!1!E !3!F !4!G2 |'
@@ -25,8 +25,8 @@ steps:
       focus: 5
   - title: One flat
     text: >-
-      F major’s flat sits in the space just above the middle line. That is B flat, so reach back with your
-      first finger on the A string.
+      F major’s flat sits in the space just above the middle line. That is B flat, so reach back
+      with your first finger on the A string.
     teaches: [tenorKey:F]
     example:
       abc: 'F, A, "_A:1:backward"B, C |'
@@ -48,5 +48,5 @@ steps:
 exercise:
   score: courtyard-dance
   text: >-
-    Before you play, point to every F and C in the piece. The long open A in bar 4 is your moment to move
-    up to fourth position.
+    Before you play, point to every F and C in the piece. The long open A in bar 4 is your moment to
+    move up to fourth position.

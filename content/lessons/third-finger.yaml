@@ -3,9 +3,9 @@ durationMin: 6
 steps:
   - title: Half steps and sharps
     text: >-
-      A half step, or semitone, is the distance from one piano key to the very next. Two make a whole
-      step, like D to E. A sharp, ♯, raises a note by a half step. The two sharps after this clef are a
-      key signature: every F and C is played sharp.
+      A half step, or semitone, is the distance from one piano key to the very next. Two make a
+      whole step, like D to E. A sharp, ♯, raises a note by a half step. The two sharps after this
+      clef are a key signature: every F and C is played sharp.
     teaches: [key:D]
     example:
       abc: 'D,2 E,2 |'

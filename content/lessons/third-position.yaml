@@ -4,8 +4,8 @@ steps:
   - title: One replaces four
     text: >-
       Play D with your fourth finger, then move up until your first finger stands on that same spot.
-      This is third position. The pitch should not change, and the open D string will ring along when
-      you have it.
+      This is third position. The pitch should not change, and the open D string will ring along
+      when you have it.
     teaches: [position:3rd]
     example:
       abc: '"_A:1"!4!D2 "_A:3"!1!D2 |'
@@ -23,8 +23,8 @@ steps:
       focus: 3
   - title: Across on the D string
     text: >-
-      The same fingers give G, A and B flat. That is useful in flat keys: B flat now lies under a closed
-      hand, with no extension. Check the G against your open G string.
+      The same fingers give G, A and B flat. That is useful in flat keys: B flat now lies under a
+      closed hand, with no extension. Check the G against your open G string.
     example:
       abc: '"_D:3"!1!G, !3!A, !4!B,2 |'
       key: F
@@ -43,5 +43,5 @@ steps:
 exercise:
   score: orchard-song
   text: >-
-    Both upward shifts go from your second finger on C to your first on D. Listen for the ring of that D
-    before you trust the notes that follow it.
+    Both upward shifts go from your second finger on C to your first on D. Listen for the ring of
+    that D before you trust the notes that follow it.

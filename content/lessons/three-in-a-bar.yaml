@@ -4,8 +4,8 @@ steps:
   - title: The time signature
     text: >-
       The two numbers after the clef are the time signature. The top one counts the beats in a bar,
-      and a 4 below says that the beat is a quarter note. In 3/4 you count “ONE, two, three”, as in a
-      waltz.
+      and a 4 below says that the beat is a quarter note. In 3/4 you count “ONE, two, three”, as in
+      a waltz.
     teaches: [meter:3/4]
     example:
       abc: 'G,, D, D, | G,, D, D, |'
@@ -13,8 +13,8 @@ steps:
       tempo: 80
   - title: A dot adds half
     text: >-
-      A dot after a note makes it half as long again. A half note has two beats, so a dotted half note
-      has three. It fills one bar of 3/4 exactly.
+      A dot after a note makes it half as long again. A half note has two beats, so a dotted half
+      note has three. It fills one bar of 3/4 exactly.
     teaches: [beats:3]
     example:
       abc: 'D, A, A, | D,3 |'
@@ -35,5 +35,5 @@ steps:
 exercise:
   score: open-string-waltz
   text: >-
-    You are the bass player in a dance band. Lean a little on the first note of each bar and keep the
-    other two light. The count-in has three clicks this time.
+    You are the bass player in a dance band. Lean a little on the first note of each bar and keep
+    the other two light. The count-in has three clicks this time.

@@ -3,8 +3,8 @@ durationMin: 8
 steps:
   - title: The tie
     text: >-
-      A curve between two notes of the same pitch is a tie. It joins them into one sound, so do not play
-      the second again. This F lasts six beats, all in one bow.
+      A curve between two notes of the same pitch is a tie. It joins them into one sound, so do not
+      play the second again. This F lasts six beats, all in one bow.
     teaches: [tie, beats:6]
     example:
       abc: 'F,4- | F,2 G,2 |'
@@ -12,8 +12,8 @@ steps:
       focus: 1
   - title: Make the bow last
     text: >-
-      For six beats you need a slower bow, and a slower bow sounds best nearer the bridge. Start right at
-      the frog and reach the middle as you count the fourth beat.
+      For six beats you need a slower bow, and a slower bow sounds best nearer the bridge. Start
+      right at the frog and reach the middle as you count the fourth beat.
     bow: { string: D, direction: down, contactPoint: bridge, speed: slow }
   - title: Add it up
     text: How many beats does the C last?
@@ -27,8 +27,8 @@ steps:
       explanation: Two tied half notes make one note of four beats.
   - title: No bump at the bar line
     text: >-
-      The first beat of a bar invites an accent, and an accent nudges the pitch. Count that beat in your
-      head and let both hands sail through it.
+      The first beat of a bar invites an accent, and an accent nudges the pitch. Count that beat in
+      your head and let both hands sail through it.
     example:
       abc: 'A,2 G,2- | G,2 F,2 |'
       key: F
@@ -37,5 +37,5 @@ steps:
 exercise:
   score: suspensions
   text: >-
-    After the long first note, each tie hangs over the bar line and then sinks by a step. Hold the pitch
-    level until the moment it moves.
+    After the long first note, each tie hangs over the bar line and then sinks by a step. Hold the
+    pitch level until the moment it moves.

@@ -13,14 +13,15 @@ steps:
       focus: 3
   - title: Fine tuners for small changes
     text: >-
-      Flat means too low and sharp means too high. The tuner measures the gap in cents, 100 from one piano key to the next. Within 25 cents, use the fine tuner. Looking at the screw’s head, clockwise
-      raises the pitch. If it runs out of travel, unscrew it and use the peg.
+      Flat means too low and sharp means too high. The tuner measures the gap in cents, 100 from one
+      piano key to the next. Within 25 cents, use the fine tuner. Looking at the screw’s head,
+      clockwise raises the pitch. If it runs out of travel, unscrew it and use the peg.
     illustration: tailpiece
   - title: Pegs for large changes
     text: >-
-      Turn the cello to face you and trace the string to its peg with a finger. Loosen a touch first,
-      and pluck to hear that the right string moves. Then roll the top of the peg away from you to
-      raise it, pressing inward so that it grips.
+      Turn the cello to face you and trace the string to its peg with a finger. Loosen a touch
+      first, and pluck to hear that the right string moves. Then roll the top of the peg away from
+      you to raise it, pressing inward so that it grips.
     illustration: pegbox
   - title: When to stop
     text: >-
@@ -30,7 +31,8 @@ steps:
       choices: [Turn it further, Stop and check the peg, Pluck harder]
       answer: Stop and check the peg
       hint: A peg always tightens something. If it is not this string, which is it?
-      explanation: You may be tightening a different string. Turn the peg back and trace the string again.
+      explanation: >-
+        You may be tightening a different string. Turn the peg back and trace the string again.
   - title: Tune all four
     text: >-
       Tune A, D, G and C, one string at a time with the others silent. Then check A again, because

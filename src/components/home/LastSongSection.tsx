@@ -13,6 +13,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ProBadge } from '@/components/ui/ProBadge';
 import { useIsPro } from '@/hooks/useAccess';
 import { useLastSong } from '@/hooks/useLastSong';
+import { convertScoreToPercent } from '@/utils/course/lessonProgress';
 import { canOpenTier } from '@/utils/entitlement/accessPolicy';
 import type { LastSong } from '@/utils/history/activity';
 
@@ -59,10 +60,10 @@ function formatAccuracies({ pitchAccuracy, timingAccuracy }: LastSong): string {
   if (pitchAccuracy === null) {
     return 'Too little heard to score';
   }
-  const pitchLabel = `Pitch ${Math.round(100 * pitchAccuracy)}%`;
+  const pitchLabel = `Pitch ${convertScoreToPercent(pitchAccuracy)}%`;
   return timingAccuracy === null
     ? pitchLabel
-    : `${pitchLabel} · Timing ${Math.round(100 * timingAccuracy)}%`;
+    : `${pitchLabel} · Timing ${convertScoreToPercent(timingAccuracy)}%`;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -10,9 +10,9 @@ import { BowHand } from './BowHand';
 import { CelloFront, getStringX } from './CelloFront';
 import { Callout, Canvas, CANVAS_WIDTH, Shape } from './primitives';
 
-const CANVAS_HEIGHT = 228;
+const CANVAS_HEIGHT = 200;
 const UNITS_PER_CM = 4.8;
-const BRIDGE = { x: CANVAS_WIDTH / 2, y: 150 };
+const BRIDGE = { x: CANVAS_WIDTH / 2, y: 140 };
 const HAIR_LENGTH_CM = 58;
 
 /** Centimetres from the bridge; the fingerboard ends at −11. */
@@ -62,8 +62,8 @@ export function BowStrokeIllustration({
         </G>
         <Shape d={`M${contactX} ${contactY}h.1`} stroke="onEbony" strokeWidth={17} opacity={0.45} />
         <Shape d={`M${contactX} ${contactY}h.1`} stroke="onEbony" strokeWidth={8} />
-        <Callout text="Fingerboard" position={[238, 72]} lineStart={[233, 68]} target={[176, 68]} />
-        <Callout text="Bridge" position={[266, 166]} lineStart={[261, 161]} target={[183, 152]} />
+        <Callout text="Fingerboard" position={[240, 78]} lineStart={[235, 74]} target={[176, 74]} />
+        <Callout text="Bridge" position={[266, 156]} lineStart={[261, 151]} target={[183, 142]} />
       </Canvas>
       <Animated.View aria-hidden style={[BOW_LAYER_STYLE, bowStyle]}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${BOW_LAYER_WIDTH} ${CANVAS_HEIGHT}`}>

@@ -154,7 +154,7 @@ export function StringLevelsIllustration(): ReactElement {
       height={224}
       accessibilityLabel="The curved bridge, with the bow’s angle on each string. The bow hand is lowest on C and highest on A."
     >
-      <Shape d="M20 226Q200 164 380 226Z" fill="varnish" />
+      <Shape d="M-20 226Q200 166 420 226Z" fill="varnish" />
       <G transform="translate(200 95)">
         <Shape d="M0 1V67" stroke="maple" strokeWidth={2} />
         <Mirrored>

@@ -10,6 +10,8 @@ import { Button } from '@/components/ui/Button';
 import { usePrefs } from '@/hooks/usePrefs';
 import { useStepExample } from '@/hooks/useStepExample';
 import type { LessonStep, StepExample } from '@/utils/course/types';
+import { isOpenString } from '@/utils/music/score';
+import type { Note } from '@/utils/music/types';
 
 import { FeedbackCard } from './FeedbackCard';
 import type { Pagination } from './LessonPage';
@@ -62,17 +64,31 @@ export function ExamplePage({ step, example, pagination }: ExamplePageProps): Re
         <StaffCard
           score={example.score}
           highlightedNoteIndex={activeNoteIndex}
+          canEnlarge={!example.showsFingerboard && !step.bow}
           verdicts={state.verdicts}
           showBows={example.showsBowSigns}
           showNoteNames={showNoteNames}
         />
       )}
       {example.showsFingerboard && (
-        <FingerboardCard
-          note={activeNoteIndex === null ? null : example.score.notes[activeNoteIndex]}
-        />
+        <ExampleFingerboard notes={example.score.notes} activeNoteIndex={activeNoteIndex} />
       )}
     </StepPage>
+  );
+}
+
+interface ExampleFingerboardProps {
+  notes: readonly Note[];
+  activeNoteIndex: number | null;
+}
+
+/** Leaves out the hand and its position for open strings alone, which come before either is taught. */
+function ExampleFingerboard({ notes, activeNoteIndex }: ExampleFingerboardProps): ReactElement {
+  const note = activeNoteIndex === null ? null : notes[activeNoteIndex];
+  return notes.every(isOpenString) ? (
+    <FingerboardCard note={note && { ...note, position: null }} markedNotes={notes} />
+  ) : (
+    <FingerboardCard note={note} />
   );
 }
 
