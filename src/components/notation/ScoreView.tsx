@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useSystemList } from '@/hooks/useSystemList';
@@ -19,6 +20,10 @@ export interface ScoreViewProps extends ScoreOverlayProps {
 /** Systems are only ever appended, so the list needs no scroll anchoring. */
 const SCROLL_ANCHORING = { disabled: true };
 
+/** A tablet spends its width on larger notes, which are easier to read from a music stand. */
+const TABLET_MAGNIFICATION = 1.3;
+const MIN_TABLET_SIDE_POINTS = 700;
+
 /** A whole score that fills its parent, scrolls, and follows the cursor. */
 export function ScoreView(props: ScoreViewProps): ReactElement {
   return (
@@ -35,9 +40,13 @@ function SystemList({
   showNoteNames = false,
   ...overlayProps
 }: ScoreViewProps & Size): ReactElement {
+  const windowSize = useWindowDimensions();
+  const isTablet = Math.min(windowSize.width, windowSize.height) >= MIN_TABLET_SIDE_POINTS;
+  const magnification = isTablet ? TABLET_MAGNIFICATION : 1;
   const engraver = useMemo(
-    () => createEngraver(score, width, { ...DEFAULT_NOTATION_OPTIONS, showNoteNames }),
-    [score, width, showNoteNames],
+    () =>
+      createEngraver(score, width, { ...DEFAULT_NOTATION_OPTIONS, showNoteNames, magnification }),
+    [score, width, showNoteNames, magnification],
   );
   const listProps = useSystemList(engraver, height, overlayProps.cursorNoteIndex);
 
