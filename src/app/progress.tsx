@@ -25,11 +25,12 @@ export default function ProgressScreen(): ReactElement {
   );
   const hasHistory = history.sessions.length + history.unreadableCount > 0;
 
+  function retryLoading(): void {
+    history.retry();
+    recentSessions.retry();
+  }
+
   if (recentSessions.status === 'failed' || (!hasHistory && history.status === 'failed')) {
-    const retryLoading = (): void => {
-      history.loadNextPage();
-      recentSessions.retry();
-    };
     return (
       <Screen header={header}>
         <StateMessage
@@ -70,10 +71,19 @@ export default function ProgressScreen(): ReactElement {
     );
   }
 
+  const { sessions, unreadableCount } = recentSessions.value;
   return (
     <Screen header={header} isScrollable={false} contentStyle={{ paddingHorizontal: 0 }}>
       <HistoryList history={history} today={today}>
-        <ProgressOverview recentSessions={recentSessions.value} today={today} />
+        {sessions.length === 0 && unreadableCount > 0 ? (
+          <Notice
+            tone="error"
+            message="Couldn’t read your recent practice."
+            action={{ label: 'Try again', onPress: retryLoading }}
+          />
+        ) : (
+          <ProgressOverview recentSessions={sessions} today={today} />
+        )}
       </HistoryList>
     </Screen>
   );

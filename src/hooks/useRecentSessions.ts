@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { useAppStore, useServices } from '@/context/ServicesProvider';
-import type { PracticeSession } from '@/utils/assessment/types';
+import type { SessionPage } from '@/services/storage/sessionRepository';
 import { getReportStartTimestamp } from '@/utils/progress/progressReport';
 
 import { type AsyncValue, useAsyncValue } from './useAsyncValue';
@@ -13,17 +13,16 @@ import { type AsyncValue, useAsyncValue } from './useAsyncValue';
 export function useRecentSessions(
   lastDate: string,
   startedBefore?: string,
-): AsyncValue<PracticeSession[]> {
+): AsyncValue<SessionPage> {
   const { repositories } = useServices();
   const activity = useAppStore('sessions', (state) => state.activity);
-  const loadSessions = useCallback(async () => {
+  const loadSessions = useCallback(() => {
     const startedSince = getReportStartTimestamp(lastDate);
-    const page = await repositories.sessions.listSessions({
+    return repositories.sessions.listSessions({
       limit: Infinity,
       startedSince,
       startedBefore,
     });
-    return page.sessions;
   }, [repositories, lastDate, startedBefore]);
   return useAsyncValue(loadSessions, activity);
 }

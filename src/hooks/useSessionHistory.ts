@@ -11,10 +11,12 @@ export interface SessionHistory {
   /** Newest first. */
   sessions: PracticeSession[];
   unreadableCount: number;
+  hasNextPage: boolean;
   /** Describes the most recently requested page. */
   status: 'loading' | 'loaded' | 'failed';
-  /** Loads the next page, or retries the one that failed. Does nothing after the last page. */
   loadNextPage: () => void;
+  /** Starts again from the first page. */
+  retry: () => void;
 }
 
 /** Pages from the first onward; discarded when a saved session replaces the first page. */
@@ -40,12 +42,10 @@ export function useSessionHistory(): SessionHistory {
   const { pages, status } = isPageListCurrent
     ? pageList
     : { pages: firstPages, status: firstPage.status };
+  const nextOffset = pages[pages.length - 1]?.nextOffset ?? null;
 
   function loadNextPage(): void {
-    const nextOffset = pages[pages.length - 1]?.nextOffset ?? null;
-    if (firstPage.status === 'failed') {
-      firstPage.retry();
-    } else if (nextOffset !== null && status !== 'loading') {
+    if (nextOffset !== null && status !== 'loading') {
       setPageList({ pages, status: 'loading' });
       loadPage(nextOffset).then(
         (page) => setPageList({ pages: [...pages, page], status: 'loaded' }),
@@ -57,7 +57,9 @@ export function useSessionHistory(): SessionHistory {
   return {
     sessions: pages.flatMap((page) => page.sessions),
     unreadableCount: computeSum(pages.map((page) => page.unreadableCount)),
+    hasNextPage: nextOffset !== null,
     status,
     loadNextPage,
+    retry: firstPage.retry,
   };
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 
@@ -42,11 +42,6 @@ function getTodaysDrillId() {
   return getDrillId(formatLocalDate(new Date()));
 }
 
-async function scrollToEnd() {
-  fireEvent(screen.getByTestId('history-list'), 'endReached');
-  await advanceTime(0);
-}
-
 test('a player with no practice is sent to the course', async () => {
   const app = await renderProgress([]);
   await pressButton('Open the course');
@@ -79,7 +74,7 @@ test('a player who is always early is told that they rush', async () => {
   expect(screen.getByText('You tend to rush')).toBeOnTheScreen();
 });
 
-test('a failed read can be retried', async () => {
+test('a failed read of the recent practice sessions can be retried', async () => {
   const app = await renderProgress(simulateFlatNotes());
   app.storage.shouldFailRead = (key) => key.includes('simulated');
   await app.relaunch('/progress');
@@ -158,10 +153,10 @@ describe('history', () => {
     expect(app.getPathname()).toBe('/summary/old');
   });
 
-  test('reads the next page at the end of the list', async () => {
+  test('reads earlier practice sessions on request', async () => {
     const app = await renderProgress(createHistory(25));
     const getItem = jest.spyOn(app.storage, 'getItem');
-    await scrollToEnd();
+    await pressButton('Show earlier sessions');
 
     expect(getItem).toHaveBeenCalledWith(expect.stringContaining('session-24'));
   });

@@ -33,7 +33,8 @@ export function DrillComparison({ session }: DrillComparisonProps): ReactElement
 
 function ComparisonList({ session }: DrillComparisonProps): ReactElement {
   const earlierSessions = useRecentSessions(session.localDate, session.startedAt);
-  const loadedSessions = earlierSessions.status === 'loaded' ? earlierSessions.value : null;
+  const loadedSessions =
+    earlierSessions.status === 'loaded' ? earlierSessions.value.sessions : null;
   const comparisons = useMemo(
     () => loadedSessions && compareDrill(session, loadedSessions),
     [session, loadedSessions],

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { Notice } from '@/components/ui/Notice';
-import { Spinner } from '@/components/ui/Spinner';
 import type { SessionHistory } from '@/hooks/useSessionHistory';
 import { formatCount } from '@/utils/text/formatCount';
 
@@ -24,7 +24,6 @@ export function HistoryList({ history, today, children }: HistoryListProps): Rea
   const { theme } = useUnistyles();
   return (
     <FlashList
-      testID="history-list"
       data={history.sessions}
       keyExtractor={(session) => session.id}
       renderItem={({ item }) => <SessionRow session={item} today={today} />}
@@ -37,8 +36,7 @@ export function HistoryList({ history, today, children }: HistoryListProps): Rea
           </AppText>
         </>
       }
-      ListFooterComponent={<HistoryStatus history={history} />}
-      onEndReached={history.status === 'loaded' ? history.loadNextPage : undefined}
+      ListFooterComponent={<HistoryFooter history={history} />}
       // Anchoring to the first row would scroll the map away whenever its detail panel opens.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: theme.sizes.screenMargin }}
@@ -46,21 +44,24 @@ export function HistoryList({ history, today, children }: HistoryListProps): Rea
   );
 }
 
-function HistoryStatus({ history }: { history: SessionHistory }): ReactElement {
-  const { status, unreadableCount, loadNextPage } = history;
+function HistoryFooter({ history }: { history: SessionHistory }): ReactElement {
+  const { status, unreadableCount, hasNextPage, loadNextPage } = history;
   return (
-    <View style={styles.status}>
+    <View style={styles.footer}>
       {unreadableCount > 0 && (
         <Notice
           message={`${formatCount(unreadableCount, 'practice session')} couldn’t be read. Restoring a backup in Settings may help.`}
         />
       )}
-      {status === 'loading' && <Spinner />}
       {status === 'failed' && (
-        <Notice
-          tone="error"
-          message="Couldn’t load more of your history."
-          action={{ label: 'Try again', onPress: loadNextPage }}
+        <Notice tone="error" message="Couldn’t load your earlier sessions. Try again." />
+      )}
+      {hasNextPage && (
+        <Button
+          variant="secondary"
+          label="Show earlier sessions"
+          isLoading={status === 'loading'}
+          onPress={loadNextPage}
         />
       )}
     </View>
@@ -69,5 +70,5 @@ function HistoryStatus({ history }: { history: SessionHistory }): ReactElement {
 
 const styles = StyleSheet.create((theme) => ({
   heading: { paddingTop: theme.spacing.xxl },
-  status: { gap: theme.spacing.md, paddingVertical: theme.spacing.lg },
+  footer: { gap: theme.spacing.md, paddingVertical: theme.spacing.lg },
 }));
