@@ -46,14 +46,14 @@
     - forward-extension
 - id: fingerboard-landmarks
   title: Fingerboard landmarks
-  description: Find your way by octaves, harmonics and the heel of the neck.
+  description: Find your way by octaves, the heel of the neck and harmonics.
   tier: pro
   lessons:
     - fourth-finger-octaves
     - first-finger-octaves
-    - halfway-harmonic
     - heel-of-the-neck
     - fourth-position-unisons
+    - halfway-harmonic
     - harmonic-at-the-heel
 - id: shifts
   title: Shifts

@@ -4,7 +4,7 @@ steps:
   - title: From 4 up to 1
     text: >-
       To carry a scale past D, your first finger must take over on E. It is already on the string,
-      on B, so this is the slide you know. Lift the other fingers as it passes beneath them.
+      on B, so this is the slide you know. Lift the other fingers as you set off.
     example:
       abc: '"_A:1"!2!C !4!D "_A:4"!1!E2 |'
       key: G

@@ -13,8 +13,8 @@ steps:
   - title: One string higher
     text: >-
       Here is the same picture with a bass clef. It starts on the G string instead of the D. Tenor
-      clef always reads five notes higher, a fifth, which is exactly the distance from one string to
-      the next.
+      clef always reads a fifth higher, as from G to D, which is exactly the distance from one
+      string to the next.
     example:
       abc: 'G,, A,, B,, C, | D,4 |'
       show: [staff, fingerboard]

@@ -27,7 +27,7 @@ steps:
     text: >-
       A is the thin string on your left, and D is next to it. Rest your right thumb on the side of
       the fingerboard, near its end, and pull a string sideways with the pad of your index finger.
-      Touch it to silence it before you pluck the other.
+      Touch it to silence it before you pluck the other. The diagram lies with its nut on the left.
     teaches: [note:D3, note:A3]
     example:
       abc: 'D, z A, z |'

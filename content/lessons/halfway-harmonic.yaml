@@ -3,12 +3,12 @@ durationMin: 7
 steps:
   - title: Touch the middle
     text: >-
-      Find the point on the A string halfway from nut to bridge, out over the cello’s body. Lay your
-      third finger there without pressing and draw a quick bow. The clear, fluty note is a harmonic,
-      an octave above the open string. A small circle marks it.
-    teaches: [harmonic:12, note:A4]
+      The middle of the A string is a whole step past your high G. Move just beyond the heel, into
+      fifth position, lay your third finger there without pressing, and draw a quick bow. The clear,
+      fluty note is a harmonic, an octave above the open string. A small circle marks it.
+    teaches: [harmonic:12, note:A4, position:5th]
     example:
-      abc: 'A,2 !open!!3!"_A"A2 |'
+      abc: 'A,2 !open!!3!"_A:5"A2 |'
       show: [staff, fingerboard]
       focus: 2
   - title: Get there comfortably
@@ -17,17 +17,16 @@ steps:
       your thumb come out from behind the neck. If you hear only a hiss, glide slowly along until
       the note rings.
     example:
-      abc: 'D,2 !open!!3!"_D"D2 |'
+      abc: 'D,2 !open!!3!"_D:5"D2 |'
     selfCheck:
       - Only one finger touches the string, and the string does not touch the fingerboard.
       - My bow is a little nearer the bridge than usual.
   - title: Straight across
     text: >-
       All four strings are the same length, so their halfway points lie side by side. Each sounds
-      the name of its own string, an octave higher. The small label under a note tells you which
-      string to use.
+      the name of its own string, an octave higher.
     example:
-      abc: '!open!!3!"_C"C, !open!!3!"_G"G, !open!!3!"_D"D !open!!3!"_A"A |'
+      abc: '!open!!3!"_C:5"C, !open!!3!"_G:5"G, !open!!3!"_D:5"D !open!!3!"_A:5"A |'
       show: [staff, fingerboard]
       focus: 2
   - title: What does it prove?

@@ -8,7 +8,7 @@ steps:
       note leaps up an octave.
     teaches: [harmonic:7]
     example:
-      abc: '"_D:4"!1!A,2 !open!!1!"_D"A2 |'
+      abc: '"_D:4"!1!A,2 !open!!1!"_D:4"A2 |'
       key: G
       show: [staff, fingerboard]
       focus: 2
@@ -17,7 +17,7 @@ steps:
       Touched here, the C string sounds G, the G string sounds D and the D string sounds A. Endpin
       writes a harmonic at the pitch you hear, and the fingerboard shows where to touch.
     example:
-      abc: '!open!!1!"_C"G, !open!!1!"_G"D !open!!1!"_D"A2 |'
+      abc: '!open!!1!"_C:4"G, !open!!1!"_G:4"D !open!!1!"_D:4"A2 |'
       key: G
       show: [staff, fingerboard]
       focus: 2
@@ -26,7 +26,7 @@ steps:
       The halfway harmonic on the A string and this new harmonic on the D string are the same note.
       Play one after the other. The same test works for every pair of neighbouring strings.
     example:
-      abc: '!open!!3!"_A"A2 z2 | !open!!1!"_D"A2 z2 |'
+      abc: '!open!!3!"_A:5"A2 z2 | !open!!1!"_D:4"A2 z2 |'
       key: G
       show: [staff, fingerboard]
       focus: 1

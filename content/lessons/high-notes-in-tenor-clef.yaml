@@ -6,13 +6,13 @@ steps:
       This is fourth position on the A string, followed by the halfway harmonic, as you have read
       them until now. Play them once to put the sounds in your ear.
     example:
-      abc: '"_A:4"!1!E !2!F !4!G2 | !open!!3!"_A"A4 |'
+      abc: '"_A:4"!1!E !2!F !4!G2 | !open!!3!"_A:5"A4 |'
   - title: The ladder put away
     text: >-
       This is what tenor clef is for. E is now the top line, so think “top line, thumb at the heel”.
       F rests above it, G takes one ledger line, and the harmonic sits on top of that.
     example:
-      abc: '"_A:4"!1!E !2!F !4!G2 | !open!!3!"_A"A4 |'
+      abc: '"_A:4"!1!E !2!F !4!G2 | !open!!3!"_A:5"A4 |'
       clef: tenor
       show: [staff, fingerboard]
       focus: 1

@@ -15,10 +15,10 @@ export function listFingeringConcepts(score: Score): string[] {
     ...score.notes.flatMap((note) => [
       `note:${getNoteSpelling(note, score)}`,
       !isOpenString(note) && `finger:${note.finger}`,
+      !isOpenString(note) && `position:${note.position}`,
       note.extension !== undefined && `extension:${note.extension}`,
       note.harmonicOffset !== undefined && `harmonic:${note.harmonicOffset}`,
     ]),
-    ...[...positions].map((position) => `position:${position}`),
     positions.size > 1 && 'shift',
   ]);
 }

@@ -8,7 +8,7 @@ import type { BowStroke } from '@/utils/course/types';
 
 import { BowHand } from './BowHand';
 import { CelloFront, getStringX } from './CelloFront';
-import { Callout, Canvas, CANVAS_WIDTH, Shape } from './primitives';
+import { Callout, Canvas, CANVAS_WIDTH, Label, Shape } from './primitives';
 
 const CANVAS_HEIGHT = 200;
 const UNITS_PER_CM = 4.8;
@@ -64,6 +64,7 @@ export function BowStrokeIllustration({
         <Shape d={`M${contactX} ${contactY}h.1`} stroke="onEbony" strokeWidth={8} />
         <Callout text="Fingerboard" position={[240, 78]} lineStart={[235, 74]} target={[176, 74]} />
         <Callout text="Bridge" position={[266, 156]} lineStart={[261, 151]} target={[183, 142]} />
+        <Label text={'Player’s\nright'} position={[10, 156]} color="textSecondary" />
       </Canvas>
       <Animated.View aria-hidden style={[BOW_LAYER_STYLE, bowStyle]}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${BOW_LAYER_WIDTH} ${CANVAS_HEIGHT}`}>

@@ -64,7 +64,7 @@ export function ExamplePage({ step, example, pagination }: ExamplePageProps): Re
         <StaffCard
           score={example.score}
           highlightedNoteIndex={activeNoteIndex}
-          canEnlarge={!example.showsFingerboard && !step.bow}
+          isLarge={!example.showsFingerboard && !step.bow}
           verdicts={state.verdicts}
           showBows={example.showsBowSigns}
           showNoteNames={showNoteNames}

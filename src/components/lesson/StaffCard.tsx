@@ -6,22 +6,12 @@ import { Card } from '@/components/ui/Card';
 
 interface StaffCardProps extends StaffExcerptProps {
   highlightedNoteIndex: number | null;
-  /** False when a diagram needs the room. */
-  canEnlarge?: boolean;
 }
 
-/** More notes than this would not fit on one enlarged line. */
-const MAX_LARGE_NOTE_COUNT = 4;
-
-export function StaffCard({
-  highlightedNoteIndex,
-  canEnlarge = true,
-  ...excerptProps
-}: StaffCardProps): ReactElement {
+export function StaffCard({ highlightedNoteIndex, ...excerptProps }: StaffCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <StaffExcerpt
-        isLarge={canEnlarge && excerptProps.score.notes.length <= MAX_LARGE_NOTE_COUNT}
         {...excerptProps}
         highlightedNoteIndices={highlightedNoteIndex === null ? undefined : [highlightedNoteIndex]}
       />
