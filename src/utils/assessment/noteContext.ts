@@ -1,6 +1,7 @@
+import { computeCents } from '../music/tuning';
 import type { PitchFrame } from '../pitch/types';
 import type { Onset } from './detectOnsets';
-import { computeUnambiguousCents } from './targetPitch';
+import { computeUnambiguousCents, isSameNote } from './targetPitch';
 
 /** A note's sound is searched for this far before its start and after its end. */
 export const SEARCH_MARGIN_SEC = 0.3;
@@ -40,6 +41,8 @@ export interface NoteFrame {
   cents: number | null;
   /** True for a confident reading that is an octave or more from the target. */
   isAmbiguous: boolean;
+  /** True at the previous note's pitch, unless the two notes together also read as that pitch. */
+  isPreviousPitch: boolean;
 }
 
 export type PitchedFrame = NoteFrame & { cents: number };
@@ -66,6 +69,11 @@ export function createNoteContext(
   const { previous, note, next } = notes;
   const convertToCents = (hz: number | null = null): number | null =>
     hz === null ? null : computeUnambiguousCents(hz, note.targetHz, acceptsAnyOctave);
+  const isPreviousPitch = (hz: number | null): boolean =>
+    hz !== null &&
+    previous !== undefined &&
+    isSameNote(computeCents(hz, previous.hz), 0) &&
+    !isPartialOf(note.targetHz, previous.hz);
   const searchStartSec = Math.max(
     note.startSec - SEARCH_MARGIN_SEC,
     previous ? previous.startSec + MIN_ONSET_INTERVAL_SEC : -Infinity,
@@ -76,7 +84,14 @@ export function createNoteContext(
     note,
     frames: frames.map(({ timeSec, levelDbfs, purity, hz }) => {
       const cents = convertToCents(hz);
-      return { timeSec, levelDbfs, purity, cents, isAmbiguous: hz !== null && cents === null };
+      return {
+        timeSec,
+        levelDbfs,
+        purity,
+        cents,
+        isAmbiguous: hz !== null && cents === null,
+        isPreviousPitch: isPreviousPitch(hz),
+      };
     }),
     onsets: sliceByTime(history.onsets, searchStartSec, searchEndSec),
     searchStartSec,
@@ -84,6 +99,10 @@ export function createNoteContext(
     nextCents: convertToCents(next?.targetHz),
     nextStartSec: next?.startSec ?? Infinity,
   };
+}
+
+function isPartialOf(hz: number, fundamentalHz: number): boolean {
+  return isSameNote(computeCents(hz, fundamentalHz * Math.round(hz / fundamentalHz)), 0);
 }
 
 export function isPitched(frame: NoteFrame): frame is PitchedFrame {

@@ -1,5 +1,5 @@
 import { computeMedian, computeQuantile } from '../math/statistics';
-import { isPitched, type NoteContext, sliceByTime } from './noteContext';
+import { isPitched, type NoteContext, type NoteFrame, sliceByTime } from './noteContext';
 import { findOnsetCues, type OnsetCue, type OnsetCues } from './onsetCues';
 import { isSameNote } from './targetPitch';
 
@@ -7,21 +7,24 @@ import { isSameNote } from './targetPitch';
 const MIN_PITCH_CHANGE_CENTS = 40;
 /** A finger that lands within this of the note and slides to it has already started the note. */
 export const MAX_SLIDE_CENTS = 150;
-/** A longer run of unsure frames, or a deeper dip, is a break between two tones. */
+/** A tone continues across a run of unsure frames up to this long. */
 const MAX_DROPOUT_SEC = 0.1;
+/** More frames without any tone, or a deeper dip, make a break between two notes. */
+const MAX_LEGATO_TONELESS_FRAME_COUNT = 3;
 const MAX_LEGATO_DIP_DB = 12;
 
 /** Time from an onset to the first frame at its pitch. Out of silence, that frame can come first. */
-const PITCH_DELAY_SEC = { min: -0.06, typical: 0.09, max: 0.4 };
-/** Time from an onset to the last frame at the previous pitch. */
-const PITCH_OVERLAP_SEC = { typical: 0.03, long: 0.07, max: 0.22 };
+const PITCH_DELAY_SEC = { min: -0.06, typical: 0.09 };
+/** Time from an onset to the last frame that holds the previous tone alone. */
+const PREVIOUS_TONE_OVERLAP_SEC = { typical: 0.01, max: 0.08 };
+const MIN_LONE_TONE_PURITY = 0.92;
 /** A slow release or swell delays cues and nothing advances them, so the earlier ones weigh more. */
-const CUE_QUANTILE = 0.25;
+const LEGATO_CUE_QUANTILE = 0.25;
 
 /** The new bow stroke of a repeated note is searched for this far on each side of its beat. */
 const BOW_CHANGE_RADIUS_SEC = 0.25;
 /** Two cues this close confirm each other. */
-const CUE_AGREEMENT_SEC = 0.07;
+const CUE_AGREEMENT_SEC = 0.06;
 /** A held note's spectrum rarely changes this much, so such a change needs no second cue. */
 const MIN_UNCONFIRMED_CHANGE_DB = 1.4;
 
@@ -58,33 +61,32 @@ export function findToneStartSec(context: NoteContext, playedCents: number): num
 
 /** Dates a change of pitch, which the frames show only once the new tone prevails. */
 export function findPitchChangeOnset(context: NoteContext, toneStartSec: number): NoteOnset {
-  const previousEndSec = findPreviousToneEndSec(context, toneStartSec);
-  const earliestSec =
-    previousEndSec === null
-      ? toneStartSec - PITCH_DELAY_SEC.max
-      : previousEndSec - PITCH_OVERLAP_SEC.max;
+  const { frames, note, searchStartSec } = context;
+  const previousEndSec = sliceByTime(frames, -Infinity, toneStartSec)
+    .filter(({ isPreviousPitch, purity }) => isPreviousPitch && purity >= MIN_LONE_TONE_PURITY)
+    .pop()?.timeSec;
+  const startSec = Math.max(
+    searchStartSec,
+    (previousEndSec ?? -Infinity) - PREVIOUS_TONE_OVERLAP_SEC.max,
+  );
   const cues = findOnsetCues(context, {
-    startSec: Math.max(context.searchStartSec, earliestSec),
+    startSec,
     endSec: toneStartSec - PITCH_DELAY_SEC.min,
-    expectedSec: context.note.startSec,
+    expectedSec: note.startSec,
   });
-  const { attack, change, dip } = cues;
+  const hasBreak = containsBreak(sliceByTime(frames, startSec, toneStartSec));
 
-  // The other cues mark the previous note's end, which is the onset only in legato.
-  const isLegato =
-    previousEndSec !== null &&
-    toneStartSec - previousEndSec <= MAX_DROPOUT_SEC &&
-    previousEndSec - (attack?.timeSec ?? Infinity) <= PITCH_OVERLAP_SEC.long;
-  const decisiveCue = findDecisiveAttack(cues) ?? (isLegato ? null : attack);
+  // The other cues mark the previous note's end, which is the onset only when no break follows it.
+  const decisiveCue = findDecisiveAttack(cues) ?? (hasBreak ? cues.attack : null);
   const timesSec = [
-    ...listTimesSec([attack, change, dip]),
+    ...listTimesSec([cues.attack, cues.change, cues.dip]),
     toneStartSec - PITCH_DELAY_SEC.typical,
-    ...(previousEndSec === null ? [] : [previousEndSec - PITCH_OVERLAP_SEC.typical]),
+    ...(previousEndSec === undefined ? [] : [previousEndSec - PREVIOUS_TONE_OVERLAP_SEC.typical]),
   ];
-  return {
-    timeSec: decisiveCue?.timeSec ?? computeQuantile(timesSec, CUE_QUANTILE),
-    hasNewSound: true,
-  };
+  const estimateSec = hasBreak
+    ? computeMedian(timesSec)
+    : computeQuantile(timesSec, LEGATO_CUE_QUANTILE);
+  return { timeSec: decisiveCue?.timeSec ?? estimateSec, hasNewSound: true };
 }
 
 /** Finds a new bow stroke on an unchanged pitch; null when it cannot be told from a held note. */
@@ -106,16 +108,9 @@ export function findBowChange(
   return timesSec.length > 0 ? { timeSec: computeMedian(timesSec), hasNewSound: false } : null;
 }
 
-/** Ambiguous frames count as the previous tone, which they usually contain. */
-function findPreviousToneEndSec(context: NoteContext, toneStartSec: number): number | null {
-  const { frames, previousCents } = context;
-  const lastFrame = sliceByTime(frames, toneStartSec - PITCH_DELAY_SEC.max, toneStartSec)
-    .filter(
-      ({ cents, isAmbiguous }) =>
-        isAmbiguous || (cents !== null && isSameNote(cents, previousCents ?? Infinity)),
-    )
-    .pop();
-  return lastFrame?.timeSec ?? null;
+function containsBreak(frames: readonly NoteFrame[]): boolean {
+  const tonelessFrames = frames.filter(({ cents, isAmbiguous }) => cents === null && !isAmbiguous);
+  return tonelessFrames.length > MAX_LEGATO_TONELESS_FRAME_COUNT;
 }
 
 /** An attack dates the onset alone when it is clear or follows a break. */
@@ -125,17 +120,20 @@ function findDecisiveAttack({ clearAttack, attack, dip }: OnsetCues): OnsetCue |
   return clearAttack ?? (followsBreak ? attack : null);
 }
 
-/** Vibrato in a reverberant room imitates any one weak cue, but rarely a dip with another. */
-function listConfirmedTimesSec({ attack, change, dip }: OnsetCues): number[] {
-  const timesNearDipSec = listTimesSec([attack, change, dip]).filter(
-    (timeSec) => dip !== null && Math.abs(timeSec - dip.timeSec) <= CUE_AGREEMENT_SEC,
-  );
-  if (timesNearDipSec.length > 1) {
-    return timesNearDipSec;
+/** Vibrato in a reverberant room imitates any one weak cue, but rarely two independent ones. */
+function listConfirmedTimesSec({ attack, change, dip, overlap }: OnsetCues): number[] {
+  const timesSec = listTimesSec([attack, change, dip, overlap]);
+  const [agreeingTimesSec = []] = listTimesSec([dip, overlap])
+    .map((centreSec) =>
+      timesSec.filter((timeSec) => Math.abs(timeSec - centreSec) <= CUE_AGREEMENT_SEC),
+    )
+    .sort((left, right) => right.length - left.length);
+  if (agreeingTimesSec.length > 1) {
+    return agreeingTimesSec;
   }
   return change && change.strengthDb >= MIN_UNCONFIRMED_CHANGE_DB ? [change.timeSec] : [];
 }
 
-function listTimesSec(cues: readonly (OnsetCue | null)[]): number[] {
+function listTimesSec(cues: readonly ({ timeSec: number } | null)[]): number[] {
   return cues.flatMap((cue) => cue?.timeSec ?? []);
 }

@@ -3,13 +3,16 @@ import { isClearAttack, type Onset } from './detectOnsets';
 import { type NoteContext, type NoteFrame, sliceByTime } from './noteContext';
 
 /** A bowed note swells, so each cue appears about this long after its onset. */
-const CUE_DELAY_SEC = { attack: 0.015, change: 0.015, dip: 0.05 };
+const CUE_DELAY_SEC = { attack: 0.015, change: 0.015, dip: 0.05, overlap: 0.04 };
 /** Vibrato alone moves the level by less. */
 const MIN_DIP_DB = 4;
 /** A candidate with this share of the strongest one's flux is equally plausible. */
 const PLAUSIBLE_STRENGTH_RATIO = 0.6;
 /** A dip is measured against the mean level of the vibrato cycle that ends shortly before it. */
 const DIP_REFERENCE_SEC = { start: -0.25, end: -0.07 };
+
+/** Purity falls this far, this quickly, as a second bow stroke joins the first. */
+const OVERLAP = { fromPurity: 0.96, toPurity: 0.9, maxFallSec: 0.15 };
 
 export interface OnsetCue {
   /** The onset time that the cue implies. */
@@ -25,6 +28,8 @@ export interface OnsetCues {
   change: OnsetCue | null;
   /** The fall in level between two bow strokes. */
   dip: OnsetCue | null;
+  /** The loss of purity while two bow strokes sound together. */
+  overlap: { timeSec: number } | null;
 }
 
 export interface OnsetSearch {
@@ -42,6 +47,7 @@ export function findOnsetCues(context: NoteContext, search: OnsetSearch): OnsetC
     attack: attack && removeDelay(attack),
     change: change && removeDelay(change),
     dip: findDeepestDip(context.frames, search),
+    overlap: findOverlap(context.frames, search),
   };
 }
 
@@ -82,4 +88,18 @@ function measureDipDb(frames: readonly NoteFrame[], { timeSec, levelDbfs }: Note
     (frame) => frame.levelDbfs,
   );
   return levelsDbfs.length > 0 ? computeMean(levelsDbfs) - levelDbfs : 0;
+}
+
+/** Finds the least pure frame after a pure one; earlier impurity is from the previous onset. */
+function findOverlap(frames: readonly NoteFrame[], search: OnsetSearch): OnsetCues['overlap'] {
+  const delaySec = CUE_DELAY_SEC.overlap;
+  const followsPureFrame = ({ timeSec }: NoteFrame): boolean =>
+    sliceByTime(frames, timeSec - OVERLAP.maxFallSec, timeSec).some(
+      ({ purity }) => purity > OVERLAP.fromPurity,
+    );
+  const [frame] = sliceByTime(frames, search.startSec + delaySec, search.endSec + delaySec)
+    .filter(({ purity }) => purity < OVERLAP.toPurity)
+    .filter(followsPureFrame)
+    .sort((left, right) => left.purity - right.purity);
+  return frame ? { timeSec: frame.timeSec - delaySec } : null;
 }
