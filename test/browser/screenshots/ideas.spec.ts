@@ -33,6 +33,7 @@ test('my ideas, with Pro', async ({ page }) => {
   await page.mouse.move(100, y, { steps: 10 });
   await page.mouse.up();
   await captureScreen(page, 'ideas-swiped');
+  await expect(page).toHaveURL(/ideas/);
 });
 
 test('my ideas, beyond the free limit', async ({ page }) => {
