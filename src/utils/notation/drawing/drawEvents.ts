@@ -10,7 +10,7 @@ import {
 } from 'vexflow/bravura';
 import type { Stave } from 'vexflow/bravura';
 
-import { groupAdjacent } from '../groupAdjacent';
+import { groupAdjacent } from '../../math/groupAdjacent';
 import type { Drawing } from '../types';
 import { shareBeam } from '../writing/eventLinks';
 import type { WrittenEvent } from '../writing/types';

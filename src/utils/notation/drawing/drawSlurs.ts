@@ -1,5 +1,5 @@
 import { clampValue } from '../../math/statistics';
-import { groupAdjacent } from '../groupAdjacent';
+import { groupAdjacent } from '../../math/groupAdjacent';
 import { NOTEHEAD_WIDTH } from '../metrics';
 import type { EngravedSign } from '../types';
 import { isSlurredFromPrevious, isSlurredToNext } from '../writing/eventLinks';

@@ -1,4 +1,4 @@
-import { groupAdjacent } from '../groupAdjacent';
+import { groupAdjacent } from '../../math/groupAdjacent';
 import { spaceSystem } from '../layout/spaceSystem';
 import type { PlacedEvent } from '../layout/spaceSystem';
 import type { SystemPlan } from '../layout/types';

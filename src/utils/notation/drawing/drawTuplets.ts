@@ -1,4 +1,4 @@
-import { groupAdjacent } from '../groupAdjacent';
+import { groupAdjacent } from '../../math/groupAdjacent';
 import { NOTEHEAD_WIDTH } from '../metrics';
 import { shareBeam, shareTuplet } from '../writing/eventLinks';
 import { extendEdge, findOuterEdge } from './edges';

@@ -1,4 +1,4 @@
-import { groupAdjacent } from '../groupAdjacent';
+import { groupAdjacent } from '../../math/groupAdjacent';
 import { getChildCells } from './meterTree';
 import type { MeterCell } from './meterTree';
 import { getDuration, RHYTHM_TOLERANCE_BEATS } from './noteValues';

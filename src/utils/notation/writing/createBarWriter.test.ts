@@ -1,6 +1,6 @@
 import { createTestScore } from '../../../../test/support/scores';
 import { writeBars } from '../../../../test/support/writeBars';
-import { groupAdjacent } from '../groupAdjacent';
+import { groupAdjacent } from '../../math/groupAdjacent';
 import { shareBeam } from './eventLinks';
 
 /** Creates a score from durations in quarter notes; a negative duration is a rest. */
