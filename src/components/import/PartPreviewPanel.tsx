@@ -1,8 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { StyleSheet } from 'react-native-unistyles';
 
 import type { PartPreview } from '@/hooks/usePartReview';
 import {
@@ -13,9 +11,7 @@ import {
 } from '@/utils/arrangement/arrangementText';
 import type { RangeFix } from '@/utils/arrangement/range';
 
-import { ScoreView } from '../notation/ScoreView';
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
+import { DraftScoreCard } from '../ideas/DraftScoreCard';
 import { Notice } from '../ui/Notice';
 
 interface PartPreviewPanelProps {
@@ -62,29 +58,13 @@ export function PartPreviewPanel({
           action={{ label: 'Change', onPress: onChangeRangeFix }}
         />
       )}
-      <Card style={styles.card}>
-        <AppText variant="caption" color="textSecondary" style={styles.caption}>
-          {describeDraft(draft)}
-        </AppText>
-        <View style={styles.scoreFrame}>
-          <View style={styles.score}>
-            <ScoreView
-              score={draft}
-              highlightedNoteIndices={outOfRangeIndices}
-              cursorNoteIndex={cursorNoteIndex}
-            />
-          </View>
-        </View>
-      </Card>
+      <DraftScoreCard
+        caption={describeDraft(draft)}
+        score={draft}
+        highlightedNoteIndices={outOfRangeIndices}
+        cursorNoteIndex={cursorNoteIndex}
+      />
       {changesMessage !== '' && <Notice message={changesMessage} />}
     </>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  card: { flexGrow: 1, padding: theme.spacing.sm },
-  caption: { paddingHorizontal: theme.spacing.sm, paddingVertical: theme.spacing.xs },
-  scoreFrame: { flexGrow: 1, minHeight: 120 },
-  // Positioned absolutely, so that the list of systems has a bounded height in a scrolling screen.
-  score: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
-}));

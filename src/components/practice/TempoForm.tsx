@@ -2,15 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import type { PracticeControls } from '@/hooks/usePracticeSession';
-import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/utils/music/limits';
-import { formatTempoUnit } from '@/utils/practice/labels';
+import { MIN_TEMPO_BPM } from '@/utils/music/limits';
 
-import { BeatUnitGlyph } from './BeatUnitGlyph';
-import { NumberSlider } from './NumberSlider';
+import { TempoControl } from './TempoControl';
 
 const PRESETS = [
   { label: 'Slow', fraction: 0.6 },
@@ -35,27 +32,7 @@ export function TempoForm({
 
   return (
     <>
-      <View accessible accessibilityLabel={`${tempo} ${formatTempoUnit(score.beatUnit)}`}>
-        <View style={styles.row}>
-          <BeatUnitGlyph beatUnit={score.beatUnit} height={44} color="textSecondary" />
-          <AppText variant="title" color="textSecondary">
-            =
-          </AppText>
-          <AppText variant="display" isTabular>
-            {tempo}
-          </AppText>
-        </View>
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {formatTempoUnit(score.beatUnit)}
-        </AppText>
-      </View>
-      <NumberSlider
-        name="tempo"
-        value={tempo}
-        min={MIN_TEMPO_BPM}
-        max={MAX_TEMPO_BPM}
-        onChange={setTempo}
-      />
+      <TempoControl tempo={tempo} beatUnit={score.beatUnit} onChange={setTempo} />
       <View style={styles.row}>
         {presets.map((preset) => (
           <Chip

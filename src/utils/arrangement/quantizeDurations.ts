@@ -59,6 +59,6 @@ function getEndStepBeats(note: SourceNote, nextStartBeat: number): number {
 }
 
 /** Every position that is not a multiple of a 64th note belongs to a triplet. */
-function isTripletPosition(beat: number): boolean {
+export function isTripletPosition(beat: number): boolean {
   return Math.abs(beat * 16 - Math.round(beat * 16)) > BEAT_EPSILON;
 }

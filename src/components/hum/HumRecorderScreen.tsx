@@ -1,0 +1,75 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useLiveHumStore } from '@/context/liveHumStore';
+import { useImportQuota } from '@/hooks/useAccess';
+import { type RecordedHum, useHumRecorder } from '@/hooks/useHumRecorder';
+import { MIN_HUM_NOTE_COUNT } from '@/utils/hum/limits';
+import { formatImportQuota } from '@/utils/ideas/ideaText';
+
+import { MicrophoneProblemCard } from '../audio/MicrophoneProblemCard';
+import { DiscardGuard } from '../ideas/DiscardGuard';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { HumPrompt } from './HumPrompt';
+import { HumTimer } from './HumTimer';
+import { PianoRoll } from './PianoRoll';
+import { RecordButton } from './RecordButton';
+
+interface HumRecorderScreenProps {
+  onRecorded: (hum: RecordedHum) => void;
+}
+
+export function HumRecorderScreen({ onRecorded }: HumRecorderScreenProps): ReactElement {
+  const { phase, problem, startRecording, stopRecording } = useHumRecorder(onRecorded);
+  const hasMelody = useLiveHumStore(({ notes }) => notes.length >= MIN_HUM_NOTE_COUNT);
+  const quotaText = formatImportQuota(useImportQuota().remainingImportCount);
+  const header = <ScreenHeader exitKind="close" title="Hum an idea" subtitle={quotaText} />;
+  const isRecording = phase === 'recording';
+
+  if (problem) {
+    return (
+      <Screen header={header} contentStyle={styles.problem}>
+        <MicrophoneProblemCard problem={problem} onRetry={startRecording} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      footer={
+        <RecordButton
+          isRecording={isRecording}
+          onPress={isRecording ? stopRecording : startRecording}
+        />
+      }
+    >
+      {phase !== 'tooFewNotes' && <HumTimer isRecording={isRecording} />}
+      <Card style={styles.card}>{isRecording ? <PianoRoll /> : <HumPrompt phase={phase} />}</Card>
+      <View style={styles.privacy}>
+        <Icon icon={ShieldCheck} size={16} color="textSecondary" />
+        <AppText variant="caption" color="textSecondary" style={styles.privacyText}>
+          Only the notes are kept, never your voice.
+        </AppText>
+      </View>
+      <DiscardGuard hasUnsavedWork={hasMelody} message="The notes you’ve hummed will be lost." />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  problem: { justifyContent: 'center' },
+  card: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden' },
+  privacy: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: theme.spacing.xs,
+  },
+  privacyText: { flexShrink: 1 },
+}));

@@ -1,0 +1,106 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useCurrentDate } from '@/hooks/useCurrentDate';
+import type { RecordedHum } from '@/hooks/useHumRecorder';
+import { useMelodyEditor } from '@/hooks/useMelodyEditor';
+import { useNotePlayback } from '@/hooks/useNotePlayback';
+import { usePrefs } from '@/hooks/usePrefs';
+import { useSaveIdea } from '@/hooks/useSaveIdea';
+import { useTitleForm } from '@/hooks/useTitleForm';
+import { createDraftScore } from '@/utils/arrangement/createIdeaScore';
+import { suggestHumTitle } from '@/utils/hum/humText';
+
+import { DiscardGuard } from '../ideas/DiscardGuard';
+import { DraftScoreCard } from '../ideas/DraftScoreCard';
+import { TitleField } from '../ideas/TitleField';
+import { PlaybackButton } from '../lesson/PlaybackButton';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { HumReviewHeader } from './HumReviewHeader';
+import { MelodyOptions } from './MelodyOptions';
+import { NoteEditor } from './NoteEditor';
+
+interface HumReviewScreenProps {
+  hum: RecordedHum;
+  onDiscard: () => void;
+}
+
+export function HumReviewScreen({ hum, onDiscard }: HumReviewScreenProps): ReactElement {
+  const { showNoteNames } = usePrefs().prefs;
+  const editor = useMelodyEditor(hum.melody);
+  const draft = useMemo(() => createDraftScore(editor.melody), [editor.melody]);
+  // Kept out of `draft`, so that dragging the slider does not engrave the score again.
+  const [tempo, setTempo] = useState(draft.tempo);
+  const form = useTitleForm(suggestHumTitle(useCurrentDate()));
+  const saver = useSaveIdea({ source: 'hum', originalFileName: null });
+  const playback = useNotePlayback();
+
+  const currentNoteIndex = playback.noteIndex ?? editor.selectedIndex;
+  const cursorNoteIndex = useSharedValue(currentNoteIndex);
+  useEffect(() => cursorNoteIndex.set(currentNoteIndex), [cursorNoteIndex, currentNoteIndex]);
+  // Playback of an earlier draft would move the cursor over the wrong notes.
+  useEffect(() => playback.stop, [playback.stop, draft]);
+
+  const playDraft = (): void => playback.play({ ...draft, tempo });
+  const submitForm = form.handleSubmit(({ title }) =>
+    saver.saveIdea({ ...draft, tempo }, { title }),
+  );
+
+  return (
+    <Screen
+      header={<HumReviewHeader onDiscard={onDiscard} />}
+      footer={
+        <>
+          {saver.errorMessage !== undefined && <Notice tone="error" message={saver.errorMessage} />}
+          <View style={styles.actions}>
+            <PlaybackButton
+              isPlaying={playback.isPlaying}
+              onPress={playback.isPlaying ? playback.stop : playDraft}
+              style={styles.action}
+            />
+            <Button
+              label="Save"
+              isLoading={saver.isSaving}
+              onPress={submitForm}
+              style={styles.action}
+            />
+          </View>
+        </>
+      }
+    >
+      {hum.wasInterrupted && (
+        <Notice
+          tone="status"
+          icon={CirclePause}
+          message="Listening was interrupted. Here is what you had hummed by then."
+        />
+      )}
+      <TitleField form={form} />
+      <MelodyOptions
+        editor={editor}
+        tempo={tempo}
+        suggestedTempo={draft.tempo}
+        onTempoChange={setTempo}
+      />
+      <DraftScoreCard
+        caption="Tap a note to hear or correct it"
+        score={draft}
+        showNoteNames={showNoteNames}
+        cursorNoteIndex={cursorNoteIndex}
+        onNotePress={editor.selectNote}
+      />
+      <NoteEditor editor={editor} />
+      <DiscardGuard hasUnsavedWork={!saver.isSaved} message="The melody you hummed will be lost." />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  actions: { flexDirection: 'row', gap: theme.spacing.sm },
+  action: { flex: 1, paddingHorizontal: theme.spacing.sm },
+}));
