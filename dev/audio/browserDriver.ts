@@ -39,7 +39,7 @@ export function createBrowserDriver(): AudioDriver {
     getOutputTimeSec: () => context?.currentTime ?? 0,
     scheduleSound: (sound) => player?.scheduleSound(sound),
 
-    async start(mode, listener) {
+    async startStream(mode, listener) {
       if (mode !== 'playback') {
         microphone = await navigator.mediaDevices.getUserMedia(MICROPHONE_CONSTRAINTS);
       }
@@ -51,7 +51,7 @@ export function createBrowserDriver(): AudioDriver {
       player = createSoundPlayer(context);
     },
 
-    async stop() {
+    async stopStream() {
       if (microphone) {
         stopTracks(microphone);
       }
@@ -76,7 +76,7 @@ async function requestPermission(): Promise<MicrophonePermission> {
     }
     return 'granted';
   } catch (error) {
-    // Any other error recurs in `start`, which reports the microphone as busy.
+    // Any other error recurs in `startStream`, which reports the microphone as busy.
     return error instanceof DOMException && error.name === 'NotAllowedError' ? 'denied' : 'granted';
   }
 }

@@ -94,7 +94,7 @@ export function createSimulatedDriver(
     hasPermission: async () => hardware.permission === 'granted',
     requestPermission: async () => hardware.permission,
 
-    async start(mode, listener) {
+    async startStream(mode, listener) {
       activeStream = { mode, listener };
       if (mode === 'playback') {
         return;
@@ -105,7 +105,7 @@ export function createSimulatedDriver(
       startCapture(listener);
     },
 
-    async stop() {
+    async stopStream() {
       clearInterval(intervalId);
       activeStream = null;
       inputs = inputs.filter(({ startIndex }) => startIndex <= getSampleIndex());

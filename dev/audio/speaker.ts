@@ -20,7 +20,7 @@ export function createSpeaker(): Speaker {
       }
     },
     stopSounds() {
-      player?.dispose();
+      player?.cancelSounds();
       player = null;
     },
   };

@@ -19,9 +19,9 @@ export function createSynthesizedAudioService(
   );
   const service = createAudioService({
     ...driver,
-    stop() {
+    stopStream() {
       speaker.stopSounds();
-      return driver.stop();
+      return driver.stopStream();
     },
   });
 

@@ -7,8 +7,6 @@ import { Screen } from '@/components/ui/Screen';
 
 /** Below this window height the controls shrink, to leave room for the music. */
 const COMPACT_HEIGHT = 740;
-/** A phone on its side. A tablet is tall enough to keep the music at full width. */
-const SIDE_PANEL_HEIGHT = 500;
 
 interface PracticeLayoutProps {
   header: ReactNode;
@@ -30,7 +28,7 @@ export function PracticeLayout({
   transport,
 }: PracticeLayoutProps): ReactElement {
   const { width, height } = useWindowDimensions();
-  const hasSidePanel = width > height && height < SIDE_PANEL_HEIGHT;
+  const hasSidePanel = width > height;
 
   // Both arrangements share one tree, so that rotating the phone keeps the scroll position.
   return (
@@ -71,6 +69,7 @@ const styles = StyleSheet.create((theme) => ({
   sidePanel: {
     width: '36%',
     minWidth: 260,
+    maxWidth: 380,
     justifyContent: 'space-between',
     gap: theme.spacing.sm,
   },

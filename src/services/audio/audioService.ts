@@ -76,11 +76,14 @@ async function runStream(
   });
 
   try {
-    await driver.start(options.mode, { onBuffer: processor.pushBuffer, onFailure: options.onStop });
-    processor.start();
+    await driver.startStream(options.mode, {
+      onBuffer: processor.pushBuffer,
+      onFailure: options.onStop,
+    });
+    processor.startProcessing();
     await abortEvent;
   } finally {
     appStateSubscription.remove();
-    await driver.stop();
+    await driver.stopStream();
   }
 }

@@ -51,7 +51,7 @@ function createDeviceDriver(): AudioDriver {
   let subscriptions: { remove(): void }[] = [];
   let activeMode: StreamMode = 'playback';
 
-  async function start(mode: StreamMode, listener: DriverListener): Promise<void> {
+  async function startStream(mode: StreamMode, listener: DriverListener): Promise<void> {
     activeMode = mode;
     AudioManager.setAudioSessionOptions(SESSION_OPTIONS[mode]);
     subscriptions = subscribeToSystemEvents(listener);
@@ -69,7 +69,7 @@ function createDeviceDriver(): AudioDriver {
     player = createSoundPlayer(sharedContext);
   }
 
-  async function stop(): Promise<void> {
+  async function stopStream(): Promise<void> {
     subscriptions.forEach((subscription) => subscription.remove());
     subscriptions = [];
     try {
@@ -87,7 +87,7 @@ function createDeviceDriver(): AudioDriver {
     if (activeMode === 'playback' && AppState.currentState === 'active') {
       await player?.fadeOut();
     }
-    player?.dispose();
+    player?.cancelSounds();
     player = null;
   }
 
@@ -103,8 +103,8 @@ function createDeviceDriver(): AudioDriver {
   return {
     hasPermission,
     requestPermission,
-    start,
-    stop,
+    startStream,
+    stopStream,
     getOutputTimeSec: () => sharedContext?.currentTime ?? 0,
     scheduleSound: (sound) => player?.scheduleSound(sound),
   };

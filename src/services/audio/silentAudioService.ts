@@ -6,8 +6,8 @@ export function createSilentAudioService(): AudioService {
   return createAudioService({
     hasPermission: async () => false,
     requestPermission: async () => 'denied',
-    start: async () => undefined,
-    stop: async () => undefined,
+    startStream: async () => undefined,
+    stopStream: async () => undefined,
     getOutputTimeSec: () => performance.now() / 1000,
     scheduleSound: () => undefined,
   });

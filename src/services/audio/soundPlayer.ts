@@ -46,7 +46,7 @@ export interface SoundPlayer {
   /** Resolves once the output has faded to silence. */
   fadeOut(): Promise<void>;
   /** Cancels every sound. The player cannot be used afterwards. */
-  dispose(): void;
+  cancelSounds(): void;
 }
 
 /** Plays sounds from buffer sources, which start on the exact sample; oscillators do not. */
@@ -109,10 +109,10 @@ export function createSoundPlayer(context: WebAudioContext): SoundPlayer {
     return new Promise((resolve) => setTimeout(resolve, 1000 * FADE_OUT_SEC));
   }
 
-  function dispose(): void {
+  function cancelSounds(): void {
     voices.forEach(({ source }) => source.stop(0));
     output.disconnect();
   }
 
-  return { scheduleSound, fadeOut, dispose };
+  return { scheduleSound, fadeOut, cancelSounds };
 }

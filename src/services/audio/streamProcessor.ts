@@ -14,7 +14,7 @@ const STALL_TIMEOUT_MS = 500;
 
 export interface StreamProcessor {
   /** Call once the driver has started. Earlier buffers are discarded. */
-  start(): void;
+  startProcessing(): void;
   pushBuffer: DriverListener['onBuffer'];
 }
 
@@ -103,7 +103,7 @@ export function createStreamProcessor(
     }
   }
 
-  function start(): void {
+  function startProcessing(): void {
     if (signal.aborted) {
       return;
     }
@@ -116,5 +116,5 @@ export function createStreamProcessor(
     }
   }
 
-  return { start, pushBuffer };
+  return { startProcessing, pushBuffer };
 }

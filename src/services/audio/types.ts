@@ -56,12 +56,12 @@ export interface DriverListener {
   onFailure(reason: StreamStopReason): void;
 }
 
-/** The platform calls behind an `AudioService`. Calls to `start` and `stop` never overlap. */
+/** The platform calls behind an `AudioService`. Starts and stops never overlap. */
 export interface AudioDriver extends Pick<AudioService, 'hasPermission' | 'requestPermission'> {
-  /** Rejects when the hardware is unavailable. `stop` follows in either case. */
-  start(mode: StreamMode, listener: DriverListener): Promise<void>;
-  /** Cancels scheduled sounds and releases everything that `start` acquired. */
-  stop(): Promise<void>;
+  /** Rejects when the hardware is unavailable. `stopStream` follows in either case. */
+  startStream(mode: StreamMode, listener: DriverListener): Promise<void>;
+  /** Cancels scheduled sounds and releases everything that `startStream` acquired. */
+  stopStream(): Promise<void>;
   /** The output clock, which shares no origin with the input's sample count. */
   getOutputTimeSec(): number;
   /** `sound.startTimeSec` is on the output clock. */

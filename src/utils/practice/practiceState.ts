@@ -101,15 +101,15 @@ export function reducePracticeState(state: PracticeState, action: PracticeAction
     case 'barSelected':
       return selectBar(state, action.barNumber);
     case 'loopChanged':
-      return restart({
+      return restartRange({
         ...state,
         loopRange: action.loopRange && clampBarRange(action.loopRange, state.bars),
       });
     case 'restarted':
-      return restart(state);
+      return restartRange(state);
     case 'playingStarted':
       return {
-        ...(state.isFinished ? restart(state) : state),
+        ...(state.isFinished ? restartRange(state) : state),
         activity: state.mode,
         problem: null,
       };
@@ -136,7 +136,7 @@ function closeAttempt(state: PracticeState, startBar: number): PracticeState {
   return { ...state, problem, attempt: null, isFinished: false, originBar: startBar, startBar };
 }
 
-function restart(state: PracticeState): PracticeState {
+function restartRange(state: PracticeState): PracticeState {
   return closeAttempt(state, getActiveRange(state).fromBar);
 }
 
