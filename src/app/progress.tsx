@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { HistoryList } from '@/components/progress/HistoryList';
 import { ProgressOverview } from '@/components/progress/ProgressOverview';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { LoadingState, StateMessage } from '@/components/ui/StateMessage';

@@ -8,7 +8,7 @@ import { getDrillId } from '@/utils/progress/generateDrill';
 import { formatLocalDate } from '@/utils/time/localDate';
 
 import { simulateSessions } from '../../dev/history/simulateSessions';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
 import { createTestSession } from '../support/sessions';
 import { createFirstPositionScore } from '../support/simulatedPlayers';
 
