@@ -50,6 +50,7 @@ export type PitchedFrame = NoteFrame & { cents: number };
 /** Everything that the measurement of one note reads. Pitches are cents from its target. */
 export interface NoteContext {
   note: ExpectedNote;
+  next?: ExpectedNote;
   frames: NoteFrame[];
   onsets: Onset[];
   /** The earliest time at which this note can have started. */
@@ -57,8 +58,6 @@ export interface NoteContext {
   /** Null without such a note, or when it is an octave or more away. */
   previousCents: number | null;
   nextCents: number | null;
-  /** Infinity for the last note. */
-  nextStartSec: number;
 }
 
 export function createNoteContext(
@@ -82,6 +81,7 @@ export function createNoteContext(
   const frames = sliceByTime(history.frames, searchStartSec - MIN_ONSET_INTERVAL_SEC, searchEndSec);
   return {
     note,
+    next,
     frames: frames.map(({ timeSec, levelDbfs, purity, hz }) => {
       const cents = convertToCents(hz);
       return {
@@ -97,7 +97,6 @@ export function createNoteContext(
     searchStartSec,
     previousCents: convertToCents(previous?.hz),
     nextCents: convertToCents(next?.targetHz),
-    nextStartSec: next?.startSec ?? Infinity,
   };
 }
 

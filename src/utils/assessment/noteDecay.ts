@@ -3,7 +3,7 @@ import { type NoteContext, sliceByTime } from './noteContext';
 import type { NoteSegment } from './noteSegment';
 
 /** The previous note may be released this long into the time of a note that was left out. */
-const MAX_RELEASE_DELAY_SEC = 0.2;
+const MAX_RELEASE_DELAY_SEC = 0.16;
 /** A bowed tone loses less than this over one frame's duration; a free string or a room loses more. */
 const MAX_STEADY_DECAY_DB = 0.7;
 /** A steady sound this far below the previous note is its echo on the noise floor. */
@@ -22,10 +22,13 @@ export function isDecayOfEarlierNote({ note, frames }: NoteContext, segment: Not
     (frame) => frame.levelDbfs,
   );
   const minLevelDbfs = Math.max(...earlierLevelsDbfs) - MAX_LEVEL_DROP_DB;
-  const releaseSec = Math.min(note.startSec, onset?.timeSec ?? Infinity) + MAX_RELEASE_DELAY_SEC;
-  // A short note ends before that, so its last frame decides.
+  // A weak onset may be that release. A short note is tested at its last frame at the latest.
+  const releaseSec = onset?.timeSec ?? note.startSec + MAX_RELEASE_DELAY_SEC;
   const lastFrameSec = segment.frames[segment.frames.length - 1].timeSec;
-  const firstTestSec = Math.min(releaseSec + FRAME_DURATION_SEC / 2, lastFrameSec);
+  const firstTestSec = Math.min(
+    Math.max(releaseSec, note.startSec) + FRAME_DURATION_SEC,
+    lastFrameSec,
+  );
 
   return !sliceByTime(toneFrames, firstTestSec, Infinity).some(({ timeSec, levelDbfs }) => {
     const [earlierFrame] = sliceByTime(frames, timeSec - FRAME_DURATION_SEC, Infinity);

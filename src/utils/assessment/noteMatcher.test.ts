@@ -1,4 +1,5 @@
 import {
+  applyDecay,
   generateToneAt,
   getNoteHz,
   listVerdicts,
@@ -45,13 +46,27 @@ test('an out-of-tune note matches with its verdict', () => {
   ]);
 });
 
-test('one long bow matches only the first of several repeated notes', () => {
-  const samples = generateToneAt(0, { hz: getNoteHz('D3'), durationSec: 3 });
-  expect(listVerdicts(matchSignal('D3 D3 D3', samples))).toBe('inTune');
-});
+describe('repeated notes', () => {
+  const generateOpenD = (durationSec) => generateToneAt(0, { hz: getNoteHz('D3'), durationSec });
 
-test('each new bow stroke matches one repeated note', () => {
-  expect(listVerdicts(matchSignal('D3 D3 D3', synthesizeMelody('D3 D3')))).toBe('inTune inTune');
+  test('one bow stroke matches only the first', () => {
+    expect(listVerdicts(matchSignal('D3 D3', generateOpenD(1.4)))).toBe('inTune');
+  });
+
+  test.each([16_000, 44_100])('each new bow stroke matches one, at %i Hz', (sampleRateHz) => {
+    const samples = synthesizeMelody('D3 D3 D3', { tempo: 66, sampleRateHz });
+    expect(listVerdicts(matchSignal('D3:4 D3:4 D3:4 D3:4', samples, { sampleRateHz }))).toBe(
+      'inTune inTune inTune',
+    );
+  });
+
+  test('an inaudible bow change does not stall', () => {
+    expect(matchSignal('D3 D3', generateOpenD(2)).isComplete).toBe(true);
+  });
+
+  test('a string left ringing does not match the second', () => {
+    expect(listVerdicts(matchSignal('D3 D3', applyDecay(generateOpenD(3), 1, 15)))).toBe('inTune');
+  });
 });
 
 test('a harmony chart matches the root in any octave', () => {

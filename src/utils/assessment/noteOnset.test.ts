@@ -32,6 +32,11 @@ test.each([
   expect(noteResults[1].verdict).toBe(verdict);
 });
 
+test.each(['C2', 'D3', 'G4'])('five repetitions of %s a second are each on time', (name) => {
+  const assessment = assessMelody(`${name} ${name} ${name} F3`, { tempo: 300 });
+  expect(listVerdicts(assessment)).toBe('inTune inTune inTune inTune');
+});
+
 test('a slurred pitch change is an onset', () => {
   const hz = (timeSec) => getNoteHz(timeSec < 1.15 ? 'E3' : 'F3');
   const { noteResults } = assessSignal('E3 F3', generateToneAt(0, { hz, durationSec: 2 }));

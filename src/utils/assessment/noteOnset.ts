@@ -1,5 +1,11 @@
 import { computeMedian, computeQuantile } from '../math/statistics';
-import { isPitched, type NoteContext, type NoteFrame, sliceByTime } from './noteContext';
+import {
+  type ExpectedNote,
+  isPitched,
+  type NoteContext,
+  type NoteFrame,
+  sliceByTime,
+} from './noteContext';
 import { findOnsetCues, type OnsetCue, type OnsetCues } from './onsetCues';
 import { isSameNote } from './targetPitch';
 
@@ -23,10 +29,12 @@ const LEGATO_CUE_QUANTILE = 0.25;
 
 /** The new bow stroke of a repeated note is searched for this far on each side of its beat. */
 const BOW_CHANGE_RADIUS_SEC = 0.25;
+/** A bow change further into a short note than this is the next note's. */
+const MAX_BOW_CHANGE_DELAY_FRACTION = 0.65;
 /** Two cues this close confirm each other. */
 const CUE_AGREEMENT_SEC = 0.06;
 /** A held note's spectrum rarely changes this much, so such a change needs no second cue. */
-const MIN_UNCONFIRMED_CHANGE_DB = 1.4;
+export const MIN_UNCONFIRMED_FLUX_DB = 1.4;
 
 export interface NoteOnset {
   timeSec: number;
@@ -92,13 +100,14 @@ export function findPitchChangeOnset(context: NoteContext, toneStartSec: number)
 /** Finds a new bow stroke on an unchanged pitch; null when it cannot be told from a held note. */
 export function findBowChange(
   context: NoteContext,
-  expectedSec: number,
+  note: ExpectedNote,
   earliestSec: number,
 ): NoteOnset | null {
+  const maxDelaySec = MAX_BOW_CHANGE_DELAY_FRACTION * (note.endSec - note.startSec);
   const cues = findOnsetCues(context, {
-    startSec: Math.max(earliestSec, expectedSec - BOW_CHANGE_RADIUS_SEC),
-    endSec: expectedSec + BOW_CHANGE_RADIUS_SEC,
-    expectedSec,
+    startSec: Math.max(earliestSec, note.startSec - BOW_CHANGE_RADIUS_SEC),
+    endSec: note.startSec + Math.min(maxDelaySec, BOW_CHANGE_RADIUS_SEC),
+    expectedSec: note.startSec,
   });
   const decisiveAttack = findDecisiveAttack(cues);
   if (decisiveAttack) {
@@ -131,7 +140,7 @@ function listConfirmedTimesSec({ attack, change, dip, overlap }: OnsetCues): num
   if (agreeingTimesSec.length > 1) {
     return agreeingTimesSec;
   }
-  return change && change.strengthDb >= MIN_UNCONFIRMED_CHANGE_DB ? [change.timeSec] : [];
+  return change && change.strengthDb >= MIN_UNCONFIRMED_FLUX_DB ? [change.timeSec] : [];
 }
 
 function listTimesSec(cues: readonly ({ timeSec: number } | null)[]): number[] {

@@ -90,19 +90,19 @@ function findOnsetInSoundingTone(context: NoteContext, playedCents: number): Not
   const earlyOnset = isPitchChange(previousCents, playedCents)
     ? { timeSec: searchStartSec, hasNewSound: false }
     : null;
-  return findBowChange(context, note.startSec, searchStartSec) ?? earlyOnset;
+  return findBowChange(context, note, searchStartSec) ?? earlyOnset;
 }
 
 /** A late note keeps its length, unless the next note repeats its pitch and so has to end it. */
 function findEndSec(context: NoteContext, playedCents: number, startSec: number): number {
-  const { note, nextCents, nextStartSec } = context;
+  const { note, next, nextCents } = context;
   const endSec = note.endSec + Math.max(0, startSec - note.startSec);
-  if (isPitchChange(nextCents, playedCents)) {
+  if (!next || isPitchChange(nextCents, playedCents)) {
     return endSec;
   }
-  const nextOnset = findBowChange(context, nextStartSec, startSec + MIN_ONSET_INTERVAL_SEC);
-  const mayBeNextNote = !nextOnset?.hasNewSound && startSec > (note.startSec + nextStartSec) / 2;
-  const lastFrameSec = (nextOnset?.timeSec ?? nextStartSec) - FRAME_DURATION_SEC / 2;
+  const nextOnset = findBowChange(context, next, startSec + MIN_ONSET_INTERVAL_SEC);
+  const mayBeNextNote = !nextOnset?.hasNewSound && startSec > (note.startSec + next.startSec) / 2;
+  const lastFrameSec = (nextOnset?.timeSec ?? next.startSec) - FRAME_DURATION_SEC / 2;
   return mayBeNextNote ? startSec : Math.min(endSec, lastFrameSec);
 }
 
