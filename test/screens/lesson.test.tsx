@@ -142,29 +142,40 @@ describe('a question', () => {
 });
 
 describe('the exercise page', () => {
-  async function renderExercisePage(attemptCount) {
-    const app = await renderApp('/lesson/first-notes', {
+  function renderAttemptedLesson(attemptCount) {
+    return renderApp('/lesson/first-notes', {
       seedStorage: ({ lessonProgress }) =>
         lessonProgress.save([createTestProgress('first-notes', { attemptCount })]),
     });
-    await pressButton('To exercise');
-    return app;
   }
 
-  test('opens the exercise in Practice', async () => {
-    const app = await renderExercisePage(0);
+  test('is where an attempted lesson reopens, and leads to Practice', async () => {
+    const app = await renderAttemptedLesson(1);
     await pressButton('Start exercise');
     expect(app.getPathname()).toBe('/practice/first-steps');
   });
 
   test('does not offer "Move on for now" after one attempt', async () => {
-    await renderExercisePage(1);
+    await renderAttemptedLesson(1);
     expect(screen.queryByText('Move on for now')).toBeNull();
   });
 
   test('opens the next lesson with "Move on for now" after two attempts', async () => {
-    await renderExercisePage(2);
+    await renderAttemptedLesson(2);
     await pressButton('Move on for now');
     expect(screen.getByText('The two low strings')).toBeOnTheScreen();
+  });
+
+  test('offers "Move on for now" after a silent read-through', async () => {
+    const app = await renderApp('/practice/first-steps?tempo=160', {
+      services: { audio: createFakeAudio({ isBusy: true }) },
+    });
+    await pressButton('Play');
+    await pressButton('Read silently');
+    await pressButton('Play');
+    await advanceTime(16_000);
+
+    await app.relaunch('/lesson/first-notes');
+    expect(screen.getByText('Move on for now')).toBeOnTheScreen();
   });
 });

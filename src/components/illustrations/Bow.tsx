@@ -36,7 +36,7 @@ export function Bow({ hairLength }: { hairLength: number }): ReactElement {
       {/* Frog, pearl eye and ferrule. */}
       <Shape
         d="M-5-2.05H-.2V-1.7C-1.9-1.9-2-.6-.9-.55V.3H-5Z"
-        fill="ebony"
+        fill="ebonyLight"
         stroke="steel"
         strokeWidth={0.07}
       />

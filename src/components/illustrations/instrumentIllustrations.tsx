@@ -70,7 +70,11 @@ export function EndpinIllustration(): ReactElement {
         <CelloFront endpinLengthCm={34} />
       </G>
       <Shape d="M287 112.9L297 115L287 117.1Z" fill="steel" />
-      <Shape d="M296 101Q296 98 299 98H305V132H299Q296 132 296 129Z" fill="ebonyLight" />
+      <Shape
+        d="M296 101Q296 98 299 98H305V132H299Q296 132 296 129Z"
+        fill="ebonyLight"
+        stroke="steel"
+      />
       <Shape d="M147 137v10M147 142H294M294 137v10" stroke="accent" strokeWidth={1.5} />
       <Label text="About a forearm" position={[220, 163]} anchor="middle" color="accent" />
       <Callout text="Screw" position={[160, 60]} lineStart={[166, 66]} target={[141, 96]} />

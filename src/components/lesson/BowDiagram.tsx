@@ -103,7 +103,6 @@ const styles = StyleSheet.create((theme) => ({
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: theme.colors.border,
-    backgroundColor: theme.colors.illustrationSurface,
   },
   directions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
   direction: {

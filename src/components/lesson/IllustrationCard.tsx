@@ -42,6 +42,6 @@ export function IllustrationCard({ name }: { name: IllustrationName }): ReactEle
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  card: { padding: 0, backgroundColor: theme.colors.illustrationSurface, overflow: 'hidden' },
-}));
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+});

@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { useCourse } from '@/hooks/useCourse';
 import { useUpdateLessonProgress } from '@/hooks/useUpdateLessonProgress';
 import { useWakeLock } from '@/hooks/useWakeLock';
-import { startLesson } from '@/utils/course/lessonProgress';
+import { hasUnfinishedExercise, startLesson } from '@/utils/course/lessonProgress';
 import type { Lesson, LessonStep } from '@/utils/course/types';
 
 import { ExamplePage } from './ExamplePage';
@@ -14,7 +15,9 @@ import { StepPage } from './StepPage';
 /** Shows one page at a time: the steps, then the exercise. Leaving a page stops its audio. */
 export function LessonPager({ lesson }: { lesson: Lesson }): ReactElement {
   const updateLessonProgress = useUpdateLessonProgress();
-  const [pageIndex, setPageIndex] = useState(0);
+  const progress = useCourse().progressByLessonId[lesson.id];
+  const initialPageIndex = hasUnfinishedExercise(progress) ? lesson.steps.length : 0;
+  const [pageIndex, setPageIndex] = useState(initialPageIndex);
   useWakeLock(true);
 
   useEffect(() => {

@@ -75,6 +75,13 @@ export function isCompletedOrDeferred(progress: LessonProgress | undefined): boo
   return progress !== undefined && (progress.status === 'completed' || progress.isDeferred);
 }
 
+/** True when the player has been through the exercise without completing the lesson. */
+export function hasUnfinishedExercise(progress: LessonProgress | undefined): boolean {
+  return (
+    progress?.status === 'inProgress' && (progress.attemptCount > 0 || progress.hasReadThrough)
+  );
+}
+
 export function isStarted(progress: LessonProgress | undefined): progress is LessonProgress {
   return progress !== undefined && progress.status !== 'notStarted';
 }

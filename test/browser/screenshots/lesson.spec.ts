@@ -54,7 +54,7 @@ test('lesson: exercise after two attempts', async ({ page }) => {
         createTestProgress('third-finger', { bestScore: 0.72, attemptCount: 2 }),
       ]),
   });
-  await clickButton(page, 'To exercise');
+  await expect(page.getByText('Move on for now')).toBeVisible();
   await captureScreen(page, 'lesson-exercise');
 });
 

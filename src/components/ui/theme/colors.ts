@@ -44,8 +44,6 @@ export const lightColors = {
   background: '#FAF6EF',
   surface: '#FFFFFF',
   surfaceMuted: '#F1E9DD',
-  /** Light enough in both schemes for ebony to show against it. */
-  illustrationSurface: '#FFFFFF',
   border: '#E4DACB',
   text: '#231A15',
   textSecondary: '#6B5E54',
@@ -66,7 +64,6 @@ export const darkColors: typeof lightColors = {
   background: '#15100D',
   surface: '#211A16',
   surfaceMuted: '#2C231E',
-  illustrationSurface: '#3A2F28',
   border: '#3A2F28',
   text: '#F6EEE3',
   textSecondary: '#B3A496',
