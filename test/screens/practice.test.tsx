@@ -244,6 +244,17 @@ describe('without the microphone', () => {
     expect([app.audio.sounds, await listSessions(app)]).toEqual([[], []]);
   });
 
+  test('reading an exercise through offers to move on from its lesson', async () => {
+    const services = { audio: createFakeAudio({ permission: 'denied' }) };
+    await renderApp('/practice/first-steps?tempo=160', { services });
+    await pressButton('Read silently');
+
+    await pressButton('Play');
+    await advanceTime(15_000);
+
+    expect(screen.getByRole('button', { name: 'Move on for now' })).toBeOnTheScreen();
+  });
+
   test('silent reading uses no audio hardware, so it works during a call', async () => {
     const { audio } = await renderWithHardware({ isBusy: true });
     await pressButton('Play');

@@ -2,9 +2,11 @@ import { useRouter } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { MicrophoneProblemCard } from '@/components/audio/MicrophoneProblemCard';
+import { LessonProgressCard } from '@/components/course/LessonProgressCard';
 import { usePracticeSession } from '@/hooks/usePracticeSession';
 import { usePrefs } from '@/hooks/usePrefs';
 import { useWakeLock } from '@/hooks/useWakeLock';
+import { findLessonByScoreId } from '@/services/catalog/lessonCatalog';
 import type { Score } from '@/utils/music/types';
 import type { PracticeOptions } from '@/utils/practice/practiceState';
 
@@ -55,6 +57,10 @@ export function PracticeView({ score, options }: PracticeViewProps): ReactElemen
       />
     );
 
+  // Reading has no summary, which is where a lesson otherwise offers the way on.
+  const readLesson = state.isFinished && state.mode === 'reading' && findLessonByScoreId(score.id);
+  const lessonCard = readLesson && <LessonProgressCard lesson={readLesson} />;
+
   return (
     <>
       <PracticeLayout
@@ -69,7 +75,9 @@ export function PracticeView({ score, options }: PracticeViewProps): ReactElemen
             />
           )
         }
-        helper={problemCard || (showsFingerboard && <PracticeFingerboard state={state} />)}
+        helper={
+          problemCard || lessonCard || (showsFingerboard && <PracticeFingerboard state={state} />)
+        }
         transport={
           <TransportBar
             {...controls}

@@ -1,6 +1,7 @@
 import type { AssessorOptions, AssessorUpdate } from '../assessment/assessor';
 import { computeUnambiguousCents, getTargetHz } from '../assessment/targetPitch';
 import type { NoteResult } from '../assessment/types';
+import { getSecondsPerQuarter } from '../music/bars';
 import type { PitchFrame } from '../pitch/types';
 import type { Passage } from './barRange';
 import { appendTracePoint, type PitchTrace } from './pitchTrace';
@@ -39,12 +40,21 @@ export function createInitialProgress(
 }
 
 export function getAssessorOptions(
-  { score, tuning, confidenceThreshold }: RunSettings,
+  { score, tempo, tuning, confidenceThreshold }: RunSettings,
   { notes, firstNoteIndex }: Omit<Passage, 'bars'>,
   sampleRateHz: number,
-): AssessorOptions {
+): AssessorOptions & { secondsPerQuarter: number } {
+  const secondsPerQuarter = getSecondsPerQuarter(tempo, score.beatUnit);
   const isHarmonyChart = score.kind === 'harmonyChart';
-  return { sampleRateHz, notes, firstNoteIndex, tuning, confidenceThreshold, isHarmonyChart };
+  return {
+    sampleRateHz,
+    notes,
+    firstNoteIndex,
+    secondsPerQuarter,
+    tuning,
+    confidenceThreshold,
+    isHarmonyChart,
+  };
 }
 
 /** Returns the index of the note after the first `playedCount`, or null after the last. */

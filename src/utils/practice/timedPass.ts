@@ -52,7 +52,6 @@ export function createTimedPass(settings: RunSettings, passage: Passage, timelin
     pushSamples(samples, sampleRateHz, firstSampleTimeSec) {
       assessor ??= createPracticeAssessor({
         ...getAssessorOptions(settings, passage, sampleRateHz),
-        secondsPerQuarter,
         firstBeat,
         firstBeatTimeSec,
         firstSampleTimeSec,

@@ -80,7 +80,7 @@ test('practice on the long notes of a harmony chart', async ({ page }) => {
 });
 
 test('practice without permission', async ({ page }) => {
-  await openApp(page, `${ODE_TO_JOY}?microphone=denied`);
+  await openApp(page, '/practice/first-steps?microphone=denied&tempo=120');
   await expect(page.getByText('The microphone is off')).toBeVisible();
   await captureScreen(page, 'practice-denied', [LANDSCAPE_PHONE, SMALL_PHONE, PHONE]);
 
@@ -88,6 +88,9 @@ test('practice without permission', async ({ page }) => {
   await startOnPausedClock(page, 'Play');
   await page.clock.runFor(5000);
   await captureRun(page, 'practice-reading');
+
+  await page.clock.fastForward(20_000);
+  await captureRun(page, 'practice-read-through');
 });
 
 test('practice with a busy microphone', async ({ page }) => {
