@@ -61,7 +61,10 @@ export function HintCard({ store, isListening, isTonePlaying }: HintCardProps): 
   );
   const pausedContent = isTonePlaying ? TONE_CONTENT : STARTING_CONTENT;
   const { title, detail, icon, color, isWarning } = isListening ? liveContent : pausedContent;
-  useThrottledAnnouncement(isListening ? `${title}. ${detail}` : null);
+
+  // The microphone picks up the screen reader, so announcing "unclear" would repeat for ever.
+  const isClear = useStore(store, (state) => state.tuner.reading.hint !== 'lowConfidence');
+  useThrottledAnnouncement(isClear ? `${title}. ${detail}` : null);
 
   return (
     <Card accessible style={[styles.card, isWarning && styles.warningCard]}>

@@ -9,7 +9,9 @@ const INTERVALS = [
 /** Above this, a single note has too few harmonics in the band for the test to be reliable. */
 const MAX_COMMON_HZ = 150;
 /** A real low note has far more than this fraction of its weight on harmonics 1, 5, 7, 11, … */
-const MAX_REMAINDER_FRACTION = 0.07;
+const MAX_REMAINDER_FRACTION = 0.045;
+/** Noise may hide that remainder, so it is credited with this many partials at the threshold. */
+const HIDDEN_PARTIAL_COUNT = 2;
 /** Each note must have this fraction of the weight on harmonics that the other lacks. */
 const MIN_NOTE_FRACTION = 0.1;
 
@@ -50,8 +52,7 @@ function isInterval(
     weightedThreshold += weight * partial.thresholdWeight;
   }
 
-  // Noise may hide the remainder, so it is credited with one partial at the detection threshold.
-  const hiddenWeight = weightedThreshold / totalWeight;
+  const hiddenWeight = (HIDDEN_PARTIAL_COUNT * weightedThreshold) / totalWeight;
   return (
     remainderWeight + hiddenWeight < MAX_REMAINDER_FRACTION * totalWeight &&
     Math.min(lowerWeight, upperWeight) > MIN_NOTE_FRACTION * totalWeight

@@ -4,7 +4,7 @@ import { DEFAULT_CONFIDENCE_THRESHOLD } from './thresholds';
 /** The harmonics must hold as much power as everything else in the band. */
 const REQUIRED_HARMONIC_TO_NOISE_RATIO = 1;
 /** Noise peaks that line up by chance rarely reach this summed prominence. */
-const REQUIRED_PROMINENCE_DB = 15;
+const REQUIRED_PROMINENCE_DB = 12;
 /** A runner-up closer than this, usually an octave away, makes the frame ambiguous. */
 const REQUIRED_LEAD = 0.08;
 

@@ -11,8 +11,8 @@ const MAX_MIDPOINT_DISTANCE_RATIO = 0.3;
 /** A stray partial cancels this many times its probability of hitting a midpoint by chance. */
 const STRAY_PENALTY = 1.5;
 /** One partial may be a sympathetic string, so full evidence needs more than one. */
-const MIN_HIT_COUNT = 0.6;
-const FULL_HIT_COUNT = 1.6;
+const MIN_HIT_COUNT = 0.8;
+const FULL_HIT_COUNT = 1.4;
 /** Midpoint partials with less of the total weight than this (−30 dB) count in proportion. */
 const FULL_WEIGHT_FRACTION = 0.03;
 

@@ -5,7 +5,7 @@ export interface SpectralPartial {
   weight: number;
   /** The emphasized detection threshold: a weaker partial at this frequency would go unseen. */
   thresholdWeight: number;
-  /** Height above the detection threshold. */
+  /** Height above the tallest peaks that noise makes; 0 below them. */
   prominenceDb: number;
   /** From 0 at the detection threshold to 1 where noise could not have caused it. */
   presence: number;
@@ -17,11 +17,12 @@ export interface SpectralPartial {
 const MIN_BIN = 3;
 /** The noise floor at a peak is the geometric mean of this many valleys on each side. */
 const FLOOR_VALLEY_COUNT = 10;
-/** Most peaks of Gaussian noise stay below this multiple of the floor. */
+/** The detection threshold: about the height of a typical noise peak. */
 const MIN_PEAK_TO_FLOOR_RATIO = 3.2;
 /** 50 dB below the strongest peak, where window side lobes and aliases lie. */
 const MIN_PEAK_TO_MAX_RATIO = 0.003;
-/** Noise peaks almost never rise this far above the detection threshold. */
+/** Heights above the detection threshold that noise peaks seldom, and almost never, reach. */
+const NOISE_PEAK_DB = 5;
 const FULL_PRESENCE_DB = 9;
 /** Rumble and body resonances lie below this; a note's harmonics continue far above it. */
 const EMPHASIS_CORNER_HZ = 500;
@@ -62,13 +63,13 @@ export function findPartials(
     if (magnitude <= threshold) continue;
 
     const emphasis = computeEmphasis(bin, cornerBin);
-    const prominenceDb = 20 * Math.log10(magnitude / threshold);
+    const heightDb = 20 * Math.log10(magnitude / threshold);
     partials.push({
       hz: (bin + offsetScale * computePeakOffset(magnitudes, bin)) * binHz,
       weight: emphasis * (magnitude - threshold),
       thresholdWeight: emphasis * threshold,
-      prominenceDb,
-      presence: Math.min(1, prominenceDb / FULL_PRESENCE_DB),
+      prominenceDb: Math.max(0, heightDb - NOISE_PEAK_DB),
+      presence: Math.min(1, heightDb / FULL_PRESENCE_DB),
       powerFraction: sumEmphasizedPower(magnitudes, bin - 1, bin + 1, cornerBin) / bandPower,
     });
   }
