@@ -1,11 +1,10 @@
 import { computeMatch } from './harmonicFit';
 import type { SpectralPartial } from './partials';
 
-/** The frequency ratios of a fifth and a fourth. */
-const INTERVALS = [
-  { lower: 2, upper: 3 },
-  { lower: 3, upper: 4 },
-];
+/** Frequency ratios. */
+const FIFTH = { lower: 2, upper: 3 };
+const FOURTH = { lower: 3, upper: 4 };
+
 /** Above this, a single note has too few harmonics in the band for the test to be reliable. */
 const MAX_COMMON_HZ = 150;
 /** A real low note has far more than this fraction of its weight on harmonics 1, 5, 7, 11, … */
@@ -15,23 +14,50 @@ const HIDDEN_PARTIAL_COUNT = 2;
 /** Each note must have this fraction of the weight on harmonics that the other lacks. */
 const MIN_NOTE_FRACTION = 0.1;
 
+/** Just above the 73 Hz that the open D and A strings share. */
+const MAX_SUSPECTED_HZ = 80;
+const MAX_SUSPECTED_REMAINDER_FRACTION = 0.08;
+
+/** How the weight on a harmonic series divides between two notes, in fractions of the total. */
+interface IntervalSplit {
+  /** On the harmonics that only the weaker of the two notes has. */
+  weakerNoteFraction: number;
+  /** On the harmonics that neither note has. */
+  remainderFraction: number;
+  /** The weight of one partial at the detection threshold. */
+  thresholdFraction: number;
+}
+
 /**
  * Tells whether `candidateHz` is only the period that two notes share. G2 with D3 repeats at 49 Hz,
  * but has partials at multiples of 2 and 3 of it alone.
  */
 export function isCommonPeriod(candidateHz: number, partials: readonly SpectralPartial[]): boolean {
-  return (
-    candidateHz < MAX_COMMON_HZ &&
-    INTERVALS.some(({ lower, upper }) => isInterval(candidateHz, partials, lower, upper))
-  );
+  if (candidateHz > MAX_COMMON_HZ) return false;
+  return [FIFTH, FOURTH].some((interval) => {
+    const split = splitWeight(candidateHz, partials, interval);
+    const maxRemainder = split.remainderFraction + HIDDEN_PARTIAL_COUNT * split.thresholdFraction;
+    return maxRemainder < MAX_REMAINDER_FRACTION && split.weakerNoteFraction > MIN_NOTE_FRACTION;
+  });
 }
 
-function isInterval(
+/**
+ * In noise a fifth can escape `isCommonPeriod`, which must not discard a real note. Returns the
+ * fraction of the series that would then belong to the weaker string, or 0 for a single note.
+ */
+export function measureSuspectedFifth(hz: number, partials: readonly SpectralPartial[]): number {
+  if (hz > MAX_SUSPECTED_HZ) return 0;
+  const { remainderFraction, weakerNoteFraction } = splitWeight(hz, partials, FIFTH);
+  const isSuspected =
+    remainderFraction < MAX_SUSPECTED_REMAINDER_FRACTION && weakerNoteFraction > MIN_NOTE_FRACTION;
+  return isSuspected ? weakerNoteFraction : 0;
+}
+
+function splitWeight(
   candidateHz: number,
   partials: readonly SpectralPartial[],
-  lower: number,
-  upper: number,
-): boolean {
+  { lower, upper }: typeof FIFTH,
+): IntervalSplit {
   let totalWeight = 0;
   let lowerWeight = 0;
   let upperWeight = 0;
@@ -52,9 +78,9 @@ function isInterval(
     weightedThreshold += weight * partial.thresholdWeight;
   }
 
-  const hiddenWeight = (HIDDEN_PARTIAL_COUNT * weightedThreshold) / totalWeight;
-  return (
-    remainderWeight + hiddenWeight < MAX_REMAINDER_FRACTION * totalWeight &&
-    Math.min(lowerWeight, upperWeight) > MIN_NOTE_FRACTION * totalWeight
-  );
+  return {
+    weakerNoteFraction: Math.min(lowerWeight, upperWeight) / totalWeight,
+    remainderFraction: remainderWeight / totalWeight,
+    thresholdFraction: weightedThreshold / totalWeight ** 2,
+  };
 }

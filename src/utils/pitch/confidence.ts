@@ -13,7 +13,6 @@ const REQUIRED_LEAD = 0.08;
  * Exactly the required evidence gives the default threshold, 0.8; twice as much gives 0.96.
  */
 export function computeConfidence(ranking: readonly RankedFit[]): number {
-  if (ranking.length === 0) return 0;
   const { powerFraction, prominenceDb } = ranking[0].fit;
   const harmonicToNoiseRatio = powerFraction / Math.max(1 - powerFraction, Number.EPSILON);
   const lead = ranking.length > 1 ? ranking[1].deficit : Infinity;

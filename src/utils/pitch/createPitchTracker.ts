@@ -1,15 +1,9 @@
-import { isCommonPeriod } from './commonPeriod';
-import { computeConfidence } from './confidence';
-import { createDecimator, CUTOFF_RATIO } from './decimator';
-import { fitHarmonics } from './harmonicFit';
+import { createDecimator } from './decimator';
 import { measureLevelDbfs } from './level';
-import { findPartials } from './partials';
-import { type RankedFit, rankFits } from './ranking';
+import { createPitchEstimator } from './pitchEstimator';
 import { createSlidingWindow } from './slidingWindow';
-import { createSpectrumAnalyzer } from './spectrum';
 import { DEFAULT_CONFIDENCE_THRESHOLD, MIN_LEVEL_DBFS } from './thresholds';
 import type { PitchFrame, PitchTracker, PitchTrackerOptions } from './types';
-import { createCandidateFinder } from './yin';
 
 const HOPS_PER_FRAME = 4;
 /** 4096 samples at 44.1 kHz. */
@@ -17,10 +11,8 @@ export const FRAME_DURATION_SEC = 4096 / 44_100;
 /** Nominal time between frames; rounding to whole samples changes it by under 1%. */
 export const FRAME_HOP_SEC = FRAME_DURATION_SEC / HOPS_PER_FRAME;
 
-/** A frame at this rate fills the FFT and keeps the harmonics up to 2.3 kHz. */
+/** A frame at this rate has 512 samples and keeps the harmonics up to 2.3 kHz. */
 const MAX_ANALYSIS_RATE_HZ = 44_100 / 8;
-const FFT_SIZE = 512;
-const MAX_BIN = Math.floor(CUTOFF_RATIO * FFT_SIZE);
 
 const MIN_SAMPLE_RATE_HZ = 4000;
 const MAX_SAMPLE_RATE_HZ = 768_000;
@@ -41,23 +33,22 @@ export function createPitchTracker({
   const windowSize = HOPS_PER_FRAME * hopSize;
   const decimator = createDecimator(factor, hopSize);
   const windows = createSlidingWindow(windowSize, hopSize);
-  const rankCandidates = createCandidateRanker(windowSize, analysisRateHz);
+  const estimatePitch = createPitchEstimator(windowSize, analysisRateHz);
   let frameIndex = 0;
 
   function analyzeWindow(window: Float32Array): PitchFrame {
     const centreIndex = frameIndex * hopSize + windowSize / 2;
     frameIndex += 1;
     const levelDbfs = measureLevelDbfs(window);
-    const ranking = rankCandidates(window);
-    const confidence = computeConfidence(ranking);
+    const { hz, confidence, purity, secondNoteFraction } = estimatePitch(window);
     const isConfident = confidence >= confidenceThreshold && levelDbfs >= MIN_LEVEL_DBFS;
-    const fit = isConfident ? ranking[0]?.fit : undefined;
     return {
       timeSec: (centreIndex * factor + decimator.delaySampleCount) / sampleRateHz,
-      hz: fit?.hz ?? null,
+      hz: isConfident ? hz : null,
       confidence,
       levelDbfs,
-      purity: fit?.purity ?? 0,
+      purity: isConfident ? purity : 0,
+      secondNoteFraction,
     };
   }
 
@@ -69,30 +60,5 @@ export function createPitchTracker({
       });
       return frames;
     },
-  };
-}
-
-/** The returned function takes consecutive windows and remembers the last ranking. */
-function createCandidateRanker(
-  windowSize: number,
-  analysisRateHz: number,
-): (window: Float32Array) => RankedFit[] {
-  const analyzeSpectrum = createSpectrumAnalyzer(windowSize, FFT_SIZE);
-  const findCandidates = createCandidateFinder();
-  const layout = {
-    binHz: analysisRateHz / FFT_SIZE,
-    maxBin: MAX_BIN,
-    paddingRatio: FFT_SIZE / windowSize,
-  };
-  let ranking: RankedFit[] = [];
-
-  return (window) => {
-    const partials = findPartials(analyzeSpectrum(window), layout);
-    const fits = findCandidates(partials)
-      .filter((candidateHz) => !isCommonPeriod(candidateHz, partials))
-      .map((candidateHz) => fitHarmonics(candidateHz, partials))
-      .filter((fit) => fit !== null);
-    ranking = rankFits(fits, ranking);
-    return ranking;
   };
 }

@@ -10,6 +10,8 @@ export interface PitchFrame {
   levelDbfs: number;
   /** Share of the tonal sound that belongs to `hz`: near 1 for a lone note, 0 when `hz` is null. */
   purity: number;
+  /** Share of the tonal sound that only a second note, such as a neighbouring string, explains. */
+  secondNoteFraction: number;
 }
 
 export interface PitchTrackerOptions {

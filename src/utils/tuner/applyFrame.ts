@@ -11,7 +11,13 @@ import {
 } from './guidance';
 import { identifyString } from './identifyString';
 import { couldBeMainsHum } from './mainsHum';
-import { getSmoothedHz, isSingleString, MAX_DROPOUT_SEC, updatePitchTrack } from './pitchTrack';
+import {
+  getSmoothedHz,
+  hasDominantString,
+  isLoneString,
+  MAX_DROPOUT_SEC,
+  updatePitchTrack,
+} from './pitchTrack';
 import type {
   MeasuredReading,
   PitchTrack,
@@ -42,7 +48,7 @@ export function applyFrame(
   const track = updatePitchTrack(previousState.track, frame);
   const state = { ...previousState, track };
   if (frame.levelDbfs < MIN_LEVEL_DBFS) return reportUnclear(state, 'tooQuiet', timeSec);
-  if (frame.hz === null || !track || !isSingleString(track))
+  if (frame.hz === null || !track || !hasDominantString(track))
     return reportUnclear(state, 'noSinglePitch', timeSec);
   if (!track.isSmooth) return reportUnclear(state, 'waiting', timeSec);
 
@@ -93,9 +99,8 @@ function measureString(
   const timers = advanceTimers(state.timers, wholeCents);
   const hint = selectHint(wholeCents, timers);
 
-  // Tightening is the one instruction that can break a string, so it needs more evidence.
-  if (hint === 'pegUp' && !track.isSteady) return reportUnclear(state, 'waiting', timeSec);
-  if (hint === 'pegUp' && couldBeMainsHum(hz)) return reportUnclear(state, 'mainsHum', timeSec);
+  const unclearCause = hint === 'pegUp' ? findReasonNotToTighten(track) : null;
+  if (unclearCause) return reportUnclear(state, unclearCause, timeSec);
 
   const reading: MeasuredReading = {
     hint,
@@ -112,6 +117,13 @@ function measureString(
     adjuster: ADJUSTERS[hint] ?? state.adjuster,
     tunedStrings: updateTunedStrings(state.tunedStrings, string, timers),
   };
+}
+
+/** Tightening is the one instruction that can break a string, so it needs more evidence. */
+function findReasonNotToTighten(track: PitchTrack): UnclearCause | null {
+  if (!track.isSteady) return 'waiting';
+  if (!isLoneString(track)) return 'noSinglePitch';
+  return couldBeMainsHum(getSmoothedHz(track)) ? 'mainsHum' : null;
 }
 
 function updateTunedStrings(

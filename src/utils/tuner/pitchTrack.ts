@@ -10,8 +10,12 @@ const MAX_STEP_CENTS = 80;
 
 /** About 0.15 s: enough to reject a stray frame while the needle still follows a peg. */
 const SMOOTHING_FRAME_COUNT = 7;
-/** One bowed string stays above 0.9 in a noisy room; two strings stay below about 0.8. */
-const MIN_PURITY = 0.85;
+/** A plucked string in a noisy room stays above this; the tones in background noise do not. */
+const MIN_PURITY = 0.78;
+/** A neighbouring string gives these fractions when it is about 8 and 16 dB softer. */
+const MAX_SECOND_NOTE_FRACTION = 0.11;
+const MAX_LONE_SECOND_NOTE_FRACTION = 0.04;
+const LONE_STRING_FRAME_COUNT = 20;
 
 /** Over `frameCount` frames, the pitch stays within `maxJitterCents` RMS of a straight line. */
 interface JitterLimit {
@@ -31,13 +35,14 @@ const MAX_FRAME_COUNT = Math.max(...STEADY_LIMITS.map((limit) => limit.frameCoun
 /** Extends `track` with `frame`, starts a new track at a jump, or returns null once the sound ends. */
 export function updatePitchTrack(
   track: PitchTrack | null,
-  { timeSec, hz, purity }: PitchFrame,
+  pitchFrame: PitchFrame,
 ): PitchTrack | null {
+  const { timeSec, hz } = pitchFrame;
   const liveTrack =
     track && timeSec - getLastFrame(track).timeSec <= MAX_DROPOUT_SEC ? track : null;
   if (hz === null) return liveTrack;
 
-  const frame = { timeSec, hz, purity };
+  const frame = { ...pitchFrame, hz };
   if (!liveTrack || Math.abs(computeCents(hz, getLastFrame(liveTrack).hz)) > MAX_STEP_CENTS) {
     return { frames: [frame], isSmooth: false, isSteady: false };
   }
@@ -53,9 +58,21 @@ export function getSmoothedHz(track: PitchTrack): number {
   return computeMedian(track.frames.slice(-SMOOTHING_FRAME_COUNT).map((frame) => frame.hz));
 }
 
-export function isSingleString(track: PitchTrack): boolean {
-  const purities = track.frames.slice(-SMOOTHING_FRAME_COUNT).map((frame) => frame.purity);
-  return computeMean(purities) >= MIN_PURITY;
+/** Tells whether one string is loud enough, over noise and other strings, to be measured. */
+export function hasDominantString(track: PitchTrack): boolean {
+  const frames = track.frames.slice(-SMOOTHING_FRAME_COUNT);
+  return (
+    computeMean(frames.map((frame) => frame.purity)) >= MIN_PURITY &&
+    computeMean(frames.map((frame) => frame.secondNoteFraction)) <= MAX_SECOND_NOTE_FRACTION
+  );
+}
+
+/** Stricter than `hasDominantString`: no second string has sounded lately, even a soft one. */
+export function isLoneString(track: PitchTrack): boolean {
+  const frames = track.frames.slice(-LONE_STRING_FRAME_COUNT);
+  return (
+    computeMean(frames.map((frame) => frame.secondNoteFraction)) <= MAX_LONE_SECOND_NOTE_FRACTION
+  );
 }
 
 function getLastFrame(track: PitchTrack): PitchTrack['frames'][number] {

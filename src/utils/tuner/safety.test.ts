@@ -189,6 +189,15 @@ describe('sounds that must not give "Turn peg up"', () => {
     );
   });
 
+  test('a flat D with the A string brushed 12 dB softer', () => {
+    const samples = mixSignals(
+      generateStroke('D', -40, 2),
+      generateSound(220, 2, { levelDbfs: -32 }),
+    );
+
+    expect(tuner.playSignals(samples)).not.toContain('pegUp');
+  });
+
   test('the harmonic of a sharp G string, which lands just below A', () => {
     const hints = tuner.playSignals(generateStroke('G', [0, 150]), generateStroke('G', 1350));
 

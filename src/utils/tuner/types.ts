@@ -26,7 +26,7 @@ export type TunerReading =
 /** A run of confident frames whose pitch moves continuously. */
 export interface PitchTrack {
   /** The latest frames, oldest first. */
-  frames: readonly { timeSec: number; hz: number; purity: number }[];
+  frames: readonly (PitchFrame & { hz: number })[];
   /** Has moved smoothly for long enough to be a note, unlike most of speech. Stays set. */
   isSmooth: boolean;
   /** Has been as steady as an open string, unlike a voice. Stays set. */
