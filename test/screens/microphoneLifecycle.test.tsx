@@ -16,7 +16,9 @@ jest.mock('expo-keep-awake', () => ({
 const AUDIO_CONTROLS = [
   { path: '/tuner', label: /^Hear / },
   { path: '/practice/first-steps', label: 'Play' },
+  { path: '/hum', label: 'Start humming' },
   { path: '/tuner', label: /^Hear / },
+  { path: '/hum', label: 'Start humming' },
   { path: '/practice/first-steps', label: 'Listen' },
 ];
 const SWITCH_COUNT = 50;
