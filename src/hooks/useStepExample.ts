@@ -8,6 +8,7 @@ import {
 } from '@/utils/course/exampleListener';
 import { getAttemptFeedback, type StepFeedback } from '@/utils/course/stepFeedback';
 import type { StepExample } from '@/utils/course/types';
+import { getSecondsPerQuarter } from '@/utils/music/bars';
 import type { MicrophoneProblem } from '@/utils/practice/types';
 
 import { isMicrophoneProblem, useMicrophone } from './useMicrophone';
@@ -38,9 +39,13 @@ export function useStepExample({ score, focusNoteIndex }: StepExample): StepExam
   const { status, retry } = useMicrophone({
     isEnabled: isListening,
     createProcessor(sampleRateHz) {
-      const { confidenceThreshold } = prefs;
-      const options = { sampleRateHz, notes: score.notes, tuning: prefs, confidenceThreshold };
-      const processSamples = createExampleListener(options);
+      const processSamples = createExampleListener({
+        sampleRateHz,
+        notes: score.notes,
+        secondsPerQuarter: getSecondsPerQuarter(score.tempo, score.beatUnit),
+        tuning: prefs,
+        confidenceThreshold: prefs.confidenceThreshold,
+      });
       return (samples) => {
         const nextAttempt = processSamples(samples);
         if (nextAttempt) {

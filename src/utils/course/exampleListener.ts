@@ -1,14 +1,14 @@
-import type { AssessorOptions } from '../assessment/assessor';
-import { createNoteMatcher } from '../assessment/noteMatcher';
-import { isSameNote } from '../assessment/targetPitch';
+import { createNoteMatcher, type NoteMatcherOptions } from '../assessment/noteMatcher';
+import { getTargetHz, isSameNote } from '../assessment/targetPitch';
 import type { NoteResult } from '../assessment/types';
 import { computeMedian } from '../math/statistics';
 import { computeCents } from '../music/tuning';
 import { FRAME_HOP_SEC } from '../pitch/createPitchTracker';
 import type { PitchFrame } from '../pitch/types';
 
-/** One reading covers 0.35 s: two vibrato cycles, and slow enough to be read as text. */
-const READING_FRAME_COUNT = Math.round(0.35 / FRAME_HOP_SEC);
+/** Two vibrato cycles, and slow enough to be read as text. */
+const READING_DURATION_SEC = 0.35;
+const READING_FRAME_COUNT = Math.round(READING_DURATION_SEC / FRAME_HOP_SEC);
 /** Share of a reading's frames that must agree on one note, which excludes slides and noise. */
 const MIN_STEADY_FRACTION = 0.75;
 /** Long enough to put the phone down and take up the bow. */
@@ -36,19 +36,25 @@ export const EMPTY_ATTEMPT: ExampleAttempt = {
 export type ExampleListener = (samples: Float32Array) => ExampleAttempt | null;
 
 /** Follows a player through the example of a lesson step, at the player's own pace. */
-export function createExampleListener(options: AssessorOptions): ExampleListener {
+export function createExampleListener(options: NoteMatcherOptions): ExampleListener {
   const noteMatcher = createNoteMatcher(options);
   let attempt = EMPTY_ATTEMPT;
   let pendingFrames: PitchFrame[] = [];
-  let lastSteadyTimeSec = 0;
+  let unsteadyReadingCount = 0;
+
+  /** A match is also a reading, so that no later reading reaches back into the previous note. */
+  function applyMatch(result: NoteResult): void {
+    const targetHz = getTargetHz(options.notes[result.noteIndex], options.tuning);
+    const steadyHz = targetHz * 2 ** ((result.centsOff ?? 0) / 1200);
+    attempt = { ...attempt, noteResults: [...attempt.noteResults, result], steadyHz };
+    unsteadyReadingCount = 0;
+    pendingFrames = [];
+  }
 
   function applyReading(isComplete: boolean): void {
     const steadyHz = findSteadyHz(pendingFrames);
-    const { timeSec } = pendingFrames[pendingFrames.length - 1];
-    if (steadyHz !== null) {
-      lastSteadyTimeSec = timeSec;
-    }
-    const isUnclear = timeSec - lastSteadyTimeSec > UNCLEAR_TIMEOUT_SEC;
+    unsteadyReadingCount = steadyHz === null ? unsteadyReadingCount + 1 : 0;
+    const isUnclear = unsteadyReadingCount * READING_DURATION_SEC > UNCLEAR_TIMEOUT_SEC;
     attempt = { ...attempt, steadyHz, isUnclear, isFinished: isComplete && steadyHz === null };
     pendingFrames = [];
   }
@@ -59,10 +65,8 @@ export function createExampleListener(options: AssessorOptions): ExampleListener
     }
     const previousAttempt = attempt;
     const { frames, noteResults, isComplete } = noteMatcher.pushSamples(samples);
-    if (noteResults.length > 0) {
-      attempt = { ...attempt, noteResults: [...attempt.noteResults, ...noteResults] };
-    }
     pendingFrames.push(...frames);
+    noteResults.forEach(applyMatch);
     if (pendingFrames.length >= READING_FRAME_COUNT) {
       applyReading(isComplete);
     }

@@ -58,6 +58,13 @@ test('lesson: exercise after two attempts', async ({ page }) => {
   await captureScreen(page, 'lesson-exercise');
 });
 
+test('lesson: completed in the summary', async ({ page }) => {
+  await openApp(page, '/practice/first-steps?tempo=120&microphone=cello');
+  await clickButton(page, 'Play');
+  await expect(page.getByText('Lesson completed')).toBeVisible({ timeout: 60_000 });
+  await captureScreen(page, 'lesson-completed');
+});
+
 test('lesson: locked', async ({ page }) => {
   await openApp(page, '/lesson/third-finger');
   await expect(page.getByText('An earlier lesson comes first')).toBeVisible();
