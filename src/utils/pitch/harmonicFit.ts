@@ -1,4 +1,3 @@
-import { measureLowerOctaveEvidence } from './lowerOctave';
 import type { SpectralPartial } from './partials';
 
 /** How well the harmonic series of one candidate accounts for a frame's partials. */
@@ -25,8 +24,6 @@ const ABSENCE_PENALTY = 0.5;
 /** Offsets the chance matches that a denser series collects. */
 const PENALTY_PER_OCTAVE_DOWN = 0.02;
 const UNPENALIZED_HZ = 1000;
-/** Enough for the lower octave to win although some of its weak odd harmonics are absent. */
-const LOWER_OCTAVE_PENALTY = 0.25;
 
 /** Returns 1 when `partialHz` is exactly on the harmonic, falling to 0 and below outside the tolerance. */
 export function computeMatch(partialHz: number, harmonic: number, candidateHz: number): number {
@@ -75,11 +72,7 @@ export function fitHarmonics(
   const purity = matchedWeight / totalWeight;
   const absence = 1 - presence / sumImportance(highestHarmonic);
   const octavesDown = Math.log2(UNPENALIZED_HZ / hz);
-  const salience =
-    purity -
-    ABSENCE_PENALTY * absence -
-    PENALTY_PER_OCTAVE_DOWN * octavesDown -
-    LOWER_OCTAVE_PENALTY * measureLowerOctaveEvidence(hz, partials);
+  const salience = purity - ABSENCE_PENALTY * absence - PENALTY_PER_OCTAVE_DOWN * octavesDown;
   return { hz, purity, salience, prominenceDb, powerFraction };
 }
 

@@ -1,4 +1,5 @@
 import { clampValue } from '../math/statistics';
+import type { HarmonicFit } from './harmonicFit';
 import type { SpectralPartial } from './partials';
 
 /** Tighter than the tolerance of a harmonic, because chance matches would count as evidence. */
@@ -16,14 +17,22 @@ const FULL_HIT_COUNT = 1.4;
 /** Midpoint partials with less of the total weight than this (−30 dB) count in proportion. */
 const FULL_WEIGHT_FRACTION = 0.03;
 
+/** Enough for the lower octave to win although some of its weak odd harmonics are absent. */
+const MAX_PENALTY = 0.25;
+
+export function penalizeUpperOctave(
+  fit: HarmonicFit,
+  partials: readonly SpectralPartial[],
+): HarmonicFit {
+  const penalty = MAX_PENALTY * measureLowerOctaveEvidence(fit.hz, partials);
+  return { ...fit, salience: fit.salience - penalty };
+}
+
 /**
  * Returns the evidence, in [0, 1], that the note is an octave below `hz`. A cello's odd harmonics
  * can be 20 dB below the even ones, so partials midway between harmonics are counted, not weighed.
  */
-export function measureLowerOctaveEvidence(
-  hz: number,
-  partials: readonly SpectralPartial[],
-): number {
+function measureLowerOctaveEvidence(hz: number, partials: readonly SpectralPartial[]): number {
   let hitCount = 0;
   let hitWeight = 0;
   let totalWeight = 0;

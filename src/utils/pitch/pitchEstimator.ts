@@ -2,14 +2,18 @@ import { isCommonPeriod } from './commonPeriod';
 import { computeConfidence } from './confidence';
 import { CUTOFF_RATIO } from './decimator';
 import { fitHarmonics } from './harmonicFit';
+import { penalizeUpperOctave } from './lowerOctave';
 import { findPartials } from './partials';
 import { type RankedFit, rankFits } from './ranking';
 import { measureSecondNote } from './secondNote';
 import { createSpectrumAnalyzer } from './spectrum';
+import { MIN_CONFIDENCE_THRESHOLD } from './thresholds';
 import type { PitchFrame } from './types';
 import { createCandidateFinder } from './yin';
 
 const FFT_SIZE = 512;
+/** Covers two notes, their common period and their octaves; the rest cannot win. */
+const MAX_FIT_COUNT = 6;
 
 /** Takes consecutive windows, because it remembers how the previous one's candidates ranked. */
 export type PitchEstimator = (window: Float32Array) => Omit<PitchFrame, 'timeSec' | 'levelDbfs'>;
@@ -28,18 +32,22 @@ export function createPitchEstimator(windowSize: number, analysisRateHz: number)
   return (window) => {
     const partials = findPartials(analyzeSpectrum(window), layout);
     const fits = findCandidates(partials)
-      .filter((candidateHz) => !isCommonPeriod(candidateHz, partials))
-      .map((candidateHz) => fitHarmonics(candidateHz, partials))
-      .filter((fit) => fit !== null);
+      .flatMap((candidateHz) => fitHarmonics(candidateHz, partials) ?? [])
+      .sort((left, right) => right.salience - left.salience)
+      .slice(0, MAX_FIT_COUNT)
+      .filter((fit) => !isCommonPeriod(fit.hz, partials))
+      .map((fit) => penalizeUpperOctave(fit, partials));
     ranking = rankFits(fits, ranking);
     if (ranking.length === 0) return { hz: null, confidence: 0, purity: 0, secondNoteFraction: 0 };
 
     const { fit } = ranking[0];
+    const confidence = computeConfidence(ranking);
+    const isUsable = confidence >= MIN_CONFIDENCE_THRESHOLD;
     return {
       hz: fit.hz,
-      confidence: computeConfidence(ranking),
+      confidence,
       purity: fit.purity,
-      secondNoteFraction: measureSecondNote(fit, partials, findCandidates),
+      secondNoteFraction: isUsable ? measureSecondNote(fit, partials, findCandidates) : 0,
     };
   };
 }
