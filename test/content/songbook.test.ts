@@ -2,7 +2,7 @@ import { Chord, Note as TonalNote } from 'tonal';
 
 import { listLessons } from '@/services/catalog/lessonCatalog';
 import { listSongbookEntries, loadBundledScore } from '@/services/catalog/scoreCatalog';
-import { MIN_MEASURABLE_DURATION_SEC } from '@/utils/assessment/measureNote';
+import { MIN_RELIABLE_DURATION_SEC } from '@/utils/assessment/measureNote';
 import { getSecondsPerQuarter } from '@/utils/music/bars';
 import { validateScore } from '@/utils/music/validateScore';
 
@@ -157,7 +157,7 @@ test('every note is long enough to be measured at the practice tempo', () => {
   const hasShortNote = ({ notes, tempo, beatUnit }) =>
     notes.some(
       (note) =>
-        note.durationBeats * getSecondsPerQuarter(tempo, beatUnit) < MIN_MEASURABLE_DURATION_SEC,
+        note.durationBeats * getSecondsPerQuarter(tempo, beatUnit) < MIN_RELIABLE_DURATION_SEC,
     );
 
   expect(listIds(scores.filter(hasShortNote))).toEqual([]);

@@ -1,5 +1,5 @@
 import { computeMedian } from '../math/statistics';
-import { FRAME_HOP_SEC } from '../pitch/createPitchTracker';
+import { FRAME_DURATION_SEC, FRAME_HOP_SEC } from '../pitch/createPitchTracker';
 import { MIN_FRAME_COUNT, type NoteContext, sliceByTime } from './noteContext';
 import { isDecayOfEarlierNote } from './noteDecay';
 import { findNoteSegment, type NoteSegment } from './noteSegment';
@@ -7,7 +7,9 @@ import { computeCentreCents } from './sustainedPitch';
 import { isSameNote } from './targetPitch';
 
 /** A shorter note often leaves too few frames that hold nothing of its neighbours. */
-export const MIN_MEASURABLE_DURATION_SEC = 0.2;
+export const MIN_RELIABLE_DURATION_SEC = 0.2;
+/** A shorter note leaves at most one such frame, and is always unsure. */
+const MIN_MEASURABLE_DURATION_SEC = FRAME_DURATION_SEC + FRAME_HOP_SEC;
 
 /** A note needs confident frames over this share of its length, up to the following duration. */
 const MIN_COVERAGE = { legato: 0.25, staccato: 0.1 };
@@ -46,8 +48,10 @@ function hasEnoughFrames(
   { toneFrames, outlierCount }: NoteSegment,
 ): boolean {
   const coverage = note.isStaccato ? MIN_COVERAGE.staccato : MIN_COVERAGE.legato;
-  const requiredSec = Math.min(coverage * (note.endSec - note.startSec), SUFFICIENT_DURATION_SEC);
+  const durationSec = note.endSec - note.startSec;
+  const requiredSec = Math.min(coverage * durationSec, SUFFICIENT_DURATION_SEC);
   return (
+    durationSec >= MIN_MEASURABLE_DURATION_SEC &&
     toneFrames.length >= Math.max(MIN_FRAME_COUNT, Math.floor(requiredSec / FRAME_HOP_SEC)) &&
     outlierCount <= MAX_OUTLIER_RATIO * toneFrames.length
   );

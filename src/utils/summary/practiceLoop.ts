@@ -1,4 +1,4 @@
-import { MIN_MEASURABLE_DURATION_SEC } from '../assessment/measureNote';
+import { MIN_RELIABLE_DURATION_SEC } from '../assessment/measureNote';
 import type { SessionNoteResult } from '../assessment/types';
 import { getSecondsPerQuarter } from '../music/bars';
 import { MIN_TEMPO_BPM } from '../music/limits';
@@ -51,10 +51,10 @@ export function findTooShortNotes({ session, score }: SessionReview): TooShortNo
   const durationsSec = session.noteResults
     .filter(({ verdict }) => verdict === 'unsure')
     .map(({ noteIndex }) => score.notes[noteIndex].durationBeats * secondsPerQuarter)
-    .filter((durationSec) => durationSec < MIN_MEASURABLE_DURATION_SEC);
+    .filter((durationSec) => durationSec < MIN_RELIABLE_DURATION_SEC);
   if (durationsSec.length === 0) {
     return null;
   }
-  const tempo = (session.tempo * Math.min(...durationsSec)) / MIN_MEASURABLE_DURATION_SEC;
+  const tempo = (session.tempo * Math.min(...durationsSec)) / MIN_RELIABLE_DURATION_SEC;
   return { noteCount: durationsSec.length, tempo: Math.max(MIN_TEMPO_BPM, Math.floor(tempo)) };
 }
