@@ -45,7 +45,7 @@ export function createHumRecording({
       const [{ onsetSec }] = pendingNotes;
       firstPendingFrameIndex = findPartitionIndex(frames, (frame) => frame.timeSec < onsetSec);
     }
-    return resolveMelody([...settledNotes, ...pendingNotes]);
+    return resolveMelody([...settledNotes, ...pendingNotes], frames);
   }
 
   return {

@@ -2,7 +2,6 @@ import { findMinimum } from '../math/findMinimum';
 import { groupAdjacent } from '../math/groupAdjacent';
 import { computeMedian } from '../math/statistics';
 import { flattenVibrato } from './flattenVibrato';
-import { removeOctaveErrors } from './removeOctaveErrors';
 import { segmentContour } from './segmentContour';
 import type { ContourPoint, SungNote, Syllable } from './types';
 
@@ -10,19 +9,19 @@ type Segment = readonly ContourPoint[];
 
 /** About 90 ms. A shorter sound is a click, a knock or part of a slide. */
 const MIN_NOTE_FRAME_COUNT = 4;
-/** About 4 semitones a second. A slide is steeper than this between every two frames. */
-const MAX_HELD_STEP_SEMITONES = 0.1;
+/** Under 6 semitones a second. A slide is steeper than this between every two frames. */
+const MAX_HELD_STEP_SEMITONES = 0.13;
 /** Singers narrow a semitone, but a smaller change is one note that wavers. */
 const MIN_INTERVAL_SEMITONES = 0.65;
 
-/** A scoop starts a syllable: at most 140 ms, a little below a clearly longer note. */
-const MAX_SCOOP_FRAME_COUNT = 6;
+/** A scoop rests briefly after the attack, a little below a clearly longer note. */
+const MAX_SCOOP_FRAME_COUNT = 4;
 const MAX_SCOOP_SEMITONES = 3.5;
 const MIN_NOTE_TO_SCOOP_RATIO = 1.5;
 
 /** Returns the pitches that a syllable holds. Scoops and slides join the notes beside them. */
 export function splitNotes({ onsetSec, offsetSec, points }: Syllable): SungNote[] {
-  const contour = flattenVibrato(removeOctaveErrors(points));
+  const contour = flattenVibrato(points);
   const segments = removeScoop(mergeUnisons(selectHeldSegments(segmentContour(contour))));
   const changeTimesSec = segments
     .slice(1)
@@ -33,6 +32,7 @@ export function splitNotes({ onsetSec, offsetSec, points }: Syllable): SungNote[
     offsetSec: boundariesSec[index + 1],
     pitch: computePitch(segment),
     levelDbfs: computeMedian(segment.map((point) => point.levelDbfs)),
+    purity: computeMedian(segment.map((point) => point.purity)),
   }));
 }
 

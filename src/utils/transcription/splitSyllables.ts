@@ -2,10 +2,11 @@ import { convertHzToMidi } from '../music/tuning';
 import { groupAdjacent } from '../math/groupAdjacent';
 import { FRAME_HOP_SEC } from '../pitch/createPitchTracker';
 import type { PitchFrame } from '../pitch/types';
+import { removeOctaveErrors } from './removeOctaveErrors';
 import type { ContourPoint, Syllable } from './types';
 
 /** A 40 ms break lowers a 93 ms window by about this much; the tremor of a held note by less. */
-const MIN_DIP_DB = 2.4;
+const MIN_DIP_DB = 2.2;
 /** A rise this large is an attack even without a fall before it, as out of a slow decay. */
 const MIN_ATTACK_DB = 4.5;
 /** The level must fall and recover within this many frames. A slower change is a swell. */
@@ -14,6 +15,10 @@ const DIP_RADIUS_FRAME_COUNT = 5;
 const MAX_GAP_SEC = 0.15;
 /** Frames this far below a syllable's peak, before or after it, are breath or reverberation. */
 const MAX_EDGE_DROP_DB = 15;
+/** A window is centred on an onset when it is half full, which is 3 dB below the full level. */
+const ONSET_DROP_DB = 3;
+/** A slower rise is a crescendo within the note. */
+const MAX_ATTACK_FRAME_COUNT = 4;
 /** Above mains hum, and below the lowest note of a bass. */
 const MIN_VOICE_HZ = 62;
 
@@ -21,12 +26,13 @@ const MIN_VOICE_HZ = 62;
 export function splitSyllables(frames: readonly PitchFrame[], a4Hz: number): Syllable[] {
   return splitAtLevelDips(frames).flatMap((section) =>
     groupAdjacent(
-      listContourPoints(section, a4Hz),
+      removeOctaveErrors(listContourPoints(section, a4Hz)),
       (previous, next) => next.timeSec - previous.timeSec <= MAX_GAP_SEC,
     )
       .map(trimQuietEdges)
+      .map(trimAttack)
       .map((points) => ({
-        onsetSec: points[0].timeSec - FRAME_HOP_SEC / 2,
+        onsetSec: points[0].timeSec,
         offsetSec: points[points.length - 1].timeSec + FRAME_HOP_SEC / 2,
         points,
       })),
@@ -53,15 +59,24 @@ function isLevelDip(levels: readonly number[], index: number): boolean {
 }
 
 function listContourPoints(frames: readonly PitchFrame[], a4Hz: number): ContourPoint[] {
-  return frames.flatMap(({ timeSec, hz, levelDbfs }) =>
+  return frames.flatMap(({ timeSec, hz, levelDbfs, purity }) =>
     hz === null || hz < MIN_VOICE_HZ
       ? []
-      : { timeSec, pitch: convertHzToMidi(hz, a4Hz), levelDbfs },
+      : { timeSec, pitch: convertHzToMidi(hz, a4Hz), levelDbfs, purity },
   );
 }
 
 function trimQuietEdges(points: ContourPoint[]): ContourPoint[] {
-  const peakDbfs = points.reduce((peak, point) => Math.max(peak, point.levelDbfs), -Infinity);
+  const peakDbfs = findPeakDbfs(points);
   const isLoud = points.map((point) => point.levelDbfs >= peakDbfs - MAX_EDGE_DROP_DB);
   return points.slice(isLoud.indexOf(true), isLoud.lastIndexOf(true) + 1);
+}
+
+function trimAttack(points: ContourPoint[]): ContourPoint[] {
+  const onsetDbfs = findPeakDbfs(points.slice(0, MAX_ATTACK_FRAME_COUNT + 1)) - ONSET_DROP_DB;
+  return points.slice(points.findIndex((point) => point.levelDbfs >= onsetDbfs));
+}
+
+function findPeakDbfs(points: readonly ContourPoint[]): number {
+  return points.reduce((peakDbfs, point) => Math.max(peakDbfs, point.levelDbfs), -Infinity);
 }

@@ -12,7 +12,7 @@ export function transcribeMelody(
   frames: readonly PitchFrame[],
   a4Hz: number = DEFAULT_TUNING.a4Hz,
 ): PerformedNote[] {
-  return resolveMelody(detectSungNotes(frames, a4Hz));
+  return resolveMelody(detectSungNotes(frames, a4Hz), frames);
 }
 
 /** The first stage, in which a note depends only on the frames near it. */
@@ -21,8 +21,11 @@ export function detectSungNotes(frames: readonly PitchFrame[], a4Hz: number): Su
 }
 
 /** The second stage, which compares each note with the whole hum: its level, register and scale. */
-export function resolveMelody(sungNotes: readonly SungNote[]): PerformedNote[] {
-  const notes = removeBackgroundNotes(sungNotes);
+export function resolveMelody(
+  sungNotes: readonly SungNote[],
+  frames: readonly PitchFrame[],
+): PerformedNote[] {
+  const notes = removeBackgroundNotes(sungNotes, frames);
   const midis = roundToSemitones(notes.map((note) => note.pitch));
   return notes.map(({ onsetSec, offsetSec }, index) => ({
     midi: midis[index],

@@ -4,6 +4,7 @@ export interface ContourPoint {
   /** Fractional MIDI number. */
   pitch: number;
   levelDbfs: number;
+  purity: number;
 }
 
 /** The sound from one attack to the next attack or silence. It may hold several slurred notes. */
@@ -20,4 +21,5 @@ export interface SungNote {
   /** Fractional MIDI number. */
   pitch: number;
   levelDbfs: number;
+  purity: number;
 }
