@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { ColorName } from '@/components/ui/theme';
 import type { LocationComparison } from '@/utils/progress/drillComparison';
 import type { LocationStatistics } from '@/utils/progress/intonation';
-import { formatLocationName, formatSpokenLocationName } from '@/utils/progress/progressText';
+import { formatLocationName, formatSpokenLocationName } from '@/utils/progress/findingText';
 import { formatSignedInteger } from '@/utils/summary/text';
 
 import { SpreadBar } from './SpreadBar';

@@ -10,7 +10,7 @@ import { useStartDrill } from '@/hooks/useStartDrill';
 import type { Score } from '@/utils/music/types';
 import { generateDrill } from '@/utils/progress/generateDrill';
 import type { LocationStatistics } from '@/utils/progress/intonation';
-import { describePitchTendency, type Finding } from '@/utils/progress/progressText';
+import { describePitchTendency, type Finding } from '@/utils/progress/findingText';
 
 import { FindingCard } from './FindingCard';
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { RowContent } from '@/components/ui/ListRow';
-import type { Finding } from '@/utils/progress/progressText';
+import type { Finding } from '@/utils/progress/findingText';
 
 interface FindingCardProps {
   icon: LucideIcon;

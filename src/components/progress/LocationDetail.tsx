@@ -5,11 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/ui/AppText';
 import { formatFingerLabel } from '@/utils/fingering/labels';
 import { hasEnoughNotes, type LocationStatistics } from '@/utils/progress/intonation';
-import {
-  describeLocation,
-  describeSpread,
-  formatLocationName,
-} from '@/utils/progress/progressText';
+import { describeLocation, describeSpread, formatLocationName } from '@/utils/progress/findingText';
 import { formatCount } from '@/utils/text/formatCount';
 
 import { SpreadBar, SpreadScale } from './SpreadBar';

@@ -7,7 +7,7 @@ import type { ColorName } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { clampValue } from '@/utils/math/statistics';
 import { hasPitchBias, type LocationStatistics } from '@/utils/progress/intonation';
-import { formatSpokenLocation } from '@/utils/progress/progressText';
+import { formatSpokenLocation } from '@/utils/progress/findingText';
 import { formatSignedInteger } from '@/utils/summary/text';
 
 type Status = LocationStatistics['status'];

@@ -13,7 +13,7 @@ import {
   describeMistunedStrings,
   describeTimingTendency,
   type Finding,
-} from '@/utils/progress/progressText';
+} from '@/utils/progress/findingText';
 
 import { AccuracyTrendCard } from './AccuracyTrendCard';
 import { DrillCard } from './DrillCard';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { KeyTile } from '@/components/ui/KeyTile';
 import { ListRow } from '@/components/ui/ListRow';
 import type { SessionSummary } from '@/utils/assessment/types';
-import { describeSessionResult, describeSessionTime } from '@/utils/progress/historyText';
+import { describeSessionResult, describeSessionTime } from '@/utils/progress/progressText';
 
 interface SessionRowProps {
   session: SessionSummary;

@@ -5,7 +5,7 @@ import type { Note } from '../music/types';
 import { averageTrendEnds, listDailyTotals } from './dailyTotals';
 import { compareDrill } from './drillComparison';
 import { analyzeIntonation } from './intonation';
-import { describePitchTendency } from './progressText';
+import { describePitchTendency } from './findingText';
 import { findTimingTendency } from './timingTendency';
 
 const scores = [createFirstPositionScore(4)];

@@ -1,25 +1,8 @@
-import { formatFingerLabel, formatFingerName } from '../fingering/labels';
-import { formatPitchClass, formatSpokenName } from '../music/spelling';
-import { STRING_NAMES } from '../music/tuning';
-import { formatSignedInteger } from '../summary/text';
-import {
-  hasEnoughNotes,
-  hasPitchBias,
-  listPitchBiases,
-  MIN_NOTE_COUNT,
-  type LocationStatistics,
-} from './intonation';
-import { spellLocation } from './locationKey';
-import type { MistunedString } from './openStrings';
-import { MIN_SESSION_COUNT } from './significance';
-import type { TimingTendency } from './timingTendency';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
-export interface Finding {
-  title: string;
-  detail: string;
-}
-
-const CORRECTIONS = { flat: 'toward the bridge', sharp: 'toward the scroll' };
+import type { SessionSummary } from '../assessment/types';
+import { shiftLocalDate } from '../time/localDate';
 
 /** Returns "40 s", "12 min" or "3 h 5 min". */
 export function formatPracticeTime(durationSec: number): string {
@@ -30,116 +13,33 @@ export function formatPracticeTime(durationSec: number): string {
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
 
-/** Returns "F♯ on the D string". */
-export function formatLocationName(location: LocationStatistics): string {
-  return `${formatPitchClass(spellLocation(location))} on the ${location.string} string`;
+/** Returns "Yesterday · 2 min · 72 BPM". `today` is YYYY-MM-DD. */
+export function describeSessionTime(session: SessionSummary, today: string): string {
+  const lastDetail = session.isPartial ? 'stopped early' : `${session.tempo} BPM`;
+  const details = [formatDay(session.localDate, today), formatPracticeTime(session.durationSec)];
+  const hasLastDetail = session.isPartial || session.timingMode !== 'untimed';
+  return (hasLastDetail ? [...details, lastDetail] : details).join(' · ');
 }
 
-/** Returns "F sharp on the D string". */
-export function formatSpokenLocationName(location: LocationStatistics): string {
-  return `${formatSpokenName(spellLocation(location))} on the ${location.string} string`;
+/** Returns "Pitch 86% · Timing 93%", leaving out a figure that was not assessed. */
+export function describeSessionResult({ pitchAccuracy, timingAccuracy }: SessionSummary): string {
+  const results = [
+    pitchAccuracy !== null && `Pitch ${Math.round(100 * pitchAccuracy)}%`,
+    timingAccuracy !== null && `Timing ${Math.round(100 * timingAccuracy)}%`,
+  ];
+  return results.filter(Boolean).join(' · ') || 'Too little was heard';
 }
 
-/** Returns "F sharp on the D string, 3rd finger, 18 cents flat", for screen readers. */
-export function formatSpokenLocation(location: LocationStatistics): string {
-  const { medianCents, status } = location;
-  const name = formatSpokenLocationName(location);
-  const statusTexts = {
-    inTune: 'in tune',
-    sharp: `${medianCents} cents sharp`,
-    flat: `${-medianCents} cents flat`,
-    undetermined: 'too few notes',
-  };
-  return [name, formatFingerLabel(location), statusTexts[status]].filter(Boolean).join(', ');
-}
-
-export function describeLocation(location: LocationStatistics): string {
-  const { status, medianCents, noteCount, sessionCount } = location;
-  if (status === 'sharp' || status === 'flat') {
-    return `Typically ${Math.abs(medianCents)} cents ${status}. Aim a little further ${CORRECTIONS[status]}.`;
+function formatDay(localDate: string, today: string): string {
+  if (localDate === today) {
+    return 'Today';
   }
-  if (status === 'inTune') {
-    return 'Typically in tune.';
+  if (localDate === shiftLocalDate(today, -1)) {
+    return 'Yesterday';
   }
-  return hasEnoughNotes(noteCount, sessionCount)
-    ? 'More playing is needed: so far this could be chance.'
-    : `More playing is needed: at least ${MIN_NOTE_COUNT} clear notes over ${MIN_SESSION_COUNT} practice sessions.`;
-}
-
-export function describeSpread(location: LocationStatistics): string {
-  const lowerCents = formatSignedInteger(location.lowerQuartileCents);
-  const upperCents = formatSignedInteger(location.upperQuartileCents);
-  return `The middle half of your notes landed between ${lowerCents} and ${upperCents} cents.`;
-}
-
-/** Names the largest supported tendency, or returns null when there is none. */
-export function describePitchTendency(locations: readonly LocationStatistics[]): Finding | null {
-  const [bias] = listPitchBiases(locations);
-  if (!bias) {
-    return null;
-  }
-  const direction = bias.medianCents < 0 ? 'flat' : 'sharp';
-  const detail = `Aim a little further ${CORRECTIONS[direction]}.`;
-  const biasedStrings = STRING_NAMES.filter((string) =>
-    isFingerBiased(
-      locations.filter((other) => other.string === string && other.finger === bias.finger),
-      bias,
-    ),
+  const date = parseISO(localDate);
+  return format(
+    date,
+    date.getFullYear() === parseISO(today).getFullYear() ? 'EEE d MMM' : 'd MMM yyyy',
   );
-  if (bias.finger !== null && biasedStrings.length > 1) {
-    const strings =
-      biasedStrings.length === STRING_NAMES.length ? 'every string' : joinNames(biasedStrings);
-    return { title: `Your ${formatFingerName(bias)} runs ${direction} on ${strings}`, detail };
-  }
-  const height = direction === 'flat' ? 'low' : 'high';
-  return { title: `Your ${formatSpokenLocationName(bias)} sits ${height}`, detail };
-}
-
-export function describeMistunedStrings(strings: readonly MistunedString[]): string {
-  const findings = strings.map(
-    ({ string, medianCents }) =>
-      `open ${string} was usually ${Math.abs(medianCents)} cents ${medianCents < 0 ? 'flat' : 'sharp'}`,
-  );
-  return `Your ${joinNames(findings)}. That is tuning, so it is not counted against your fingers.`;
-}
-
-export function describeTimingTendency(tendency: TimingTendency): Finding {
-  switch (tendency.status) {
-    case 'rushing':
-      return {
-        title: 'You tend to rush',
-        detail: `Your notes typically start ${-tendency.medianErrorMs} ms before the beat. Give each note its full length.`,
-      };
-    case 'dragging':
-      return {
-        title: 'You tend to drag',
-        detail: `Your notes typically start ${tendency.medianErrorMs} ms after the beat. Have the finger and bow ready sooner.`,
-      };
-    case 'centred':
-      return {
-        title: 'You neither rush nor drag',
-        detail: 'Your typical note starts close to the beat.',
-      };
-    case 'undetermined':
-      return {
-        title: 'Do you rush or drag?',
-        detail:
-          'More playing is needed. Use the metronome without headphones, so that the microphone hears the click too.',
-      };
-  }
-}
-
-/** True when the finger shares `bias` on a string, and no well-measured note there says otherwise. */
-function isFingerBiased(
-  locations: readonly LocationStatistics[],
-  bias: LocationStatistics,
-): boolean {
-  return (
-    locations.some(hasPitchBias) &&
-    locations.every(({ status }) => status === bias.status || status === 'undetermined')
-  );
-}
-
-function joinNames(names: readonly string[]): string {
-  return [names.slice(0, -1).join(', '), names[names.length - 1]].filter(Boolean).join(' and ');
 }
