@@ -9,7 +9,8 @@ import {
   formatScoreXml,
 } from '../support/musicXmlFiles';
 import { layOutNotation } from '../support/notation';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
+import { listSavedScores, pressSave } from '../support/savedIdeas';
 
 const TUNE = createMusicXmlFile('C3 D3 E3 F3');
 const DUET = encodeUtf8(
@@ -24,18 +25,6 @@ async function importFile(bytes, fileName = 'tune.musicxml', options = {}) {
   app.files.setNextFile(fileName, bytes);
   await pressButton('Import a file');
   return app;
-}
-
-async function pressSave() {
-  await pressButton('Save');
-  await advanceTime(100);
-}
-
-async function listSavedScores({ repositories }) {
-  const { values } = await repositories.ideas.listIdeas();
-  return Promise.all(
-    values.map(async ({ scoreId }) => (await repositories.ideas.getIdea(scoreId)).score),
-  );
 }
 
 const listSavedMelodies = async (app) =>

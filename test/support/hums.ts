@@ -1,4 +1,6 @@
+import { createMelody } from '@/utils/arrangement/melody';
 import type { PerformedNote } from '@/utils/arrangement/quantizeFreeRhythm';
+import type { Melody } from '@/utils/arrangement/types';
 import { createSeededRandom } from '@/utils/math/random';
 import { findPartitionIndex } from '@/utils/math/search';
 import { clampValue } from '@/utils/math/statistics';
@@ -13,6 +15,8 @@ import { generateTone } from './signals';
 /** Enough for the tracker's band, and quick to synthesize. */
 export const HUM_SAMPLE_RATE_HZ = 11_025;
 
+export const TWINKLE = 'G3 G3 D4 D4 E4 E4 D4:2 C4 C4 B3 B3 A3 A3 G3:2';
+
 export interface Voice {
   /** Silence at the end of each note. With 0, only a repeated note is articulated. */
   gapSec: number;
@@ -26,7 +30,6 @@ export interface Voice {
   /** Peak deviation. */
   vibratoCents: number;
   levelDbfs: number;
-  sampleRateHz: number;
 }
 
 const CLEAR_VOICE: Voice = {
@@ -37,7 +40,6 @@ const CLEAR_VOICE: Voice = {
   driftCents: 0,
   vibratoCents: 0,
   levelDbfs: -24,
-  sampleRateHz: HUM_SAMPLE_RATE_HZ,
 };
 
 /** A closed mouth passes little above the first harmonics. */
@@ -47,6 +49,12 @@ const FADE_SEC = 0.025;
 const SCOOP_SEC = 0.14;
 const VIBRATO_HZ = 5.5;
 const REPEATED_NOTE_GAP_SEC = 0.02;
+
+/** As in a hum, the notes have no spelling of their own. */
+export function parseMelody(melody: string, fields: Partial<Melody> = {}): Melody {
+  const notes = parseNotes(melody).map((note) => ({ ...note, spelling: undefined }));
+  return createMelody({ notes, ...fields });
+}
 
 /** Times a melody in the notation of `parseNotes`, after a short silence. */
 export function createHumNotes(melody: string, tempoBpm = 100): PerformedNote[] {
@@ -82,7 +90,7 @@ export function synthesizeHum(
   overrides: Partial<Voice> = {},
 ): Float32Array {
   const voice = { ...CLEAR_VOICE, ...overrides };
-  const { sampleRateHz, levelDbfs } = voice;
+  const sampleRateHz = HUM_SAMPLE_RATE_HZ;
   const durationSec = notes[notes.length - 1].offsetSec + SILENCE_SEC;
   const slurs = notes.map((note, index) => index > 0 && isSlurred(notes[index - 1], note, voice));
   const findNoteIndex = (timeSec: number): number =>
@@ -117,7 +125,7 @@ export function synthesizeHum(
     harmonics: HUM_HARMONICS,
     durationSec,
     sampleRateHz,
-    levelDbfs,
+    levelDbfs: voice.levelDbfs,
   });
   return tone.map((sample, index) => sample * getGain(index / sampleRateHz));
 }
@@ -127,9 +135,7 @@ export function trackPitch(samples: Float32Array, sampleRateHz = HUM_SAMPLE_RATE
 }
 
 function isSlurred(previous: PerformedNote, note: PerformedNote, { gapSec }: Voice): boolean {
-  return (
-    gapSec === 0 && previous.offsetSec === note.onsetSec && Math.abs(previous.midi - note.midi) > 0
-  );
+  return gapSec === 0 && previous.offsetSec === note.onsetSec && previous.midi !== note.midi;
 }
 
 /** Rises smoothly from 0 to 1 as `fraction` does, and is constant outside that range. */

@@ -1,6 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useLiveHumStore } from '@/context/liveHumStore';
@@ -31,6 +31,8 @@ export function HumRecorderScreen({ onRecorded }: HumRecorderScreenProps): React
   const quotaText = formatImportQuota(useImportQuota().remainingImportCount);
   const header = <ScreenHeader exitKind="close" title="Hum an idea" subtitle={quotaText} />;
   const isRecording = phase === 'recording';
+  const { width, height } = useWindowDimensions();
+  const hasSidePanel = width > height;
 
   if (problem) {
     return (
@@ -39,24 +41,36 @@ export function HumRecorderScreen({ onRecorded }: HumRecorderScreenProps): React
       </Screen>
     );
   }
+
+  const timer = phase !== 'tooFewNotes' && <HumTimer isRecording={isRecording} />;
+  const button = (
+    <RecordButton
+      isRecording={isRecording}
+      onPress={isRecording ? stopRecording : startRecording}
+    />
+  );
   return (
     <Screen
       header={header}
-      footer={
-        <RecordButton
-          isRecording={isRecording}
-          onPress={isRecording ? stopRecording : startRecording}
-        />
-      }
+      footer={!hasSidePanel && button}
+      contentStyle={hasSidePanel && styles.columns}
     >
-      {phase !== 'tooFewNotes' && <HumTimer isRecording={isRecording} />}
-      <Card style={styles.card}>{isRecording ? <PianoRoll /> : <HumPrompt phase={phase} />}</Card>
-      <View style={styles.privacy}>
-        <Icon icon={ShieldCheck} size={16} color="textSecondary" />
-        <AppText variant="caption" color="textSecondary" style={styles.privacyText}>
-          Only the notes are kept, never your voice.
-        </AppText>
+      <View style={styles.mainPanel(hasSidePanel)}>
+        {!hasSidePanel && timer}
+        <Card style={styles.card}>{isRecording ? <PianoRoll /> : <HumPrompt phase={phase} />}</Card>
+        <View style={styles.privacy}>
+          <Icon icon={ShieldCheck} size={16} color="textSecondary" />
+          <AppText variant="caption" color="textSecondary" style={styles.privacyText}>
+            Only the notes are kept, never your voice.
+          </AppText>
+        </View>
       </View>
+      {hasSidePanel && (
+        <View style={styles.sidePanel}>
+          {timer}
+          {button}
+        </View>
+      )}
       <DiscardGuard hasUnsavedWork={hasMelody} message="The notes you’ve hummed will be lost." />
     </Screen>
   );
@@ -64,6 +78,13 @@ export function HumRecorderScreen({ onRecorded }: HumRecorderScreenProps): React
 
 const styles = StyleSheet.create((theme) => ({
   problem: { justifyContent: 'center' },
+  columns: { flexDirection: 'row' },
+  mainPanel: (hasSidePanel: boolean) => ({
+    flexGrow: 1,
+    flexBasis: hasSidePanel ? 0 : 'auto',
+    gap: theme.spacing.md,
+  }),
+  sidePanel: { width: 210, justifyContent: 'center', gap: theme.spacing.xxl },
   card: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden' },
   privacy: {
     flexDirection: 'row',

@@ -13,6 +13,7 @@ import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
 import { KeyForm } from './KeyForm';
+import { MeterRow } from './MeterRow';
 
 interface MelodyOptionsProps {
   editor: MelodyEditor;
@@ -64,6 +65,7 @@ export function MelodyOptions({
             onPress={() => onTempoChange(suggestedTempo)}
           />
         </View>
+        <MeterRow melody={editor.melody} onChange={editor.replaceMelody} />
         <Button label="Done" onPress={closeSheet} />
       </Sheet>
       <Sheet isVisible={openSheet === 'key'} title="Key" onClose={closeSheet}>
@@ -77,5 +79,5 @@ export function MelodyOptions({
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: 'row' },
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },
-  preset: { alignItems: 'center', paddingBottom: theme.spacing.sm },
+  preset: { alignItems: 'center' },
 }));

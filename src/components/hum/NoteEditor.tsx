@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { MelodyEditor } from '@/hooks/useMelodyEditor';
+import { useThrottledAnnouncement } from '@/hooks/useThrottledAnnouncement';
 import { NOTE_EDITS, type NoteEdit } from '@/utils/hum/editNote';
 import { formatNoteName, formatSpokenName, spellMidi } from '@/utils/music/spelling';
 
@@ -58,6 +59,7 @@ function NoteSelector({ editor }: { editor: MelodyEditor }): ReactElement {
   const spelling = spellMidi(melody.notes[selectedIndex].midi, melody.keySig);
   const position = `Note ${selectedIndex + 1} of ${melody.notes.length}`;
   const description = `${position}: ${formatSpokenName(spelling)}`;
+  useThrottledAnnouncement(description);
 
   return (
     <View style={styles.selector}>

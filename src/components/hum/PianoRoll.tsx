@@ -27,12 +27,17 @@ export function PianoRoll(): ReactElement {
   return (
     <View style={styles.roll}>
       {hasNotes ? (
-        <MeasuredView aria-hidden style={styles.layer}>
+        <MeasuredView
+          accessible
+          role="img"
+          accessibilityLabel="The notes hummed so far"
+          style={styles.layer}
+        >
           {(size) => <PianoRollContent {...size} />}
         </MeasuredView>
       ) : (
         <AppText color="textSecondary" isCentered>
-          Start humming. Your notes will appear here.
+          Your notes will appear here.
         </AppText>
       )}
     </View>

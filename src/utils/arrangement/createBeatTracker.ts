@@ -22,6 +22,12 @@ interface PathNode {
   previous: PathNode | null;
 }
 
+/** The time between two onsets, and its standard deviation. */
+interface PlayedInterval {
+  durationSec: number;
+  deviationSec: number;
+}
+
 interface Beam {
   nodesByState: Map<number, PathNode>;
   /** Paths that cost more are dropped. */
@@ -74,7 +80,7 @@ const BEAM_WIDTH_COST = 10;
  * Finds the rhythm and drifting tempo that best explain onsets played without a metronome, by a
  * Viterbi search over tempo and position within the beat.
  */
-export function createBeatTracker(): BeatTracker {
+export function createBeatTracker(baseDeviationSec = INTERVAL_DEVIATION_SEC): BeatTracker {
   let paths: PathNode[] = BEAT_PERIODS_SEC.flatMap((_, tempoIndex) =>
     PHASES.map(({ tick, cost }) => ({
       tick,
@@ -88,7 +94,9 @@ export function createBeatTracker(): BeatTracker {
   return {
     pushOnset(onsetSec) {
       if (previousOnsetSec !== null) {
-        paths = extendPaths(paths, onsetSec - previousOnsetSec);
+        const durationSec = onsetSec - previousOnsetSec;
+        const deviationSec = baseDeviationSec + INTERVAL_DEVIATION_FRACTION * durationSec;
+        paths = extendPaths(paths, { durationSec, deviationSec });
       }
       previousOnsetSec = onsetSec;
     },
@@ -103,12 +111,12 @@ export function createBeatTracker(): BeatTracker {
   };
 }
 
-function extendPaths(paths: readonly PathNode[], intervalSec: number): PathNode[] {
+function extendPaths(paths: readonly PathNode[], interval: PlayedInterval): PathNode[] {
   const beam: Beam = { nodesByState: new Map(), maxCost: Infinity };
   for (const previous of paths) {
     const lastTempoIndex = Math.min(previous.tempoIndex + 1, BEAT_PERIODS_SEC.length - 1);
     for (let index = Math.max(previous.tempoIndex - 1, 0); index <= lastTempoIndex; index++) {
-      extendPathAtTempo(beam, previous, index, intervalSec);
+      extendPathAtTempo(beam, previous, index, interval);
     }
   }
   return Array.from(beam.nodesByState.values()).filter((node) => node.cost <= beam.maxCost);
@@ -119,12 +127,11 @@ function extendPathAtTempo(
   beam: Beam,
   previous: PathNode,
   tempoIndex: number,
-  intervalSec: number,
+  interval: PlayedInterval,
 ): void {
   const tickSec = BEAT_PERIODS_SEC[tempoIndex] / TICKS_PER_BEAT;
-  const playedTick = previous.tick + intervalSec / tickSec;
-  const deviationTicks =
-    (INTERVAL_DEVIATION_SEC + INTERVAL_DEVIATION_FRACTION * intervalSec) / tickSec;
+  const playedTick = previous.tick + interval.durationSec / tickSec;
+  const deviationTicks = interval.deviationSec / tickSec;
   const stepCost = tempoIndex === previous.tempoIndex ? 0 : TEMPO_STEP_COST;
   const baseCost = previous.cost + stepCost + TEMPO_COSTS[tempoIndex];
 
