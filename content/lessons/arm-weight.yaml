@@ -19,7 +19,7 @@ steps:
   - title: A call and its echo
     text: >-
       Play this once with plenty of weight and long strokes. Then play it again with a light arm and
-      half as much bow. Weight and speed rise and fall together.
+      half as much bow. On any one spot of the string, weight and speed rise and fall together.
     example:
       abc: 'G,,2 D, D, | G,,3 z |'
   - title: Mend the sound

@@ -37,6 +37,7 @@ steps:
     example:
       abc: '"_A:1:backward"B,4 |'
       key: F
+      description: Bass clef, one flat. A note just above the top line.
     question:
       choices: [The whole hand, The first finger alone, The first finger and thumb]
       answer: The first finger alone

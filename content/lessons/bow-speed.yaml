@@ -28,6 +28,7 @@ steps:
     example:
       abc: 'A,2 A,2 | D,4 |'
       focus: 3
+      description: Two half notes on A, then a whole note D.
     question:
       choices: [Twice as fast, At the same speed, Half as fast]
       answer: Half as fast

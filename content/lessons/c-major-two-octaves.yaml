@@ -33,6 +33,7 @@ steps:
     text: It is two notes above the open G on the bottom line.
     example:
       abc: 'B,,4 |'
+      description: Bass clef, no sharps. A note on the second line.
     question:
       choices: ['G string, first finger', 'G string, third finger', 'C string, fourth finger']
       answer: G string, third finger

@@ -27,6 +27,7 @@ steps:
     example:
       abc: 'A,4 | [K:clef=tenor] A,4 |'
       key: G
+      description: A note on the top line in bass clef, then one on the middle line in tenor clef.
     question:
       choices: [It is higher, It is lower, It is the same]
       answer: It is the same
@@ -39,6 +40,8 @@ steps:
       clef: tenor
       key: G
       focus: 3
+      description: >-
+        Two notes in tenor clef. Then a bass clef, and the highlighted note on the middle line.
     question:
       choices: [A, B, D, G]
       answer: D

@@ -33,6 +33,7 @@ steps:
     example:
       abc: '("_A:4"!1!E !3!F) !4!G2 |'
       key: G
+      description: Bass clef, one sharp. High E, F sharp and G, above the staff.
     question:
       choices: [Upper second, Third, Fourth]
       answer: Fourth

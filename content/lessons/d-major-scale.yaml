@@ -34,6 +34,7 @@ steps:
     example:
       abc: 'C4 |'
       key: D
+      description: Bass clef, two sharps. A note on the first ledger line above the staff.
     question:
       choices: [First, Third, Fourth]
       answer: Third

@@ -24,6 +24,7 @@ steps:
     example:
       abc: 'G,4 |'
       clef: tenor
+      description: Tenor clef. A note in the second space.
     question:
       choices: [C, E, G, B]
       answer: G
@@ -35,6 +36,7 @@ steps:
     example:
       abc: 'F,4 |'
       clef: tenor
+      description: Tenor clef, no sharps. A note on the second line.
     question:
       choices: [Second, Third]
       answer: Second

@@ -18,6 +18,7 @@ steps:
       key: G
       meter: 3/4
       focus: 2
+      description: One bar of 3/4. A dotted quarter note, the highlighted eighth, then a quarter.
     question:
       choices: [Between clicks 1 and 2, On click 2, Between clicks 2 and 3]
       answer: Between clicks 2 and 3
@@ -37,5 +38,6 @@ steps:
 exercise:
   score: the-road-home
   text: >-
-    Save bow on each dotted note, and give the eighth only a light, short stroke. Let it lean
-    forward into the next note, like the first syllable of “again”.
+    The count-in has five clicks, “1, 2, 3, 1, 2”, and you come in on 3. Save bow on each dotted
+    note, and give the eighth only a light, short stroke. Let it lean forward into the next note,
+    like the first syllable of “again”.

@@ -20,6 +20,7 @@ steps:
     example:
       abc: 'vD,2 uD,2 |'
       focus: 2
+      description: Two notes. The first has a square sign above it, and the highlighted one a V.
     question:
       choices: [Out to my right, Back to my left]
       answer: Back to my left

@@ -38,4 +38,5 @@ exercise:
   score: boat-song
   text: >-
     Every falling octave lands on your first finger. Place that finger while the open string is
-    still sounding, so that only the bow has to move.
+    still sounding, so that only the bow has to move. In bars 5 and 7, a quarter note and an eighth
+    share each click: long, short.

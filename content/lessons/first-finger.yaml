@@ -12,9 +12,9 @@ steps:
       - I can tap my thumb on the neck while a finger holds the string down.
   - title: Find E
     text: >-
-      On the D string, set the tip of your first finger about 7.5 cm from the nut, the ridge where
-      the strings leave the pegbox. Let your arm’s weight sink the string to the wood. This place
-      for the hand is first position. E is written just above D.
+      On the D string, set the tip of your first finger about 7.5 cm from the nut, the ridge at the
+      top of the fingerboard. On a small cello it is less. Let your arm’s weight sink the string to
+      the wood. This place for the hand is first position. E is written just above D.
     teaches: [note:E3, finger:1, position:1st]
     example:
       abc: 'D,2 E,2 |'

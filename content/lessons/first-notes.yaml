@@ -35,9 +35,9 @@ steps:
       focus: 1
   - title: Read and count
     text: >-
-      Music is written on five lines, the staff. D sits on the middle line and A on the top one.
-      Each black note is a quarter note and lasts one beat. The zigzag is a rest, one silent beat.
-      Upright lines group the beats into bars of four.
+      Music is written on five lines, the staff. D sits on the middle line and A on the top one. A 0
+      means an open string. Each black note is a quarter note, or crotchet, and lasts one beat. The
+      zigzag is a rest, one silent beat. Upright lines group the beats into bars of four.
     teaches: [clef:bass, meter:4/4, beats:1, rest:1]
     example:
       abc: 'D, D, D, z | A, A, A, z |'
@@ -52,5 +52,5 @@ exercise:
   score: first-steps
   text: >-
     You will hear four clicks, then pluck one note on each click. In every rest, touch the string to
-    silence it. A 0 above a note means an open string. The other small signs are for the bow, so
-    ignore them today.
+    silence it. A note turns green when it is in tune and on time, and amber when it is off. Grey
+    means that Endpin could not hear it clearly, and never counts against you.

@@ -38,6 +38,8 @@ steps:
     example:
       abc: 'F, E, D, "_G:1:forward"C, |'
       key: D
+      description: >-
+        Bass clef, two sharps. Four notes step down from the fourth line to the second space.
     question:
       choices: [The first, The second, The last]
       answer: The last

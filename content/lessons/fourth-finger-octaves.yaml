@@ -3,8 +3,8 @@ durationMin: 6
 steps:
   - title: A built-in tuner
     text: >-
-      A landmark is a place that you can check without looking. Here is the first. In first
-      position, your fourth finger always sounds an octave above the next lower string.
+      A landmark is a place that you can check without looking. Here is the first. In first position
+      on the A, D or G string, your fourth finger sounds an octave above the next lower open string.
     example:
       abc: 'D, D G,, G, | C,, C, z2 |'
       show: [staff, fingerboard]
@@ -22,6 +22,7 @@ steps:
     text: You are unsure of this note. Which open string will check it?
     example:
       abc: 'C,4 |'
+      description: Bass clef. A note in the second space.
     question:
       choices: [C, G, D, A]
       answer: C
@@ -30,5 +31,5 @@ steps:
 exercise:
   score: across-the-valley
   text: >-
-    Three phrases begin with an open string and its octave. Keep the low note in your ear, and
-    correct the high one by moving your whole hand.
+    Each two-bar phrase begins with an open string and its octave. Keep the low note in your ear,
+    and correct the high one by moving your whole hand.

@@ -3,11 +3,11 @@ durationMin: 8
 steps:
   - title: One note, two places
     text: >-
-      In fourth position, your first finger plays the very same note as the next higher open string.
-      This is a unison. Play the open A, then match it on the D string. The colour is warmer, but
-      the pitch should not change at all.
+      In fourth position on the C, G or D string, your first finger plays the very same note as the
+      next higher open string. This is a unison. Play the open A, then match it on the D string. The
+      colour is warmer, but the pitch should not change at all.
     example:
-      abc: '!0!A,2 "_D:4"!1!A,2 |'
+      abc: '"_A:4"!0!A,2 "_D:4"!1!A,2 |'
       key: G
       show: [staff, fingerboard]
       focus: 2

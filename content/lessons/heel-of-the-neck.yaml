@@ -33,6 +33,7 @@ steps:
     text: The first ledger line above the staff is middle C. Name the note on the third.
     example:
       abc: '"_A:4"!4!G4 |'
+      description: Bass clef. A note on the third ledger line above the staff.
     question:
       choices: [E, F, G, A]
       answer: G

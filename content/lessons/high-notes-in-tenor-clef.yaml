@@ -21,6 +21,7 @@ steps:
     example:
       abc: '"_A:4"!4!G4 |'
       clef: tenor
+      description: Tenor clef. A note on the first ledger line above the staff.
     question:
       choices: [C, E, F, G]
       answer: G
@@ -31,6 +32,7 @@ steps:
     example:
       abc: '"_A:1"!2!C !4!D "_A:4"!1!E !2!F |'
       clef: tenor
+      description: Tenor clef. Four notes step up from the fourth line.
     question:
       choices: [The second, The third, The fourth]
       answer: The third

@@ -33,6 +33,6 @@ steps:
 exercise:
   score: first-bows
   text: >-
-    Stay in the half of the bow nearest your hand and change direction on each note. The bow signs
-    can wait until the next unit. If your thumb tightens, put the bow down, shake out your hand and
-    begin again. Playing should never hurt.
+    Stay in the half of the bow nearest your hand and change direction on each note. A small square
+    above a note means out to your right, and a V means back. If your thumb tightens, put the bow
+    down, shake out your hand and begin again. Playing should never hurt.

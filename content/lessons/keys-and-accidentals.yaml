@@ -37,6 +37,9 @@ steps:
       abc: '^C D C D |'
       key: G
       focus: 3
+      description: >-
+        Bass clef, one sharp. The bar starts with a sharp sign before a note on the first ledger
+        line above. The highlighted third note is on the same line, with no sign.
     question:
       choices: [C natural, C sharp]
       answer: C sharp

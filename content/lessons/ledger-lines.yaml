@@ -22,6 +22,7 @@ steps:
     text: There is one ledger line, and the note hangs beneath it.
     example:
       abc: 'D,,4 |'
+      description: Bass clef. A note under the first ledger line below the staff.
     question:
       choices: [C, D, E, F]
       answer: D
@@ -31,6 +32,7 @@ steps:
     text: Which finger plays this note on the A string?
     example:
       abc: 'C4 |'
+      description: Bass clef, no sharps. A note on the first ledger line above the staff.
     question:
       choices: [First, Second, Third, Fourth]
       answer: Second

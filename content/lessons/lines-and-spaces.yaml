@@ -22,6 +22,7 @@ steps:
     text: Find the nearest open string, then step up or down from it.
     example:
       abc: 'C,4 |'
+      description: Bass clef. A note in the second space.
     question:
       choices: [A, B, C, E]
       answer: C
@@ -31,6 +32,7 @@ steps:
     text: This time the note is on a line.
     example:
       abc: 'B,,4 |'
+      description: Bass clef. A note on the second line.
     question:
       choices: [G, A, B, D]
       answer: B
@@ -40,6 +42,7 @@ steps:
     text: Fluent readers see the shape before the names. How does this bar move?
     example:
       abc: 'C, E, G, E, |'
+      description: Bass clef. Notes in the second, third, fourth and third spaces.
     question:
       choices: [By step, By skip]
       answer: By skip

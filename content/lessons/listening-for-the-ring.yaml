@@ -3,8 +3,9 @@ durationMin: 7
 steps:
   - title: Notes that answer back
     text: >-
-      Every C, G, D and A has a relative among the open strings. Play this D, then lift the bow and
-      the finger together. If it was in tune, the open D string carries on singing your note.
+      Every C, G, D and A has a relative among the open strings. Play this D, then stop the bow on
+      the string, which silences it. If it was in tune, the open D string carries on singing your
+      note.
     example:
       abc: 'D2 z2 |'
       key: G
@@ -24,6 +25,7 @@ steps:
     example:
       abc: 'B,, A,, F,2 |'
       key: G
+      description: Bass clef, one sharp. Low B, low A and F sharp.
     question:
       choices: [B, A, F sharp]
       answer: A

@@ -4,7 +4,7 @@ steps:
   - title: Two beats
     text: >-
       A hollow note with a stem is a half note, also called a minim. It lasts as long as two quarter
-      notes, or crotchets. Keep the bow moving through both beats, right up to the next note.
+      notes. Keep the bow moving through both beats, right up to the next note.
     teaches: [beats:2]
     example:
       abc: 'D, D, D,2 | A, A, A,2 |'
@@ -28,6 +28,7 @@ steps:
     text: The bar starts on beat 1. On which beat does the first A begin?
     example:
       abc: 'D,2 A, A, |'
+      description: A half note D, then two quarter notes on A.
     question:
       choices: [Beat 2, Beat 3, Beat 4]
       answer: Beat 3

@@ -25,6 +25,7 @@ steps:
     example:
       abc: 'C4 |'
       clef: tenor
+      description: Tenor clef. A note on the fourth line.
     question:
       choices: [A, C, D, F]
       answer: C
@@ -35,6 +36,7 @@ steps:
     example:
       abc: 'A,4 |'
       clef: tenor
+      description: Tenor clef. A note on the middle line.
     question:
       choices: [C, G, D, A]
       answer: A

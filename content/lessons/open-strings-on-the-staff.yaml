@@ -23,6 +23,7 @@ steps:
     text: Count the lines from the bottom.
     example:
       abc: 'D, D, D, D, |'
+      description: Bass clef. Four quarter notes on the middle line.
     question:
       choices: [C, G, D, A]
       answer: D
@@ -32,6 +33,7 @@ steps:
     text: Look at which line passes through the heads of the notes.
     example:
       abc: 'G,, G,, G,, G,, |'
+      description: Bass clef. Four quarter notes on the bottom line.
     question:
       choices: [C, G, D, A]
       answer: G
@@ -41,6 +43,9 @@ steps:
     text: Which strings are these, from left to right?
     example:
       abc: 'A, D, G,, C,, |'
+      description: >-
+        Bass clef. Notes on the top line, the middle line, the bottom line and the second ledger
+        line below.
     question:
       choices: [C G D A, A D G C, A G D C]
       answer: A D G C

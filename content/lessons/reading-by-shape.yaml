@@ -28,6 +28,8 @@ steps:
       abc: 'C A, G,2 |'
       clef: tenor
       key: G
+      description: >-
+        Tenor clef, one sharp. Notes on the fourth line, the middle line and in the second space.
     question:
       choices: [E, F sharp, G, A]
       answer: G

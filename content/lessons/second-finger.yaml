@@ -32,6 +32,7 @@ steps:
     text: Check the key signature before you choose a finger for this note.
     example:
       abc: 'F,4 |'
+      description: Bass clef, no sharps. A note on the fourth line.
     question:
       choices: [Second, Third]
       answer: Second

@@ -37,4 +37,4 @@ exercise:
   score: the-side-door
   text: >-
     A 1 over C sharp or F sharp means upper second position. The 1 over C natural in bar 5 means the
-    lower one. In both, let D tell you whether you have arrived.
+    lower one. Let the ring of the next D or G tell you whether you have arrived.

@@ -30,5 +30,5 @@ steps:
 exercise:
   score: the-ferry
   text: >-
-    Each long open A is a crossing between first and fourth position. Keep the bow calm while your
-    left arm travels.
+    Each long open A but the last is a crossing between first and fourth position. Keep the bow calm
+    while your left arm travels.

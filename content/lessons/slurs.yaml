@@ -19,6 +19,7 @@ steps:
     text: How many bow strokes do these two bars take?
     example:
       abc: '(D, A,) (D, A,) | (D, G,,) D,2 |'
+      description: Seven notes. Three pairs are each joined by a curve, and the last stands alone.
     question:
       choices: [Two, Four, Seven]
       answer: Four

@@ -40,6 +40,7 @@ steps:
       abc: 'C4 |'
       clef: tenor
       key: D
+      description: Tenor clef, two sharps. A note on the fourth line.
     question:
       choices: [C, C sharp, F sharp]
       answer: C sharp

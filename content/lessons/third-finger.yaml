@@ -36,6 +36,7 @@ steps:
     example:
       abc: 'F,4 |'
       key: D
+      description: Bass clef, two sharps. A note on the fourth line.
     question:
       choices: [E, F, F sharp]
       answer: F sharp

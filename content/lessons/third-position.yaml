@@ -35,6 +35,7 @@ steps:
     example:
       abc: '"_A:3"!3!E4 |'
       key: F
+      description: Bass clef, one flat. E on the second ledger line above the staff.
     question:
       choices: [First position, Third position, Fourth position]
       answer: Third position

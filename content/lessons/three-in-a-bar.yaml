@@ -27,6 +27,7 @@ steps:
       abc: 'A,2 D, | G,,3 |'
       meter: 3/4
       focus: 3
+      description: The last note is hollow, with a stem and a dot after its head.
     question:
       choices: [2 beats, 3 beats, 4 beats]
       answer: 3 beats

@@ -20,6 +20,7 @@ steps:
     example:
       abc: 'A,2 C2- | C2 A,2 |'
       key: F
+      description: Four half notes, A, C, C and A. A curve joins the two Cs across the bar line.
     question:
       choices: [Two, Three, Four]
       answer: Four

@@ -19,9 +19,9 @@ steps:
     illustration: tailpiece
   - title: Pegs for large changes
     text: >-
-      Turn the cello to face you and trace the string to its peg with a finger. Loosen a touch
-      first, and pluck to hear that the right string moves. Then roll the top of the peg away from
-      you to raise it, pressing inward so that it grips.
+      Turn the cello toward you, keeping your face well back from the strings. Trace the string to
+      its peg with a finger. Loosen a touch first, and pluck to hear that the right string moves.
+      Then roll the top of the peg away from you to raise it, pressing inward so that it grips.
     illustration: pegbox
   - title: When to stop
     text: >-
@@ -44,5 +44,6 @@ steps:
 exercise:
   score: bell-tower
   text: >-
-    Pluck your way down the four strings like a peal of bells, and silence each one in the rest. If
-    every note on one string turns amber, that string needs tuning; it is not your playing.
+    Pluck your way down the four strings like a peal of bells, and silence each one in the rest. An
+    arrow under an amber note points up for sharp, down for flat, left for early and right for late.
+    Sharp or flat means that the string needs tuning; it is not your playing.

@@ -1,4 +1,4 @@
-import { array, number, object, string, type InferType } from 'yup';
+import { array, boolean, number, object, string, type InferType } from 'yup';
 
 const DIRECTIVE_PATTERN = /^%%(\S+)[ \t]*(.*)$/gm;
 
@@ -8,6 +8,7 @@ const metadataSchema = object({
   level: string().oneOf(['beginner', 'intermediate', 'advanced'] as const),
   /** Sort key of the songbook, lowest first. */
   order: number().integer().default(0),
+  pizzicato: boolean().default(false),
   date: string(),
   description: string(),
   edition: string(),

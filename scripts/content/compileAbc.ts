@@ -54,7 +54,11 @@ export function compileAbc(source: string, { id, isExcerpt = false }: CompileOpt
     }),
   );
   assertValidScore(score, playedBars);
-  return score;
+  return metadata.pizzicato ? removeBowing(score) : score;
+}
+
+function removeBowing(score: Score): Score {
+  return { ...score, notes: score.notes.map((note) => ({ ...note, bow: 'none' })) };
 }
 
 function assertCompleteHeader({ title, tempo }: WrittenScore): void {

@@ -7,6 +7,7 @@ import { compileCourse } from './compileCourse';
 
 const UNIT = { id: 'unit', title: 'Unit', description: 'Text', tier: 'free', lessons: ['scale'] };
 const PLAIN_STEP = { title: 'Step', text: 'Text' };
+const QUESTION = { choices: ['C', 'G'], answer: 'C', hint: 'Text', explanation: 'Text' };
 
 let contentDirectory;
 
@@ -44,8 +45,13 @@ test.each([
   ['an impossible fingering', { example: { abc: '!4!"_D:1"E,4 |' } }, /steps\[1\]: bar 1/],
   [
     'an answer that is not a choice',
-    { question: { choices: ['C', 'G'], answer: 'D', hint: 'Text', explanation: 'Text' } },
+    { question: { ...QUESTION, answer: 'D' } },
     /steps\[1\]\.question\.answer/,
+  ],
+  [
+    'a question whose example has no description',
+    { question: QUESTION, example: { abc: 'C,4 |' } },
+    /steps\[1\]\.example\.description/,
   ],
 ])('%s fails with the file and the step', (_description, stepFields, expectedPattern) => {
   writeLesson(stepFields);

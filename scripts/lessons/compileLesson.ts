@@ -40,12 +40,13 @@ function compileStep(step: StepSource, scoreId: string, unit: UnitSource): Lesso
 
 function compileExample(example: ExampleSource, scoreId: string, unit: UnitSource): StepExample {
   const score = compileAbc(formatExampleAbc(example), { id: scoreId, isExcerpt: true });
-  const { focus, show } = example;
+  const { description, focus, show } = example;
   if (focus !== undefined && focus > score.notes.length) {
     throw new RangeError(`focus must be in [1, ${score.notes.length}], got ${focus}`);
   }
   return {
     score,
+    description,
     focusNoteIndex: focus === undefined ? null : focus - 1,
     showsStaff: show.includes('staff'),
     showsFingerboard: show.includes('fingerboard'),

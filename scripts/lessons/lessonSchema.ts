@@ -24,6 +24,7 @@ const exampleSchema = object({
   meter: string().default('4/4'),
   tempo: number().integer().min(MIN_TEMPO_BPM).max(MAX_TEMPO_BPM).default(66),
   focus: number().integer().min(1),
+  description: string().max(MAX_TEXT_LENGTH),
   show: array(string().required().oneOf(['staff', 'fingerboard']))
     .min(1)
     .default(['staff']),
@@ -61,7 +62,13 @@ const stepSchema = object({
   question: questionSchema.optional().default(undefined),
   selfCheck: array(textSchema).min(1),
   hasTunerLink: boolean(),
-}).exact();
+})
+  .exact()
+  .test({
+    name: 'question-example-described',
+    message: '${path}.example.description is required in a step with a question',
+    test: ({ question, example }) => !question || !example || example.description !== undefined,
+  });
 
 export const lessonSchema = object({
   title: string().required(),

@@ -14,7 +14,7 @@ const HOP_SIZE = 512;
 /** The attack begins where the level first comes within this of the note's loudest block. */
 const ATTACK_RANGE_DB = 25;
 
-/** A recorded sustained note, with a pitch contour that is independent of the app's tracker. */
+/** A recorded note, with a pitch contour that is independent of the app's tracker. */
 export interface SourceNote extends MonoAudio {
   midi: number;
   attackSec: number;
@@ -26,14 +26,17 @@ export interface Cello {
   sources: SourceNote[];
 }
 
-/** Loads the sustained notes of each source that has any. */
-export function loadCellos(recordings: readonly Recording[]): Cello[] {
-  const sustainedNotes = recordings.filter(
-    ({ kind, articulation }) => kind === 'note' && articulation.startsWith('sustain'),
+/** Loads the notes whose articulation starts with `articulationPrefix`, grouped by source. */
+export function loadCellos(
+  recordings: readonly Recording[],
+  articulationPrefix = 'sustain',
+): Cello[] {
+  const noteRecordings = recordings.filter(
+    ({ kind, articulation }) => kind === 'note' && articulation.startsWith(articulationPrefix),
   );
-  return [...new Set(sustainedNotes.map(({ source }) => source))].map((name) => ({
+  return [...new Set(noteRecordings.map(({ source }) => source))].map((name) => ({
     name,
-    sources: sustainedNotes
+    sources: noteRecordings
       .flatMap(({ source, filePath, midi }) =>
         source === name && midi !== null ? [loadSourceNote(filePath, midi)] : [],
       )

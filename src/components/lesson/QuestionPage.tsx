@@ -37,6 +37,7 @@ export function QuestionPage({ step, question, pagination }: QuestionPageProps):
           highlightedNoteIndex={example.focusNoteIndex}
           showBows={example.showsBowSigns}
           showFingers={false}
+          accessibilityLabel={example.description}
           isLarge
         />
       )}

@@ -98,6 +98,8 @@ export interface BowStroke {
 
 export interface StepExample {
   score: Score;
+  /** Read out in place of the note names, which would answer a question. */
+  description?: string;
   /** Index of the note that is highlighted while nothing plays; null highlights none. */
   focusNoteIndex: number | null;
   showsStaff: boolean;
