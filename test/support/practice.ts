@@ -13,6 +13,7 @@ import {
 import type { FakeAudio } from './fakeAudio';
 import { layOutNotation } from './notation';
 import { advanceTime, pressButton, renderApp } from './renderApp';
+import { saveAsIdea } from './summary';
 
 /** Long enough for the stream to start and schedule its first click. */
 const STREAM_START_MS = 200;
@@ -25,16 +26,7 @@ type RenderOptions = NonNullable<Parameters<typeof renderApp>[1]> & { query?: st
 export async function renderPractice(score: Score, { query = '', ...options }: RenderOptions = {}) {
   const app = await renderApp(`/practice/${score.id}${query}`, {
     ...options,
-    seedStorage: ({ ideas }) =>
-      ideas.saveIdea({
-        scoreId: score.id,
-        score: addFingeringAndBowing(score),
-        source: 'file',
-        originalFileName: null,
-        importMonth: '2027-01',
-        importOrdinal: 1,
-        updatedAt: score.createdAt,
-      }),
+    seedStorage: (repositories) => saveAsIdea(repositories, addFingeringAndBowing(score)),
   });
   layOutNotation();
   await advanceTime(0);

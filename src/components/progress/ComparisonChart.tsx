@@ -7,7 +7,7 @@ import type { ColorName } from '@/components/ui/theme';
 import type { LocationComparison } from '@/utils/progress/drillComparison';
 import type { LocationStatistics } from '@/utils/progress/intonation';
 import { formatLocationName, formatSpokenLocationName } from '@/utils/progress/findingText';
-import { formatSignedInteger } from '@/utils/summary/text';
+import { formatSignedInteger } from '@/utils/text/formatSignedInteger';
 
 import { SpreadBar } from './SpreadBar';
 

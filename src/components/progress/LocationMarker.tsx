@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { clampValue } from '@/utils/math/statistics';
 import { hasPitchBias, type LocationStatistics } from '@/utils/progress/intonation';
 import { formatSpokenLocation } from '@/utils/progress/findingText';
-import { formatSignedInteger } from '@/utils/summary/text';
+import { formatSignedInteger } from '@/utils/text/formatSignedInteger';
 
 type Status = LocationStatistics['status'];
 

@@ -8,7 +8,7 @@ import { convertScoreToPercent, isPassingScore } from '@/utils/course/lessonProg
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 
-const RING_SIZE = 100;
+const RING_SIZE = 108;
 const STROKE_WIDTH = 9;
 const RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -44,7 +44,7 @@ export function AccuracyCard({ label, accuracy, caption }: AccuracyCardProps): R
               <Circle
                 {...RING}
                 stroke={isPassingScore(accuracy) ? colors.inTune : colors.offPitch}
-                strokeDasharray={[accuracy * CIRCUMFERENCE, CIRCUMFERENCE]}
+                strokeDasharray={[getArcLength(accuracy), CIRCUMFERENCE]}
                 strokeLinecap="round"
               />
             )}
@@ -64,6 +64,11 @@ export function AccuracyCard({ label, accuracy, caption }: AccuracyCardProps): R
       </AppText>
     </Card>
   );
+}
+
+/** Allows for the round caps, so that only 100% closes the ring. */
+function getArcLength(accuracy: number): number {
+  return accuracy === 1 ? CIRCUMFERENCE : accuracy * (CIRCUMFERENCE - STROKE_WIDTH);
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -4,15 +4,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { SessionNoteResult } from '@/utils/assessment/types';
 import { formatNoteName } from '@/utils/music/spelling';
+import { formatBarName } from '@/utils/practice/labels';
 import { getResultSpelling } from '@/utils/summary/faultGroups';
-import {
-  describePitch,
-  describeTiming,
-  type Finding,
-  formatBarName,
-} from '@/utils/summary/faultText';
+import { describePitch, describeTiming, type Finding } from '@/utils/summary/faultText';
 import type { SessionReview } from '@/utils/summary/sessionReview';
 
 import { AppText } from '../ui/AppText';
@@ -40,7 +35,7 @@ export function NoteDetailCard({
   onSelect,
 }: NoteDetailCardProps): ReactElement {
   const { noteResults } = review.session;
-  const result: SessionNoteResult = noteResults[resultIndex];
+  const result = noteResults[resultIndex];
   const noteName = formatNoteName(getResultSpelling(result, review));
   return (
     <Card style={styles.card}>

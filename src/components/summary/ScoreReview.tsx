@@ -64,6 +64,11 @@ export function ScoreReview({ review, score }: ScoreReviewProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  scoreCard: { flex: 1, overflow: 'hidden', padding: 0 },
-});
+const styles = StyleSheet.create((theme) => ({
+  scoreCard: {
+    flex: 1,
+    overflow: 'hidden',
+    paddingHorizontal: theme.spacing.sm,
+    paddingVertical: 0,
+  },
+}));

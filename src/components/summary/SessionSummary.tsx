@@ -9,7 +9,7 @@ import { type FaultGroup, listFaultGroups } from '@/utils/summary/faultGroups';
 import { composeHeadline } from '@/utils/summary/headline';
 import { type PracticeLoop, selectPracticeLoop } from '@/utils/summary/practiceLoop';
 import type { SessionReview } from '@/utils/summary/sessionReview';
-import { formatSessionCaption } from '@/utils/summary/text';
+import { formatSessionCaption, joinNoteNames } from '@/utils/summary/text';
 
 import { LessonOutcome } from '../course/LessonOutcome';
 import { DrillComparison } from '../progress/DrillComparison';
@@ -71,7 +71,7 @@ export function SessionSummary({ review }: { review: SessionReview }): ReactElem
   return (
     <Screen header={header} footer={footer}>
       <AppText variant="headline" role="heading">
-        {composeHeadline(review, groups)}
+        {joinNoteNames(composeHeadline(review, groups))}
       </AppText>
       <AccuracyCards session={session} />
       <LessonOutcome session={session} />

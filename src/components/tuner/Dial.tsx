@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Line, Path, Text } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { formatSignedInteger } from '@/utils/summary/text';
+import { formatSignedInteger } from '@/utils/text/formatSignedInteger';
 import { FINE_TUNER_CENTS, IN_TUNE_CENTS } from '@/utils/tuner/guidance';
 
 import { GAUGE_HEIGHT, GAUGE_WIDTH, getGaugePoint, MAX_GAUGE_CENTS } from './gaugeGeometry';

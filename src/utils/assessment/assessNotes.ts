@@ -21,7 +21,7 @@ const DEFAULT_OFFSET_SEC = 0.2;
 /** Notes whose onsets make up the running median. */
 const RUNNING_MEDIAN_NOTE_COUNT = 32;
 
-export interface Performance {
+export interface AssessmentInput {
   /** Timed as if the latency were 0. */
   notes: readonly ExpectedNote[];
   history: SignalHistory;
@@ -44,49 +44,49 @@ export type AssessedNote = { sound: PreviousSound } & (
 
 /** Appends to `assessedNotes` each following note for which `isDue` holds. */
 export function assessNotes(
-  performance: Performance,
+  input: AssessmentInput,
   assessedNotes: AssessedNote[],
   isDue: (note: ExpectedNote) => boolean,
 ): void {
-  while (assessedNotes.length < performance.notes.length) {
-    const offsetSec = estimateRunningOffsetSec(performance, assessedNotes);
+  while (assessedNotes.length < input.notes.length) {
+    const offsetSec = estimateRunningOffsetSec(input, assessedNotes);
     const index = assessedNotes.length;
-    const [note, next] = performance.notes
+    const [note, next] = input.notes
       .slice(index, index + 2)
       .map((written) => shiftNote(written, offsetSec));
     if (!isDue(note)) {
       return;
     }
-    assessedNotes.push(assessNote(performance, assessedNotes[index - 1]?.sound, note, next));
+    assessedNotes.push(assessNote(input, assessedNotes[index - 1]?.sound, note, next));
   }
 }
 
 /** The delay at which notes currently arrive. */
 export function estimateRunningOffsetSec(
-  performance: Performance,
+  input: AssessmentInput,
   assessedNotes: readonly AssessedNote[],
 ): number {
-  return estimateOffsetSec(performance, assessedNotes.slice(-RUNNING_MEDIAN_NOTE_COUNT));
+  return estimateOffsetSec(input, assessedNotes.slice(-RUNNING_MEDIAN_NOTE_COUNT));
 }
 
 /** Returns the measured latency, or else the median onset offset of `assessedNotes`. */
 export function estimateOffsetSec(
-  performance: Performance,
+  input: AssessmentInput,
   assessedNotes: readonly AssessedNote[],
 ): number {
-  if (performance.latencySec !== null) {
-    return performance.latencySec;
+  if (input.latencySec !== null) {
+    return input.latencySec;
   }
   const offsetsSec = assessedNotes.flatMap((note) =>
     note.kind === 'played' && note.onsetOffsetSec !== null ? [note.onsetOffsetSec] : [],
   );
   return offsetsSec.length > 0
     ? clampValue(computeMedian(offsetsSec), -MAX_REMOVED_OFFSET_SEC, MAX_FOLLOWED_OFFSET_SEC)
-    : estimateEntryOffsetSec(performance);
+    : estimateEntryOffsetSec(input);
 }
 
 /** Returns the part of `offsetSec` that does not count as the player's lateness. */
-export function limitRemovedOffsetSec({ latencySec }: Performance, offsetSec: number): number {
+export function limitRemovedOffsetSec({ latencySec }: AssessmentInput, offsetSec: number): number {
   return latencySec ?? Math.min(offsetSec, MAX_REMOVED_OFFSET_SEC);
 }
 
@@ -112,7 +112,7 @@ export function roundToInteger(value: number): number {
 }
 
 function assessNote(
-  { history, isSustained, isHarmonyChart }: Performance,
+  { history, isSustained, isHarmonyChart }: AssessmentInput,
   previous: PreviousSound | undefined,
   note: ExpectedNote,
   next: ExpectedNote | undefined,
@@ -141,7 +141,7 @@ function shiftNote(note: ExpectedNote, offsetSec: number): ExpectedNote {
 }
 
 /** Before any onset is timed, the first frame at the first note's pitch gives the offset. */
-function estimateEntryOffsetSec({ notes, history, isHarmonyChart }: Performance): number {
+function estimateEntryOffsetSec({ notes, history, isHarmonyChart }: AssessmentInput): number {
   const [note, next] = notes;
   if (note === undefined) {
     return 0;

@@ -125,6 +125,15 @@ describe('unsure', () => {
     },
   );
 
+  test('a late note does not fill the silence of its repetition', () => {
+    const samples = applyDecay(
+      generateToneAt(0.85, { hz: getNoteHz('D3'), durationSec: 1 }),
+      1,
+      60,
+    );
+    expect(assessSignal('D3 D3', samples).noteResults[1].verdict).toBe('unsure');
+  });
+
   test('notes too short to measure are unsure', () => {
     const assessment = assessMelody('D3 E3:0.125 G3:0.125 B3:0.125 D4', { tempo: 160 });
     expect(listVerdicts(assessment)).toBe('inTune unsure unsure unsure inTune');

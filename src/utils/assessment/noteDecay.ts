@@ -1,6 +1,8 @@
 import { FRAME_DURATION_SEC } from '../pitch/createPitchTracker';
 import { type NoteContext, sliceByTime } from './noteContext';
 import type { NoteSegment } from './noteSegment';
+import { isSameNote } from './targetPitch';
+import { TIMING_TOLERANCE_MS } from './verdict';
 
 /** The previous note may be released this long into the time of a note that was left out. */
 const MAX_RELEASE_DELAY_SEC = 0.16;
@@ -13,9 +15,10 @@ const MAX_LEVEL_DROP_DB = 15;
  * Detects a release, a ringing string or reverberation in the time of a note that was left out:
  * nothing new starts, and once the previous note must have been released, the level never holds.
  */
-export function isDecayOfEarlierNote({ note, frames }: NoteContext, segment: NoteSegment): boolean {
+export function isDecayOfEarlierNote(context: NoteContext, segment: NoteSegment): boolean {
   const { onset, toneFrames } = segment;
-  if (onset?.hasNewSound) {
+  const { note, frames } = context;
+  if (onset?.hasNewSound && !mayBePreviousOnset(context, onset.timeSec)) {
     return false;
   }
   const earlierLevelsDbfs = sliceByTime(frames, -Infinity, note.startSec).map(
@@ -34,4 +37,10 @@ export function isDecayOfEarlierNote({ note, frames }: NoteContext, segment: Not
     const [earlierFrame] = sliceByTime(frames, timeSec - FRAME_DURATION_SEC, Infinity);
     return levelDbfs >= Math.max(minLevelDbfs, earlierFrame.levelDbfs - MAX_STEADY_DECAY_DB);
   });
+}
+
+/** An early onset on a repeated pitch may be the previous note's, played late. */
+function mayBePreviousOnset({ note, previousCents }: NoteContext, onsetSec: number): boolean {
+  const isRepeated = previousCents !== null && isSameNote(previousCents, 0);
+  return isRepeated && !note.isStaccato && onsetSec < note.startSec - TIMING_TOLERANCE_MS / 1000;
 }

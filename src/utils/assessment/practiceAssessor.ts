@@ -8,7 +8,7 @@ import {
   estimateOffsetSec,
   estimateRunningOffsetSec,
   limitRemovedOffsetSec,
-  type Performance,
+  type AssessmentInput,
 } from './assessNotes';
 import type { Assessor, AssessorOptions } from './assessor';
 import { createOnsetDetector } from './detectOnsets';
@@ -45,14 +45,14 @@ export function createPracticeAssessor(options: PracticeAssessorOptions): Assess
     sampleRateHz,
     (options.countInClickTimesSec ?? []).map((timeSec) => timeSec - firstSampleTimeSec),
   );
-  const performance: Performance = {
+  const input: AssessmentInput = {
     notes: listExpectedNotes(options),
     history: { frames: [], onsets: [] },
     latencySec: options.latencySec ?? null,
     isSustained: options.isSustained ?? false,
     isHarmonyChart: options.isHarmonyChart ?? false,
   };
-  const { notes, history } = performance;
+  const { notes, history } = input;
   const assessedNotes: AssessedNote[] = [];
   let sampleCount = 0;
 
@@ -60,7 +60,7 @@ export function createPracticeAssessor(options: PracticeAssessorOptions): Assess
 
   function analyzeSamples(samples: Float32Array): PitchFrame[] {
     sampleCount += samples.length;
-    performance.latencySec = measureLatencySec(samples) ?? performance.latencySec;
+    input.latencySec = measureLatencySec(samples) ?? input.latencySec;
     const frames = delayEvents(pitchTracker.pushSamples(samples), firstSampleTimeSec);
     const onsets = delayEvents(onsetDetector.detectOnsets(samples), firstSampleTimeSec);
     const oldestSec = (notes[assessedNotes.length]?.startSec ?? Infinity) - HISTORY_MARGIN_SEC;
@@ -71,15 +71,11 @@ export function createPracticeAssessor(options: PracticeAssessorOptions): Assess
 
   function assessEndedNotes(): NoteResult[] {
     const firstIndex = assessedNotes.length;
-    assessNotes(
-      performance,
-      assessedNotes,
-      (note) => note.endSec + SEARCH_MARGIN_SEC <= getTimeSec(),
-    );
+    assessNotes(input, assessedNotes, (note) => note.endSec + SEARCH_MARGIN_SEC <= getTimeSec());
     return assessedNotes.slice(firstIndex).map((note, index) => {
       const offsetSec = limitRemovedOffsetSec(
-        performance,
-        estimateRunningOffsetSec(performance, assessedNotes),
+        input,
+        estimateRunningOffsetSec(input, assessedNotes),
       );
       return createNoteResult(note, firstNoteIndex + firstIndex + index, offsetSec);
     });
@@ -95,21 +91,14 @@ export function createPracticeAssessor(options: PracticeAssessorOptions): Assess
     getAssessment() {
       // An attempt that stops inside a note includes it once half of it has arrived.
       const finalNotes = [...assessedNotes];
-      assessNotes(
-        performance,
-        finalNotes,
-        (note) => (note.startSec + note.endSec) / 2 <= getTimeSec(),
-      );
-      const offsetSec = limitRemovedOffsetSec(
-        performance,
-        estimateOffsetSec(performance, finalNotes),
-      );
+      assessNotes(input, finalNotes, (note) => (note.startSec + note.endSec) / 2 <= getTimeSec());
+      const offsetSec = limitRemovedOffsetSec(input, estimateOffsetSec(input, finalNotes));
       return {
         noteResults: finalNotes.map((note, index) =>
           createNoteResult(note, firstNoteIndex + index, offsetSec),
         ),
-        timingMode: performance.latencySec === null ? 'steadiness' : 'measured',
-        latencySec: performance.latencySec,
+        timingMode: input.latencySec === null ? 'steadiness' : 'measured',
+        latencySec: input.latencySec,
       };
     },
   };

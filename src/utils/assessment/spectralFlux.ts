@@ -4,7 +4,7 @@ import { convertDbToGain } from '../pitch/level';
 const FIRST_BIN = 8;
 const BIN_COUNT = 97;
 /** A bowed note changes gradually, so a spectrum is compared with those from this many hops back. */
-export const FLUX_LAG_HOP_COUNT = 2;
+const FLUX_LAG_HOP_COUNT = 2;
 /** One vibrato cycle. */
 const RANGE_HOP_COUNT = 8;
 /** Partials this far below the strongest recent one count little, whatever the input gain. */

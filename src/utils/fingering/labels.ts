@@ -1,6 +1,6 @@
 import { isOpenString } from '../music/score';
 import type { BowDirection, Note } from '../music/types';
-import { capitalizeText } from '../summary/text';
+import { capitalizeText } from '../text/capitalizeText';
 import type { FingeredNote } from './placements';
 
 type FingerFields = Pick<Note, 'finger' | 'isThumb'>;

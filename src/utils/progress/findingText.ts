@@ -1,7 +1,7 @@
 import { formatFingerLabel, formatFingerName } from '../fingering/labels';
 import { formatPitchClass, formatSpokenName } from '../music/spelling';
 import { STRING_NAMES } from '../music/tuning';
-import { formatSignedInteger } from '../summary/text';
+import { formatSignedInteger } from '../text/formatSignedInteger';
 import {
   hasEnoughNotes,
   hasPitchBias,

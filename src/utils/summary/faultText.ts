@@ -3,6 +3,9 @@ import { formatFingerLabel } from '../fingering/labels';
 import { computeMedian } from '../math/statistics';
 import { isOpenString } from '../music/score';
 import { formatSpokenName, spellMidi } from '../music/spelling';
+import { formatBarName } from '../practice/labels';
+import { capitalizeText } from '../text/capitalizeText';
+import { formatSignedInteger } from '../text/formatSignedInteger';
 import {
   type Fault,
   type FaultGroup,
@@ -13,7 +16,6 @@ import {
   needsTuning,
 } from './faultGroups';
 import type { SessionReview } from './sessionReview';
-import { capitalizeText, formatSignedInteger } from './text';
 
 export interface FaultText {
   /** What was heard: "Flat 6 times". */
@@ -60,10 +62,6 @@ export function describeTiming(result: SessionNoteResult, review: SessionReview)
   return result.onsetErrorMs === null
     ? { label: 'Not timed', amount: 'Not counted', status: 'unassessed' }
     : { label: 'On time', amount: formatMilliseconds(result.onsetErrorMs), status: 'correct' };
-}
-
-export function formatBarName(barNumber: number): string {
-  return barNumber === 0 ? 'the upbeat' : `bar ${barNumber}`;
 }
 
 /** Names a wrong note, with "natural" where only the accidental differs from the written one. */

@@ -34,11 +34,14 @@ export function composeHeadline(review: SessionReview, groups: readonly FaultGro
   }
   const timingGroups = groups.filter(({ fault }) => isTimingFault(fault));
   const pitchGroups = groups.filter(({ fault }) => !isTimingFault(fault));
+  const mixedPredicate = groups.some(({ fault }) => fault === 'missed')
+    ? 'missed or off pitch'
+    : 'off pitch';
   const sentences =
     countResults(pitchGroups) >= countResults(timingGroups)
       ? [
           isPraised(accuracy.onTimeCount, accuracy.timedCount) && 'Steady pulse.',
-          describeNotePattern(pitchGroups, review) ?? describeFaults(pitchGroups, 'off pitch'),
+          describeNotePattern(pitchGroups, review) ?? describeFaults(pitchGroups, mixedPredicate),
         ]
       : [
           isPraised(accuracy.inTuneCount, accuracy.assessedCount) && 'Well in tune.',

@@ -1,8 +1,8 @@
 import { computeAccuracy, hasEnoughAssessedNotes } from '../assessment/accuracy';
 import type { PracticeSession } from '../assessment/types';
 import { STRING_NAMES } from '../music/tuning';
+import { formatBarName } from '../practice/labels';
 import { type FaultGroup, needsTuning } from './faultGroups';
-import { formatBarName } from './faultText';
 import { findTooShortNotes, type TooShortNotes } from './practiceLoop';
 import type { SessionReview } from './sessionReview';
 import { formatNoteSubject } from './text';

@@ -6,17 +6,6 @@ import { formatPracticeTime } from '../progress/progressText';
 import { formatCount } from '../text/formatCount';
 import { formatLocalDate } from '../time/localDate';
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-/** Returns "+18", "−18" with a true minus sign, or "0". */
-export function formatSignedInteger(value: number): string {
-  const magnitude = Math.round(Math.abs(value));
-  const sign = value < 0 ? '−' : '+';
-  return magnitude === 0 ? '0' : `${sign}${magnitude}`;
-}
-
 /** Returns "1 note was" or "3 notes were". */
 export function formatNoteSubject(noteCount: number): string {
   return noteCount === 1 ? '1 note was' : `${noteCount} notes were`;
@@ -32,4 +21,9 @@ export function formatSessionCaption(session: SessionSummary, now: Date): string
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** Keeps a name such as "F sharp" on one line. */
+export function joinNoteNames(text: string): string {
+  return text.replace(/\b([A-G]) (sharp|flat|natural)/g, '$1\u00A0$2');
 }

@@ -1,6 +1,6 @@
 import { getOpenStringHz } from '../music/tuning';
 import type { StringName, Tuning } from '../music/types';
-import { formatSignedInteger } from '../summary/text';
+import { formatSignedInteger } from '../text/formatSignedInteger';
 import type { TunerReading } from './types';
 
 interface ReadoutText {
