@@ -1,9 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { computeMean } from '@/utils/math/statistics';
 import type { Tuning } from '@/utils/music/types';
-import { MIN_LEVEL_DBFS } from '@/utils/pitch/thresholds';
 import type { PitchFrame } from '@/utils/pitch/types';
+import { computeDisplayedConfidence } from '@/utils/tuner/readout';
 import type { TunerEvent, TunerReading, TunerState } from '@/utils/tuner/types';
 import { INITIAL_TUNER_STATE, updateTunerState } from '@/utils/tuner/updateTunerState';
 
@@ -16,7 +15,6 @@ interface LiveTunerState {
   /** `tuner.reading`, refreshed when its hint changes and otherwise once per readout interval. */
   readout: TunerReading;
   readoutTimeSec: number;
-  /** Of the latest frames; a frame below the minimum level counts as 0. */
   confidence: number;
   applyFrames: (frames: readonly PitchFrame[]) => void;
   applyEvent: (event: TunerEvent) => void;
@@ -37,14 +35,12 @@ export function createTunerStore(initialTuning: Tuning): TunerStore {
     applyFrames(frames) {
       if (frames.length === 0) return;
       const { timeSec } = frames[frames.length - 1];
-      const confidence = computeMean(
-        frames.map((frame) => (frame.levelDbfs < MIN_LEVEL_DBFS ? 0 : frame.confidence)),
-      );
       set((state) => {
         const tuner = frames.reduce(
           (current, frame) => updateTunerState(current, { type: 'frame', frame }, state.tuning),
           state.tuner,
         );
+        const confidence = computeDisplayedConfidence(frames, tuner.reading);
         const isReadoutDue =
           tuner.reading.hint !== state.readout.hint ||
           timeSec - state.readoutTimeSec >= READOUT_INTERVAL_SEC;

@@ -9,7 +9,9 @@ import { GAUGE_HEIGHT, GAUGE_WIDTH, getGaugePoint, MAX_GAUGE_CENTS } from './gau
 
 const BAND_RADIUS = 184;
 const BAND_WIDTH = 32;
-const LABEL_RADIUS = 212;
+const LABEL_RADIUS = 209;
+/** Keeps the outer labels clear of the slanted needle. */
+const LABEL_LIFT_PER_CENT = 0.12;
 const TICK_STEP_CENTS = 2.5;
 
 const TICK_CENTS = Array.from(
@@ -61,7 +63,7 @@ export function Dial({ labelSize }: { labelSize: number }): ReactElement {
           <Text
             key={cents}
             x={x}
-            y={y + (cents === 0 ? 3 : 0)}
+            y={y - LABEL_LIFT_PER_CENT * Math.abs(cents)}
             textAnchor="middle"
             fontFamily={fonts.regular}
             fontSize={labelSize}

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: isCompact ? 250 : 420,
     alignSelf: 'center',
+    marginBottom: isCompact ? 0 : 6,
   }),
   gauge: { aspectRatio: GAUGE_WIDTH / GAUGE_HEIGHT, overflow: 'hidden' },
   targetName: { position: 'absolute', bottom: -8, alignSelf: 'center' },

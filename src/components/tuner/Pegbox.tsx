@@ -31,8 +31,7 @@ const PEG_HEAD_PATH =
 /** The scroll and pegbox from the front, with the peg and string of `activeString` marked. */
 export function Pegbox({ isVisible, activeString, hint }: DrawingProps): ReactElement {
   const { colors } = useUnistyles().theme;
-  const getColor = (string: StringName, idleColor: string): string =>
-    string === activeString ? colors[HINT_STYLES[hint].color] : idleColor;
+  const { color, colorOnEbony } = HINT_STYLES[hint];
   const accessibilityLabel = activeString
     ? `The pegbox. From the front, the ${activeString} peg is at the ${PEGS[activeString].location}.`
     : 'The pegbox.';
@@ -42,7 +41,11 @@ export function Pegbox({ isVisible, activeString, hint }: DrawingProps): ReactEl
       {(varnishFill) => (
         <>
           {STRING_NAMES.map((string) => (
-            <Peg key={string} layout={PEGS[string]} color={getColor(string, colors.ebonyLight)} />
+            <Peg
+              key={string}
+              layout={PEGS[string]}
+              color={colors[string === activeString ? color : 'ebonyLight']}
+            />
           ))}
           <Path
             d="M-21 56 H21 L30 190 Q30.5 202 23 204 H-23 Q-30.5 202 -30 190 Z"
@@ -75,7 +78,7 @@ export function Pegbox({ isVisible, activeString, hint }: DrawingProps): ReactEl
               key={string}
               d={createStringPath(PEGS[string])}
               fill="none"
-              stroke={getColor(string, colors.bone)}
+              stroke={colors[string === activeString ? colorOnEbony : 'steel']}
               strokeWidth={STRING_WIDTHS[string]}
               strokeLinecap="round"
             />

@@ -22,10 +22,7 @@ const TAILPIECE_PATH =
 /** The bridge and tailpiece from the front, with the fine tuner of `activeString` marked. */
 export function Tailpiece({ isVisible, activeString, hint }: DrawingProps): ReactElement {
   const { colors } = useUnistyles().theme;
-  const isInTune = HINT_STYLES[hint].color === 'inTune';
-  const isOffPitch = HINT_STYLES[hint].color === 'offPitch';
-  const verdictColor = isInTune ? colors.inTuneOnEbony : colors.offPitchOnEbony;
-  const activeColor = isInTune || isOffPitch ? verdictColor : colors.onEbony;
+  const activeColor = colors[HINT_STYLES[hint].colorOnEbony];
 
   return (
     <DrawingLayer

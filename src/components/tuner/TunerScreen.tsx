@@ -26,7 +26,10 @@ export function TunerScreen({ isTab }: { isTab: boolean }): ReactElement {
   const tuner = useTuner();
   const { store, microphoneStatus, isTonePlaying } = tuner;
   const a4Hz = useStore(store, (state) => state.tuning.a4Hz);
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const isCompact = height < COMPACT_WINDOW_HEIGHT;
+  const isLandscape = width > height;
+  const sectionStyle = [styles.section(isCompact), isLandscape && styles.landscapeSection];
   const chips = <ModeChips store={store} onToggleAuto={tuner.toggleAutoMode} />;
 
   return (
@@ -39,32 +42,41 @@ export function TunerScreen({ isTab }: { isTab: boolean }): ReactElement {
           <ScreenHeader title="Tuner" trailing={chips} />
         )
       }
-      contentStyle={isCompact && styles.compactContent}
+      isFullWidth={isLandscape}
+      contentStyle={[isCompact && styles.compactContent, isLandscape && styles.landscapeContent]}
     >
-      <View>
-        <Gauge store={store} isCompact={isCompact} />
-        <Readout store={store} />
+      <View style={sectionStyle}>
+        <View>
+          <Gauge store={store} isCompact={isCompact} />
+          <Readout store={store} />
+        </View>
+        {isMicrophoneProblem(microphoneStatus) ? (
+          <MicrophoneProblemCard problem={microphoneStatus} onRetry={tuner.retryMicrophone} />
+        ) : (
+          <HintCard
+            store={store}
+            isListening={microphoneStatus === 'listening'}
+            isTonePlaying={isTonePlaying}
+          />
+        )}
       </View>
-      {isMicrophoneProblem(microphoneStatus) ? (
-        <MicrophoneProblemCard problem={microphoneStatus} onRetry={tuner.retryMicrophone} />
-      ) : (
-        <HintCard
-          store={store}
-          isListening={microphoneStatus === 'listening'}
-          isTonePlaying={isTonePlaying}
-        />
-      )}
-      <StringPanel store={store} onChooseString={tuner.chooseString} />
-      <View style={styles.footer}>
-        <ConfidenceBar store={store} />
-        <ReferenceToneChip store={store} isPlaying={isTonePlaying} onPress={tuner.toggleTone} />
+      <View style={[sectionStyle, styles.controls]}>
+        <StringPanel store={store} onChooseString={tuner.chooseString} />
+        <View style={styles.footer}>
+          <ConfidenceBar store={store} />
+          <ReferenceToneChip store={store} isPlaying={isTonePlaying} onPress={tuner.toggleTone} />
+        </View>
+        <TensionNotice a4Hz={a4Hz} />
       </View>
-      <TensionNotice a4Hz={a4Hz} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   compactContent: { gap: theme.spacing.sm, paddingBottom: theme.spacing.sm },
+  landscapeContent: { flexDirection: 'row', gap: theme.spacing.xxl },
+  section: (isCompact: boolean) => ({ gap: isCompact ? theme.spacing.sm : theme.spacing.md }),
+  landscapeSection: { flex: 1, justifyContent: 'center' },
+  controls: { flexGrow: 1, justifyContent: 'space-evenly' },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.spacing.md },
 }));

@@ -16,10 +16,16 @@ interface HintStyle {
   icon: LucideIcon;
   color: ColorName;
   textColor: ColorName;
+  colorOnEbony: ColorName;
 }
 
-const OFF_PITCH = { color: 'offPitch', textColor: 'offPitchText' } as const;
-const IN_TUNE = { color: 'inTune', textColor: 'inTune' } as const;
+const OFF_PITCH = {
+  color: 'offPitch',
+  textColor: 'offPitchText',
+  colorOnEbony: 'offPitchOnEbony',
+} as const;
+const IN_TUNE = { color: 'inTune', textColor: 'inTune', colorOnEbony: 'inTuneOnEbony' } as const;
+const UNSURE = { color: 'unsure', textColor: 'unsureText', colorOnEbony: 'onEbony' } as const;
 
 export const HINT_STYLES: Readonly<Record<TunerHint, HintStyle>> = {
   pegUp: { ...OFF_PITCH, icon: ArrowUp },
@@ -28,6 +34,6 @@ export const HINT_STYLES: Readonly<Record<TunerHint, HintStyle>> = {
   fineTunerDown: { ...OFF_PITCH, icon: RotateCcw },
   inTunePending: { ...IN_TUNE, icon: MoveHorizontal },
   inTune: { ...IN_TUNE, icon: Check },
-  confirmString: { color: 'accent', textColor: 'unsureText', icon: Pointer },
-  lowConfidence: { color: 'unsure', textColor: 'unsureText', icon: Ear },
+  confirmString: { ...UNSURE, color: 'accent', icon: Pointer },
+  lowConfidence: { ...UNSURE, icon: Ear },
 };

@@ -48,8 +48,9 @@ export function applyFrame(
   const track = updatePitchTrack(previousState.track, frame);
   const state = { ...previousState, track };
   if (frame.levelDbfs < MIN_LEVEL_DBFS) return reportUnclear(state, 'tooQuiet', timeSec);
-  if (frame.hz === null || !track || !hasDominantString(track))
+  if (frame.hz === null || !track || !hasDominantString(track)) {
     return reportUnclear(state, 'noSinglePitch', timeSec);
+  }
   if (!track.isSmooth) return reportUnclear(state, 'waiting', timeSec);
 
   const hz = getSmoothedHz(track);

@@ -1,5 +1,8 @@
+import { computeMean } from '../math/statistics';
 import { getOpenStringHz } from '../music/tuning';
 import type { StringName, Tuning } from '../music/types';
+import { MIN_LEVEL_DBFS } from '../pitch/thresholds';
+import type { PitchFrame } from '../pitch/types';
 import { formatSignedInteger } from '../text/formatSignedInteger';
 import type { TunerReading } from './types';
 
@@ -10,6 +13,20 @@ interface ReadoutText {
 }
 
 const NO_DEVIATION = '–';
+/** The tracker can be sure of one of two strings; a full bar would contradict "Listening unclear". */
+const MAX_UNCLEAR_CONFIDENCE = 0.5;
+
+export function computeDisplayedConfidence(
+  frames: readonly PitchFrame[],
+  reading: TunerReading,
+): number {
+  const confidence = computeMean(
+    frames.map((frame) => (frame.levelDbfs < MIN_LEVEL_DBFS ? 0 : frame.confidence)),
+  );
+  return reading.hint === 'lowConfidence'
+    ? Math.min(confidence, MAX_UNCLEAR_CONFIDENCE)
+    : confidence;
+}
 
 export function formatReadout(
   reading: TunerReading,
