@@ -102,10 +102,15 @@ test('a note out of range is highlighted and blocks Save', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
-test('an unreadable file names the cause and uses no import', async () => {
+test('an unreadable file names the cause', async () => {
   await importFile(encodeUtf8('%PDF-1.7'), 'sonata.pdf');
+
   expect(screen.getByText("Couldn't read this file")).toBeOnTheScreen();
   expect(screen.getByText(/^This is a PDF/)).toBeOnTheScreen();
+});
+
+test('an unreadable file uses no import', async () => {
+  await importFile(new Uint8Array());
 
   await pressButton('Close');
 
@@ -165,17 +170,29 @@ test('closing with a typed title leaves only after a confirmation', async () => 
   expect(app.getPathname()).toBe('/ideas');
 });
 
-test('a long import shows progress and can be cancelled', async () => {
-  const app = await renderApp('/ideas');
-  app.files.setNextFile('long.xml', createMusicXmlFile(new Array(500).fill('C3:4').join(' | ')));
-  // Fake timers stop the clock, so each reading is made to take 10 ms.
-  let nowMs = Date.now();
-  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 10));
+describe('a long import', () => {
+  async function startLongImport() {
+    const app = await renderApp('/ideas');
+    app.files.setNextFile('long.xml', createMusicXmlFile(new Array(500).fill('C3:4').join(' | ')));
+    // Fake timers stop the clock, so each reading is made to take 10 ms.
+    let nowMs = Date.now();
+    const clock = jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 10));
+    await pressButton('Import a file');
+    clock.mockRestore();
+  }
 
-  await pressButton('Import a file');
-  clock.mockRestore();
-  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
-  await pressButton('Cancel import');
+  test('shows its progress', async () => {
+    await startLongImport();
 
-  expect(app.getPathname()).toBe('/ideas');
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+
+  test('uses no import when it is cancelled', async () => {
+    await startLongImport();
+
+    await pressButton('Cancel import');
+    await advanceTime(1000);
+
+    expect(screen.getByText('3 of 3 left this month')).toBeOnTheScreen();
+  });
 });

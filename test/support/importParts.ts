@@ -6,6 +6,8 @@ import { listPartNotes } from '@/utils/arrangement/partNotes';
 import type { Arrangement, CooperativeTask, SourceNote } from '@/utils/arrangement/types';
 import { spellMidi } from '@/utils/music/spelling';
 
+import { encodeUtf8, formatScoreXml } from './musicXmlFiles';
+
 export function getImportedValue<Value>(result: ImportResult<Value>): Value {
   if (result.status === 'failed') {
     throw new Error(`expected the import to succeed, got "${result.problem.kind}"`);
@@ -26,6 +28,19 @@ export async function importDefaultPart(
   return result.status === 'ok'
     ? importPart(result.value, findDefaultPartIndex(result.value.parts), task)
     : result;
+}
+
+export async function arrangeFile(bytes: Uint8Array): Promise<Arrangement> {
+  return getImportedValue(await importDefaultPart(bytes));
+}
+
+export function arrangeXml(xml: string): Promise<Arrangement> {
+  return arrangeFile(encodeUtf8(xml));
+}
+
+/** Arranges a MusicXML cello part, given the content of each of its measures. */
+export function arrangeMeasures(...measures: string[]): Promise<Arrangement> {
+  return arrangeXml(formatScoreXml([{ measures }]));
 }
 
 /** Returns the notes of a part as the file has them, before any arrangement. */

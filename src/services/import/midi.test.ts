@@ -1,7 +1,6 @@
 import {
+  arrangeFile,
   formatMelody,
-  getImportedValue,
-  importDefaultPart,
   openValidFile,
   readPartNotes,
 } from '../../../test/support/importParts';
@@ -17,7 +16,8 @@ import { findDefaultPartIndex, listPlayableParts } from './parts';
 
 const createTrack = (melody, channel = 0) => listNoteEvents(parseNotes(melody), channel);
 const readMelody = async (bytes) => formatMelody(await readPartNotes(bytes));
-const arrangeFile = async (bytes) => getImportedValue(await importDefaultPart(bytes)).melody;
+const arrangeMelody = async (bytes) => (await arrangeFile(bytes)).melody;
+const createMajorKeyEvent = (fifths) => [0, 0xff, 0x59, 2, fifths, 0];
 
 test('each channel of a format 0 track is a part', async () => {
   const events = [...createTrack('C3', 0), ...createTrack('r G3', 1)];
@@ -34,7 +34,7 @@ test('a format 1 part takes tempo, meter and key from the first track', async ()
     [0, 0xff, 0x59, 2, 0xfe, 1],
   ];
 
-  const melody = await arrangeFile(createMidiFile([conductor, createTrack('G2 D3 G3')]));
+  const melody = await arrangeMelody(createMidiFile([conductor, createTrack('G2 D3 G3')]));
 
   expect(melody).toMatchObject({
     quartersPerMinute: expect.closeTo(66),
@@ -46,7 +46,7 @@ test('a format 1 part takes tempo, meter and key from the first track', async ()
 test('a format 2 track ignores the tempo of other tracks', async () => {
   const tracks = [createTrack('C3'), [createTempoEvent(50), ...createTrack('D3')]];
 
-  expect((await arrangeFile(createMidiFile(tracks, { format: 2 }))).quartersPerMinute).toBe(120);
+  expect((await arrangeMelody(createMidiFile(tracks, { format: 2 }))).quartersPerMinute).toBe(120);
 });
 
 test.each([
@@ -78,7 +78,34 @@ test('a pitch struck again before its note-off gives two notes', async () => {
 test('a note that never stops does not hide the notes below it', async () => {
   const events = [[0, 0x90, 60, 80], ...createTrack('r D3 E3')];
 
-  expect(formatMelody((await arrangeFile(createMidiFile([events]))).notes)).toBe('C4 D3 E3');
+  expect(formatMelody((await arrangeMelody(createMidiFile([events]))).notes)).toBe('C4 D3 E3');
+});
+
+test('one missing note-off does not lengthen the later notes of its pitch', async () => {
+  const events = [[0, 0x90, 60, 80], ...createTrack('C4 D3 C4 E3 C4')];
+
+  expect(formatMelody((await arrangeMelody(createMidiFile([events]))).notes)).toBe(
+    'C4 D3 C4 E3 C4',
+  );
+});
+
+test('a pizzicato channel belongs to the instrument of its track', async () => {
+  const events = [[0, 0xc0, 42], [0, 0xc1, 45], ...createTrack('C3', 0), ...createTrack('r G3', 1)];
+
+  expect(await readMelody(createMidiFile([events]))).toBe('C3 G3');
+});
+
+test("a part does not take the key of a transposing instrument's track", async () => {
+  const cello = [createMajorKeyEvent(1), ...createTrack('G3')];
+  const clarinet = [createMajorKeyEvent(3), ...createTrack('G4', 1)];
+
+  expect((await arrangeMelody(createMidiFile([cello, clarinet]))).keySig).toBe('G');
+});
+
+test('a minor tune under a signature marked as major is minor', async () => {
+  const events = [createMajorKeyEvent(1), ...createTrack('E3 G3 D#3 E3')];
+
+  expect((await arrangeMelody(createMidiFile([events]))).keySig).toBe('Em');
 });
 
 test('the drum channel is not a part', async () => {
@@ -87,12 +114,20 @@ test('the drum channel is not a part', async () => {
   expect(file.parts).toHaveLength(1);
 });
 
-test('SMPTE timing is read as half a second per beat', async () => {
+describe('SMPTE timing', () => {
   const framesPerSecond = 24;
   const ticksPerFrame = 20;
   const division = (256 - framesPerSecond) * 256 + ticksPerFrame;
 
-  expect(await readMelody(createMidiFile([createTrack('C3')], { division }))).toBe('C3:2');
+  test('is read as half a second per beat', async () => {
+    expect(await readMelody(createMidiFile([createTrack('C3')], { division }))).toBe('C3:2');
+  });
+
+  test('is read in beats of the tempo when the file gives one', async () => {
+    const events = [createTempoEvent(60), ...createTrack('C3')];
+
+    expect(await readMelody(createMidiFile([events], { division }))).toBe('C3');
+  });
 });
 
 test('an unknown chunk is skipped', async () => {
@@ -116,6 +151,29 @@ test('the cello program outranks a piano track that is named after the piece', a
   const file = await openValidFile(createMidiFile([piano, cello]));
 
   expect(findDefaultPartIndex(file.parts)).toBe(1);
+});
+
+test('a track named Cello outranks a bass that borrows its program', async () => {
+  const bass = [createTrackNameEvent('Bass'), [0, 0xc0, 42], ...createTrack('C2')];
+  const cello = [createTrackNameEvent('Cello'), [0, 0xc1, 48], ...createTrack('C3', 1)];
+
+  const file = await openValidFile(createMidiFile([bass, cello]));
+
+  expect(findDefaultPartIndex(file.parts)).toBe(1);
+});
+
+test('the parts of a format 0 file are labelled by instrument, not by the title', async () => {
+  const events = [
+    createTrackNameEvent('Duo'),
+    [0, 0xc0, 40],
+    [0, 0xc1, 42],
+    ...createTrack('C5', 0),
+    ...createTrack('r C3', 1),
+  ];
+
+  const file = await openValidFile(createMidiFile([events], { format: 0 }));
+
+  expect(listPlayableParts(file.parts).map((part) => part.label)).toEqual(['Violin', 'Cello']);
 });
 
 test('unnamed parts are labelled by instrument and numbered', async () => {

@@ -1,31 +1,24 @@
 import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
 
-import { assertNoteCount } from '@/utils/arrangement/limits';
-import { sortByStartBeat } from '@/utils/arrangement/timeline';
 import type { CooperativeTask, SequencedPart } from '@/utils/arrangement/types';
 
 import { ByteReader } from './byteReader';
 import { readFilePrefix } from './detectFormat';
 import { ImportError } from './importProblem';
 import { createSubtask } from './importTask';
-import { type MidiChannel, type MidiTrack, readMidiTrack } from './midiTrack';
+import { createSequencedPart, listMidiParts } from './midiParts';
+import { type MidiTrack, readMidiTrack } from './midiTrack';
 import type { ScoreFile } from './types';
 
 interface MidiHeader {
   format: number;
   trackCount: number;
   ticksPerQuarter: number;
+  isSmpte: boolean;
 }
 
-/** The notes of one channel in one track. */
-interface MidiPart {
-  track: MidiTrack;
-  channelIndex: number;
-  channel: MidiChannel;
-}
-
-/** General MIDI reserves channel 10 for percussion. */
-const DRUM_CHANNEL_INDEX = 9;
+/** The one track of a format 0 file is named after the piece, not after its instruments. */
+const SINGLE_TRACK_FORMAT = 0;
 /** Each track of a format 2 file is a separate piece, with its own tempo, key and meter. */
 const INDEPENDENT_TRACKS_FORMAT = 2;
 /** A file timed in SMPTE frames has no beats, so it is read at MIDI's default of 120 BPM. */
@@ -33,24 +26,25 @@ const SMPTE_SECONDS_PER_QUARTER = 0.5;
 
 /** Opens a Standard MIDI File of format 0, 1 or 2, bare or in a RIFF container. */
 export async function openMidiFile(bytes: Uint8Array, task: CooperativeTask): Promise<ScoreFile> {
-  const reader = new ByteReader(bytes.subarray(readFilePrefix(bytes).indexOf('MThd')));
+  const prefix = readFilePrefix(bytes);
+  const reader = new ByteReader(bytes.subarray(prefix.indexOf('MThd')));
   const header = readHeader(reader);
   const tracks = await readTracks(reader, header, task);
-  const parts = tracks.flatMap(listTrackParts);
-  const programs = collectPrograms(tracks);
+  const parts = listMidiParts(tracks, header.format !== SINGLE_TRACK_FORMAT);
 
   return {
     // Sequence names are mostly defaults such as "Tempo Track", so the file name serves better.
     title: '',
     composer: '',
-    parts: parts.map(({ track, channel, channelIndex }) => ({
-      name: track.name,
-      program: channel.program ?? programs.get(channelIndex) ?? null,
-      pitchCount: channel.noteCount,
-    })),
+    parts: parts.map((part) => part.summary),
     async readPart(partIndex) {
-      const { track, channel } = parts[partIndex];
-      return createPart(channel, header.format === INDEPENDENT_TRACKS_FORMAT ? [track] : tracks);
+      const { track, channels } = parts[partIndex];
+      const sharedTracks = header.format === INDEPENDENT_TRACKS_FORMAT ? [track] : tracks;
+      const part = {
+        ...createSequencedPart(track, channels, sharedTracks),
+        mayHaveUnmarkedPickup: prefix.includes('LilyPond'),
+      };
+      return header.isSmpte ? applyOpeningTempo(part) : part;
     },
   };
 }
@@ -62,17 +56,17 @@ function readHeader(reader: ByteReader): MidiHeader {
   const trackCount = fields.readUnsigned(2);
   const [highByte, lowByte] = fields.readBytes(2);
   // With the top bit set, the high byte is a negated frame rate and the low byte ticks per frame.
-  const ticksPerQuarter =
-    highByte >= 0x80
-      ? (256 - highByte) * lowByte * SMPTE_SECONDS_PER_QUARTER
-      : highByte * 256 + lowByte;
+  const isSmpte = highByte >= 0x80;
+  const ticksPerQuarter = isSmpte
+    ? (256 - highByte) * lowByte * SMPTE_SECONDS_PER_QUARTER
+    : highByte * 256 + lowByte;
   if (format > INDEPENDENT_TRACKS_FORMAT || ticksPerQuarter === 0) {
     throw new ImportError(
       { kind: 'malformed' },
       `format must be in [0, 2] and ticksPerQuarter positive, got ${format} and ${ticksPerQuarter}`,
     );
   }
-  return { format, trackCount, ticksPerQuarter };
+  return { format, trackCount, ticksPerQuarter, isSmpte };
 }
 
 /** Skips unknown chunks, and accepts an overstated length if the track itself is complete. */
@@ -104,32 +98,24 @@ async function readTracks(
   return tracks;
 }
 
-function listTrackParts(track: MidiTrack): MidiPart[] {
-  return Array.from(track.channels, ([channelIndex, channel]) => ({ track, channelIndex, channel }))
-    .filter((part) => part.channelIndex !== DRUM_CHANNEL_INDEX && part.channel.noteCount > 0)
-    .sort((left, right) => left.channelIndex - right.channelIndex);
-}
-
-/** Maps each channel to a program from any track, since one track may set up all of them. */
-function collectPrograms(tracks: readonly MidiTrack[]): Map<number, number> {
-  const programs = new Map<number, number>();
-  for (const track of tracks) {
-    track.channels.forEach(({ program }, channelIndex) => {
-      if (program !== null && !programs.has(channelIndex)) {
-        programs.set(channelIndex, program);
-      }
-    });
+/** Converts the half-second beats of a SMPTE file to beats of its first tempo, if it has one. */
+function applyOpeningTempo(part: SequencedPart): SequencedPart {
+  if (part.tempoChanges.length === 0) {
+    return part;
   }
-  return programs;
-}
-
-function createPart(channel: MidiChannel, tracks: readonly MidiTrack[]): SequencedPart {
-  assertNoteCount(channel.noteCount);
+  const [{ quartersPerMinute }] = part.tempoChanges;
+  const scale = (SMPTE_SECONDS_PER_QUARTER * quartersPerMinute) / 60;
+  const scaleStart = <Event extends { startBeat: number }>(event: Event): Event => ({
+    ...event,
+    startBeat: event.startBeat * scale,
+  });
   return {
-    kind: 'sequenced',
-    notes: channel.notes,
-    tempoChanges: sortByStartBeat(tracks.flatMap((track) => track.tempoChanges)),
-    meterChanges: sortByStartBeat(tracks.flatMap((track) => track.meterChanges)),
-    keyChanges: sortByStartBeat(tracks.flatMap((track) => track.keyChanges)),
+    ...part,
+    notes: part.notes.map((note) =>
+      scaleStart({ ...note, durationBeats: note.durationBeats * scale }),
+    ),
+    tempoChanges: [{ startBeat: 0, quartersPerMinute }],
+    meterChanges: part.meterChanges.map(scaleStart),
+    keyChanges: part.keyChanges.map(scaleStart),
   };
 }

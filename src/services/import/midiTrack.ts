@@ -1,4 +1,5 @@
 import type { CooperativeTask, SequencedPart, SourceNote } from '@/utils/arrangement/types';
+import { findPartitionIndex } from '@/utils/math/search';
 import { MAX_NOTE_COUNT } from '@/utils/music/limits';
 
 import { ByteReader } from './byteReader';
@@ -10,11 +11,19 @@ export interface MidiChannel {
   /** Counts every note, including those beyond MAX_NOTE_COUNT, which `notes` leaves out. */
   noteCount: number;
   notes: SourceNote[];
-  /** Notes that await their note-off, by pitch, oldest first. */
-  soundingNotes: Map<number, SourceNote[]>;
+  eventsByMidi: Map<number, PitchEvents>;
 }
 
-export interface MidiTrack extends Omit<SequencedPart, 'kind' | 'notes'> {
+/** The notes of one pitch and its note-offs, both in time order. */
+interface PitchEvents {
+  notes: SourceNote[];
+  releaseBeats: number[];
+}
+
+export interface MidiTrack extends Pick<
+  SequencedPart,
+  'tempoChanges' | 'meterChanges' | 'keyChanges'
+> {
   name: string;
   channels: Map<number, MidiChannel>;
   hasEndOfTrack: boolean;
@@ -49,6 +58,7 @@ export async function readMidiTrack(
       await task.yieldProgress(reader.offset / bytes.length);
     }
   }
+  track.channels.forEach((channel) => channel.eventsByMidi.forEach(setDurations));
   return track;
 }
 
@@ -90,7 +100,7 @@ function applyEvent(track: MidiTrack, event: MidiEvent, beat: number): void {
 function getChannel(track: MidiTrack, channelIndex: number): MidiChannel {
   let channel = track.channels.get(channelIndex);
   if (!channel) {
-    channel = { program: null, noteCount: 0, notes: [], soundingNotes: new Map() };
+    channel = { program: null, noteCount: 0, notes: [], eventsByMidi: new Map() };
     track.channels.set(channelIndex, channel);
   }
   return channel;
@@ -109,15 +119,30 @@ function startNote(channel: MidiChannel, midi: number, startBeat: number): void 
     return;
   }
   const note = { midi, startBeat, durationBeats: UNTERMINATED_NOTE_BEATS };
-  const soundingNotes = channel.soundingNotes.get(midi) ?? [];
-  soundingNotes.push(note);
-  channel.soundingNotes.set(midi, soundingNotes);
+  const events = channel.eventsByMidi.get(midi) ?? { notes: [], releaseBeats: [] };
+  events.notes.push(note);
+  channel.eventsByMidi.set(midi, events);
   channel.notes.push(note);
 }
 
-function stopNote(channel: MidiChannel, midi: number, endBeat: number): void {
-  const note = channel.soundingNotes.get(midi)?.shift();
-  if (note) {
-    note.durationBeats = endBeat - note.startBeat;
+/** Ignores a note-off with no note to end. */
+function stopNote(channel: MidiChannel, midi: number, releaseBeat: number): void {
+  const events = channel.eventsByMidi.get(midi);
+  if (events && events.releaseBeats.length < events.notes.length) {
+    events.releaseBeats.push(releaseBeat);
   }
+}
+
+/**
+ * Pairs notes and note-offs in order. A missing note-off would then lengthen every later note of
+ * the pitch, so in that case each note-off ends the last note that starts before it.
+ */
+function setDurations({ notes, releaseBeats }: PitchEvents): void {
+  const hasAllReleases = releaseBeats.length === notes.length;
+  releaseBeats.forEach((releaseBeat, releaseIndex) => {
+    const noteIndex = hasAllReleases
+      ? releaseIndex
+      : Math.max(0, findPartitionIndex(notes, (note) => note.startBeat < releaseBeat) - 1);
+    notes[noteIndex].durationBeats = releaseBeat - notes[noteIndex].startBeat;
+  });
 }

@@ -8,8 +8,17 @@ export interface PlayablePart {
 }
 
 export const CELLO_PROGRAM = 42;
-/** "Cello" and "violoncello" in the main languages of printed scores, and their abbreviations. */
-const CELLO_NAME = /\bcell[oi]|violonc|wioloncz|\bchelo|виолончель|チェロ|大提琴|\b(vc|vcl|vlc)\b/i;
+/** Stems of "cello" and "violoncello" in the main languages of printed scores. */
+const CELLO_STEM =
+  /\b(v?cell[oi]|c?sello|chelo|gordonka)|violonc|wioloncz|viyolonsel|олончел|τσελο|チェロ|첼로|大提琴/;
+const CELLO_ABBREVIATION = /\b(v ?c|vcl|vcll?o|vlc|vlnc)\b/;
+
+const STRING_LABELS: ReadonlyMap<number, string> = new Map([
+  [40, 'Violin'],
+  [41, 'Viola'],
+  [CELLO_PROGRAM, 'Cello'],
+  [43, 'Double bass'],
+]);
 
 /** General MIDI groups its 128 programs into families of eight. */
 const PROGRAMS_PER_FAMILY = 8;
@@ -28,19 +37,30 @@ const PROGRAM_FAMILIES = [
   'Synth pad',
 ];
 
-export function isCelloPart(part: Pick<PartSummary, 'name' | 'program'>): boolean {
-  return CELLO_NAME.test(part.name) || part.program === CELLO_PROGRAM;
+/** Ignores case, accents, digits and punctuation, and splits a name such as "SoloCello". */
+export function isCelloName(name: string): boolean {
+  const words = name
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
+    .replace(/[\d_.\s-]+/g, ' ');
+  return CELLO_STEM.test(words) || CELLO_ABBREVIATION.test(words);
 }
 
-/**
- * Returns the cello part, or else the first part with notes; -1 when no part has any. Name and
- * program each count, because the first track of a MIDI file is often named after the piece.
- */
+export function isCelloPart(part: Pick<PartSummary, 'name' | 'program'>): boolean {
+  return isCelloName(part.name) || part.program === CELLO_PROGRAM;
+}
+
+/** Returns the cello part, or else the first part with notes; -1 when no part has any. */
 export function findDefaultPartIndex(parts: readonly PartSummary[]): number {
+  // The first track of a MIDI file may be named after the piece, as in "Cello Sonata".
+  const nameWeight = isCelloName(parts[0]?.name ?? '') ? 1 : 3;
   const ranks = parts.map(({ name, program, pitchCount }) =>
     pitchCount === 0
       ? 0
-      : 1 + Number(CELLO_NAME.test(name)) + 2 * Number(program === CELLO_PROGRAM),
+      : 1 + nameWeight * Number(isCelloName(name)) + 2 * Number(program === CELLO_PROGRAM),
   );
   const bestRank = ranks.reduce((best, rank) => Math.max(best, rank), 1);
   return ranks.indexOf(bestRank);
@@ -70,5 +90,5 @@ function getProgramLabel(program: number | null): string {
     return 'Part';
   }
   const family = PROGRAM_FAMILIES[Math.floor(program / PROGRAMS_PER_FAMILY)] ?? 'Part';
-  return program === CELLO_PROGRAM ? 'Cello' : family;
+  return STRING_LABELS.get(program) ?? family;
 }

@@ -1,15 +1,7 @@
-import {
-  formatMelody,
-  getImportedValue,
-  importDefaultPart,
-} from '../../../test/support/importParts';
-import {
-  encodeUtf8,
-  formatNotesXml,
-  formatNoteXml,
-  formatScoreXml,
-} from '../../../test/support/musicXmlFiles';
+import { arrangeMeasures, arrangeXml, formatMelody } from '../../../test/support/importParts';
+import { formatNotesXml, formatNoteXml, formatScoreXml } from '../../../test/support/musicXmlFiles';
 import { listBars } from '../music/bars';
+import { describeChanges } from './arrangementText';
 
 const REPEAT_START = '<barline location="left"><repeat direction="forward"/></barline>';
 const REPEAT_END = '<barline><repeat direction="backward"/></barline>';
@@ -20,10 +12,17 @@ const formatEnding = (number, type) =>
 const formatSlur = (type) => `<notations><slur type="${type}"/></notations>`;
 const formatClef = (sign, line) =>
   `<attributes><clef><sign>${sign}</sign><line>${line}</line></clef></attributes>`;
+const formatMark = (xml) => `<direction><direction-type>${xml}</direction-type></direction>`;
+const formatWords = (text) => formatMark(`<words>${text}</words>`);
 const formatBar = (name) => formatNoteXml(name, 4);
 
-const arrangeXml = async (xml) => getImportedValue(await importDefaultPart(encodeUtf8(xml)));
-const arrangeMeasures = (...measures) => arrangeXml(formatScoreXml([{ measures }]));
+const arrangeDuet = (violinMarks) =>
+  arrangeXml(
+    formatScoreXml([
+      { name: 'Violin', measures: [formatBar('E5') + violinMarks] },
+      { name: 'Cello', measures: [formatBar('C3')] },
+    ]),
+  );
 const listPitches = ({ melody }) => melody.notes.map((note) => note.spelling).join(' ');
 const listBarLengths = ({ melody }) => listBars(melody).map((bar) => bar.durationBeats);
 
@@ -50,19 +49,69 @@ describe('playing order', () => {
     expect(listPitches(arrangement)).toBe('C3 D3 E3 D3 F3');
   });
 
-  test('a tempo and a jump in the top part apply to the cello', async () => {
-    const arrangement = await arrangeXml(
-      formatScoreXml([
-        {
-          name: 'Violin',
-          measures: [`<sound tempo="54"/>${formatBar('E5')}<sound dacapo="yes"/>`],
-        },
-        { name: 'Cello', measures: [formatBar('C3')] },
-      ]),
+  test('a first ending with no stop runs to its repeat sign', async () => {
+    const arrangement = await arrangeMeasures(
+      formatBar('C3'),
+      formatEnding(1, 'start') + formatBar('D3'),
+      formatBar('E3') + REPEAT_END,
+      formatEnding(2, 'start') + formatBar('F3'),
     );
 
-    expect(listPitches(arrangement)).toBe('C3 C3');
-    expect(arrangement.melody.quartersPerMinute).toBe(54);
+    expect(listPitches(arrangement)).toBe('C3 D3 E3 C3 F3');
+  });
+
+  test.each(['D.C. al Fine', 'Menuetto da capo', 'M. D. C.'])(
+    'the words "%s" are a jump',
+    async (text) => {
+      const arrangement = await arrangeMeasures(
+        formatBar('C3') + formatWords('Fine') + FINAL_BARLINE,
+        formatBar('D3') + formatWords(text),
+      );
+
+      expect(listPitches(arrangement)).toBe('C3 D3 C3');
+    },
+  );
+
+  test('a remark about a jump is not a jump', async () => {
+    const arrangement = await arrangeMeasures(formatBar('C3') + formatWords('pizz. on D.C.'));
+
+    expect(listPitches(arrangement)).toBe('C3');
+  });
+
+  test('a D.S. al Coda follows signs that have no playback element', async () => {
+    const arrangement = await arrangeMeasures(
+      formatBar('C3'),
+      formatMark('<segno/>') + formatBar('D3'),
+      formatBar('E3') + formatMark('<coda/>'),
+      formatBar('F3') + formatWords('D.S. al') + formatMark('<coda/>'),
+      formatMark('<coda/>') + formatBar('G3'),
+    );
+
+    expect(listPitches(arrangement)).toBe('C3 D3 E3 F3 D3 E3 G3');
+  });
+
+  test('a coda after a D.C. al Fine is kept', async () => {
+    const arrangement = await arrangeMeasures(
+      `${formatBar('C3')}<sound fine="yes"/>`,
+      `${formatBar('D3')}<sound dacapo="yes"/>`,
+      `<sound coda="coda"/>${formatBar('E3')}`,
+    );
+
+    expect(listPitches(arrangement)).toBe('C3 D3 C3 E3');
+  });
+
+  test('a Fine that closes an earlier movement is not the end of a later D.C.', async () => {
+    const arrangement = await arrangeMeasures(
+      formatBar('C3') + formatWords('Fine') + FINAL_BARLINE,
+      formatBar('D3') + formatWords('Fine'),
+      formatBar('E3') + formatWords('D.C.'),
+    );
+
+    expect(listPitches(arrangement)).toBe('C3 D3 E3 D3');
+  });
+
+  test('a jump in the top part applies to the cello', async () => {
+    expect(listPitches(await arrangeDuet('<sound dacapo="yes"/>'))).toBe('C3 C3');
   });
 
   test('a repeat restores the key of its first bar', async () => {
@@ -145,6 +194,14 @@ describe('one line', () => {
     expect(changes.omittedNoteCount).toBe(2);
   });
 
+  test('cue notes are reported as left out', async () => {
+    const { changes } = await arrangeMeasures(
+      formatNoteXml('A4', 2, '<cue/>') + formatNoteXml('D3', 2),
+    );
+
+    expect(describeChanges(changes)).toBe('Left out: 1 cue note.');
+  });
+
   test('a moving lower voice does not interrupt a held note', async () => {
     const backup = '<backup><duration>48</duration></backup>';
 
@@ -182,6 +239,26 @@ describe('markings', () => {
     );
 
     expect(listSlurs(arrangement)).toEqual([undefined, undefined]);
+  });
+
+  test('a slur that ends on a grace note does not reach the next note', async () => {
+    const arrangement = await arrangeMeasures(
+      formatNoteXml('D3', 2, formatSlur('start')) +
+        formatNoteXml('E3', 0, `<grace/>${formatSlur('stop')}`) +
+        formatNoteXml('C3', 2),
+    );
+
+    expect(listSlurs(arrangement)).toEqual([undefined, undefined]);
+  });
+
+  test('a tempo in the top part applies to the cello', async () => {
+    expect((await arrangeDuet('<sound tempo="54"/>')).melody.quartersPerMinute).toBe(54);
+  });
+
+  test('a passage in the relative minor does not make the piece minor', async () => {
+    const measures = ['C3 E3 G3 C4', 'A3 G#3 A3 G#3', 'A3 G#3 A3 B3', 'C4:4'].map(formatNotesXml);
+
+    expect((await arrangeMeasures(...measures)).melody.keySig).toBe('C');
   });
 
   test('a key signature with no mode takes it from the notes', async () => {

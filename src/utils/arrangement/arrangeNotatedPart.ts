@@ -1,33 +1,28 @@
-import { getBarDurationBeats, getEndBeat } from '../music/bars';
-import { convertKeySigToFifths, KEY_SIGS } from '../music/keys';
+import { getBarDurationBeats } from '../music/bars';
 import { BEAT_EPSILON } from '../music/limits';
 import type { MeterChange } from '../music/types';
+import { MIN_VALUE_BEATS } from '../notation/writing/noteValues';
 import { createBarredMelody } from './createBarredMelody';
-import { estimateKeySig } from './estimateKeySig';
+import { inferKeyMode } from './estimateKeySig';
 import { assertNoteCount } from './limits';
 import { DEFAULT_QUARTERS_PER_MINUTE } from './melody';
+import { normalizeMeasures } from './normalizeMeasures';
 import { concatenateMeasures, countNotes, listMeasureStartBeats } from './partNotes';
 import { listPlayedMeasures } from './playingOrder';
+import { resolveHarmonics } from './resolveHarmonics';
 import { selectTopLine } from './selectTopLine';
-import type { Arrangement, Melody, NotatedPart, SourceMeasure, SourceNote } from './types';
+import type { Arrangement, NotatedPart, SourceMeasure, SourceNote } from './types';
 
-/** Divisions of a quarter note that written rhythms use, simplest first. */
-const BEAT_DIVISIONS = [1, 2, 4, 3, 8, 6, 5, 16, 12, 7, 9, 10, 24, 32];
-/** Sibelius writes a triplet eighth as 85 of 256 divisions, and the error adds up over a bar. */
-const ROUNDING_TOLERANCE_BEATS = 0.008;
-/** Any other position moves to the nearest 64th note. */
-const FALLBACK_BEAT_DIVISION = 16;
-/** A 128th note, the shortest that is engraved. */
-const MIN_NOTE_BEATS = 1 / 32;
 /** A staff with a smaller share of the part's notes is an ossia or a stray, not the melody. */
 const MIN_STAFF_NOTE_FRACTION = 0.15;
 
 export function arrangeNotatedPart(part: NotatedPart): Arrangement | null {
-  const measures = listPlayedMeasures(part.measures.map(snapMeasure));
+  const measures = listPlayedMeasures(normalizeMeasures(part));
   assertMeasureNoteCount(measures);
   const allNotes = concatenateMeasures(measures);
   assertNoteCount(allNotes.length);
-  const notes = selectTopLine(selectTopStaff(allNotes).filter(isWritable));
+  const staffNotes = selectTopStaff(allNotes).filter(isWritable);
+  const notes = selectTopLine(resolveHarmonics(staffNotes, part.isCello));
   if (notes.length === 0) {
     return null;
   }
@@ -47,21 +42,14 @@ export function arrangeNotatedPart(part: NotatedPart): Arrangement | null {
   const changes = {
     omittedNoteCount: allNotes.length - notes.length,
     omittedGraceNoteCount: part.graceNoteCount,
+    omittedCueNoteCount: part.cueNoteCount,
     omittedRestBarCount,
     roundedMicrotoneCount: notes.filter(({ midi }) => !Number.isInteger(midi)).length,
+    rewrittenHarmonicCount: notes.filter((note) => note.harmonicSign === 'diamond').length,
     hasExpandedRepeats: measures.length > part.measures.length,
     isQuantized: false,
   };
   return { melody: part.hasKeyMode ? melody : inferKeyMode(melody), changes };
-}
-
-/** Chooses between the major and the minor key of the opening signature. */
-function inferKeyMode(melody: Melody): Melody {
-  const fifths = convertKeySigToFifths(melody.keySig);
-  const candidates = KEY_SIGS.filter((keySig) => convertKeySigToFifths(keySig) === fifths);
-  const endBeat = melody.keyChanges[0]?.startBeat ?? Infinity;
-  const openingNotes = melody.notes.filter((note) => note.startBeat < endBeat);
-  return { ...melody, keySig: estimateKeySig(openingNotes, candidates) };
 }
 
 /** Stops at the limit, since repeats can multiply a part many times over. */
@@ -73,33 +61,8 @@ function assertMeasureNoteCount(measures: readonly SourceMeasure[]): void {
   }
 }
 
-/** Undoes the rounding of tuplets to whole divisions. */
-function snapMeasure(measure: SourceMeasure): SourceMeasure {
-  const notes = measure.notes.map((note) => {
-    const startBeat = snapBeat(note.startBeat);
-    const durationBeats = snapBeat(getEndBeat(note)) - startBeat;
-    const isExact = startBeat === note.startBeat && durationBeats === note.durationBeats;
-    return isExact ? note : { ...note, startBeat, durationBeats };
-  });
-  return { ...measure, notes, durationBeats: snapBeat(measure.durationBeats) };
-}
-
-function snapBeat(beat: number): number {
-  const division =
-    findBeatDivision(beat, BEAT_EPSILON) ??
-    findBeatDivision(beat, ROUNDING_TOLERANCE_BEATS) ??
-    FALLBACK_BEAT_DIVISION;
-  return Math.round(beat * division) / division;
-}
-
-function findBeatDivision(beat: number, toleranceBeats: number): number | undefined {
-  return BEAT_DIVISIONS.find(
-    (division) => Math.abs(Math.round(beat * division) / division - beat) < toleranceBeats,
-  );
-}
-
 function isWritable(note: SourceNote): boolean {
-  return note.durationBeats > MIN_NOTE_BEATS - BEAT_EPSILON;
+  return note.durationBeats > MIN_VALUE_BEATS - BEAT_EPSILON;
 }
 
 /** In a keyboard part, the left hand would otherwise fill every rest of the melody. */

@@ -1,13 +1,16 @@
 import { computeMedian } from '../math/statistics';
 import { getBarDurationBeats } from '../music/bars';
+import { parseKeySig } from '../music/keys';
 import type { KeyChange, MeterChange } from '../music/types';
 import { createBarredMelody, type SourceLine } from './createBarredMelody';
-import { estimateKeySig } from './estimateKeySig';
+import { estimateKeySig, inferKeyMode } from './estimateKeySig';
+import { estimatePickupBeats } from './estimatePickupBeats';
 import { DEFAULT_KEY_SIG, DEFAULT_TIME_SIG } from './melody';
 import { quantizeFreeRhythmAsync } from './quantizeFreeRhythm';
-import { classifyTiming, quantizeToGrid } from './quantizeToGrid';
+import { quantizeToGrid } from './quantizeToGrid';
 import { selectTopLine } from './selectTopLine';
 import { removeRedundantChanges } from './timeline';
+import { classifyTiming } from './timing';
 import type { Arrangement, CooperativeTask, SequencedPart, SourceNote } from './types';
 
 type Rhythm = Omit<SourceLine, 'keyChanges' | 'shouldKeepClefs'>;
@@ -32,10 +35,7 @@ export async function arrangeSequencedPart(
     legatoOverlapBeats: (LEGATO_OVERLAP_SEC * quartersPerMinute) / 60,
   });
   const timing = classifyTiming(line);
-  const meterChanges = removeRedundantChanges(
-    [{ startBeat: 0, timeSig: DEFAULT_TIME_SIG }, ...part.meterChanges],
-    'timeSig',
-  );
+  const meterChanges = listMeterChanges(part, line);
   const rhythm: Rhythm =
     timing === 'free'
       ? await findFreeRhythm(line, quartersPerMinute, task)
@@ -53,12 +53,32 @@ export async function arrangeSequencedPart(
   const changes = {
     omittedNoteCount: part.notes.length - line.length,
     omittedGraceNoteCount: line.length - melody.notes.length,
+    omittedCueNoteCount: 0,
     omittedRestBarCount,
     roundedMicrotoneCount: 0,
+    rewrittenHarmonicCount: 0,
     hasExpandedRepeats: false,
     isQuantized: timing !== 'exact',
   };
-  return { melody, changes };
+  // MuseScore marks every key signature as major.
+  const hasKeyMode = part.keyChanges.some(({ keySig }) => parseKeySig(keySig).mode === 'minor');
+  return { melody: hasKeyMode ? melody : inferKeyMode(melody), changes };
+}
+
+/** Starts at beat 0, and restates the meter after a pickup that the file does not mark. */
+function listMeterChanges(part: SequencedPart, line: readonly SourceNote[]): MeterChange[] {
+  const changes = removeRedundantChanges(
+    [{ startBeat: 0, timeSig: DEFAULT_TIME_SIG }, ...part.meterChanges],
+    'timeSig',
+  );
+  if (!part.mayHaveUnmarkedPickup || changes.length > 1) {
+    return changes;
+  }
+  const [{ timeSig }] = changes;
+  const pickupBeats = estimatePickupBeats(line, timeSig);
+  return pickupBeats > line[0].startBeat
+    ? [...changes, { startBeat: pickupBeats, timeSig }]
+    : changes;
 }
 
 /** Returns the median of the tempos at the notes, which ignores a count-in and a ritardando. */
@@ -93,11 +113,13 @@ async function findFreeRhythm(
 /** MIDI has no pickup, so notation programs export one as a single short bar in its own meter. */
 function extractPickup(meterChanges: MeterChange[]): Pick<Rhythm, 'pickupBeats' | 'meterChanges'> {
   const [opening, next, ...laterChanges] = meterChanges;
-  const openingBeats = getBarDurationBeats(opening.timeSig);
-  if (next?.startBeat !== openingBeats || openingBeats >= getBarDurationBeats(next.timeSig)) {
-    return { pickupBeats: 0, meterChanges };
-  }
-  return { pickupBeats: openingBeats, meterChanges: [{ ...next, startBeat: 0 }, ...laterChanges] };
+  const hasPickup =
+    next !== undefined &&
+    next.startBeat <= getBarDurationBeats(opening.timeSig) &&
+    next.startBeat < getBarDurationBeats(next.timeSig);
+  return hasPickup
+    ? { pickupBeats: next.startBeat, meterChanges: [{ ...next, startBeat: 0 }, ...laterChanges] }
+    : { pickupBeats: 0, meterChanges };
 }
 
 /** Sequencers write C major when no key was set, so that signature alone is not trusted. */

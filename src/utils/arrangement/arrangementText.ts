@@ -30,12 +30,14 @@ export function describeChanges(changes: ArrangementChanges): string {
     changes.omittedNoteCount > 0 &&
       `${formatCount(changes.omittedNoteCount, 'note')} below the top line`,
     changes.omittedGraceNoteCount > 0 && formatCount(changes.omittedGraceNoteCount, 'grace note'),
+    changes.omittedCueNoteCount > 0 && formatCount(changes.omittedCueNoteCount, 'cue note'),
     changes.omittedRestBarCount > 0 && `${formatCount(changes.omittedRestBarCount, 'bar')} of rest`,
   ].filter(Boolean);
   return [
     omissions.length > 0 && `Left out: ${omissions.join(', ')}.`,
     changes.roundedMicrotoneCount > 0 &&
       `${formatCount(changes.roundedMicrotoneCount, 'microtone')} moved to the nearest note.`,
+    changes.rewrittenHarmonicCount > 0 && 'Harmonics are written as they sound.',
     changes.hasExpandedRepeats && 'Repeats are written out.',
     changes.isQuantized && 'This was played live, so the rhythm is a best guess.',
   ]

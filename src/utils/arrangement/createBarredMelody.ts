@@ -122,7 +122,7 @@ function listClefChanges(notes: readonly SourceNote[]): Melody['clefChanges'] {
 }
 
 function convertNote(source: SourceNote): Note {
-  const { startBeat, durationBeats, spelling, articulation, isThumb } = source;
+  const { startBeat, durationBeats, spelling, articulation, isThumb, harmonicOffset } = source;
   const note = createNote({
     midi: Math.round(source.midi),
     startBeat,
@@ -134,5 +134,6 @@ function convertNote(source: SourceNote): Note {
   if (spelling) note.spelling = spelling;
   if (articulation) note.articulation = articulation;
   if (isThumb) note.isThumb = isThumb;
+  if (harmonicOffset) note.harmonicOffset = harmonicOffset;
   return note;
 }

@@ -3,6 +3,7 @@ import { Note as TonalNote } from 'tonal';
 import { findMinimum } from '../math/findMinimum';
 import { computeSum } from '../math/statistics';
 import { convertKeySigToFifths, KEY_SIGS, type KeyMode, parseKeySig } from '../music/keys';
+import type { Melody } from './types';
 
 interface PitchedEvent {
   midi: number;
@@ -34,13 +35,24 @@ export function estimateKeySig(notes: readonly PitchedEvent[], candidates = KEY_
   return findMinimum(candidates, (keySig) => computeKeyCost(keySig, weightsByChroma, finalChroma));
 }
 
+/** Chooses between the major and the minor key of the opening signature, by the last note if it can. */
+export function inferKeyMode(melody: Melody): Melody {
+  const fifths = convertKeySigToFifths(melody.keySig);
+  const candidates = KEY_SIGS.filter((keySig) => convertKeySigToFifths(keySig) === fifths);
+  const endBeat = melody.keyChanges[0]?.startBeat ?? Infinity;
+  const notes = melody.notes.filter((note) => note.startBeat < endBeat);
+  const finalChroma = getChroma(notes[notes.length - 1].midi);
+  const finalNoteKeySig = candidates.find((keySig) => getTonicChroma(keySig) === finalChroma);
+  return { ...melody, keySig: finalNoteKeySig ?? estimateKeySig(notes, candidates) };
+}
+
 function computeKeyCost(
   keySig: string,
   weightsByChroma: readonly number[],
   finalChroma: number,
 ): number {
-  const { tonic, mode } = parseKeySig(keySig);
-  const tonicChroma = TonalNote.get(tonic).chroma;
+  const { mode } = parseKeySig(keySig);
+  const tonicChroma = getTonicChroma(keySig);
   const logLikelihood = computeSum(
     DEGREE_PROBABILITIES[mode].map(
       (probability, degree) => weightsByChroma[(tonicChroma + degree) % 12] * Math.log(probability),
@@ -48,6 +60,10 @@ function computeKeyCost(
   );
   const accidentalCost = COST_PER_KEY_ACCIDENTAL * Math.abs(convertKeySigToFifths(keySig));
   return accidentalCost - logLikelihood - (finalChroma === tonicChroma ? FINAL_TONIC_BONUS : 0);
+}
+
+function getTonicChroma(keySig: string): number {
+  return TonalNote.get(parseKeySig(keySig).tonic).chroma;
 }
 
 function getChroma(midi: number): number {

@@ -1,3 +1,4 @@
+import { groupAdjacent } from '../math/groupAdjacent';
 import { expandRepeats, type RepeatMarks } from '../music/repeats';
 import { assertBarCount } from './limits';
 import type { SourceMeasure } from './types';
@@ -13,32 +14,51 @@ export function listPlayedMeasures(measures: readonly SourceMeasure[]): SourceMe
 
 /** One file can hold a whole sonata, and a D.C. returns to the start of its own movement. */
 function splitMovements(measures: readonly SourceMeasure[]): SourceMeasure[][] {
-  const movements: SourceMeasure[][] = [];
-  let isJumpPending = false;
-  measures.forEach((measure, index) => {
-    if (index === 0 || (!isJumpPending && startsMovement(measure, measures[index - 1]))) {
-      movements.push([]);
-    }
-    movements[movements.length - 1].push(measure);
-    const { isSegno, isFine, isToCoda, jump } = measure.directions;
-    isJumpPending = !jump && Boolean(isJumpPending || isSegno || isFine || isToCoda);
+  const sections = groupAdjacent(measures, (previous, next) => !endsAtJump(previous, next));
+  return sections.flatMap((section) => {
+    const linkedMeasures = new Set(section.slice(findJumpMarkIndex(section) + 1));
+    return groupAdjacent(
+      section,
+      (previous, next) => linkedMeasures.has(next) || !startsMovement(next, previous),
+    );
   });
-  return movements;
+}
+
+function endsAtJump(measure: SourceMeasure, nextMeasure: SourceMeasure): boolean {
+  return measure.directions.jump !== undefined && !nextMeasure.directions.endingNumbers;
+}
+
+/**
+ * Returns the index of the earliest segno, Fine or coda sign that the jump of `section` refers to,
+ * or its length when there is none. No movement can start between that sign and the jump.
+ */
+function findJumpMarkIndex(section: readonly SourceMeasure[]): number {
+  const marks = section.map((measure) => measure.directions);
+  if (!marks.some(({ jump }) => jump)) {
+    return section.length;
+  }
+  const indices = [
+    marks.map(({ isSegno }) => isSegno).lastIndexOf(true),
+    marks.map(({ isFine }) => isFine).lastIndexOf(true),
+    // A sign on the first measure opens the coda of the previous jump.
+    marks.map(({ isToCoda }, index) => isToCoda && index > 0).lastIndexOf(true),
+  ];
+  return Math.min(section.length, ...indices.filter((index) => index !== -1));
 }
 
 /** MusicXML does not mark movements, so they are inferred from how the previous measure closes. */
 function startsMovement(measure: SourceMeasure, previousMeasure: SourceMeasure): boolean {
-  const { isCoda, endingNumbers, quartersPerMinute } = measure.directions;
-  const { jump, hasFinalBarline, repeatCount } = previousMeasure.directions;
-  if (isCoda || endingNumbers) {
+  const { endingNumbers, quartersPerMinute } = measure.directions;
+  const { hasFinalBarline, repeatCount } = previousMeasure.directions;
+  if (endingNumbers) {
     return false;
   }
   const hasNewHeading =
     quartersPerMinute !== undefined || measure.timeSig !== previousMeasure.timeSig;
-  return Boolean(jump || hasFinalBarline || (repeatCount && hasNewHeading));
+  return Boolean(hasFinalBarline || (repeatCount && hasNewHeading));
 }
 
-/** An ending that never stops covers only its first measure, so that no music is skipped. */
+/** An ending with no stop runs to the repeat sign before the next one, or else for one measure. */
 function addRepeatMarks(
   measures: readonly SourceMeasure[],
 ): (RepeatMarks & { measure: SourceMeasure })[] {
@@ -48,7 +68,8 @@ function addRepeatMarks(
     if (directions.endingNumbers) {
       endingStartIndex = index;
     }
-    if (endingStartIndex !== null && directions.hasEndingStop) {
+    const precedesEnding = directions.repeatCount && measures[index + 1]?.directions.endingNumbers;
+    if (endingStartIndex !== null && (directions.hasEndingStop || precedesEnding)) {
       endingsByMeasure.fill(endingsByMeasure[endingStartIndex], endingStartIndex, index + 1);
       endingStartIndex = null;
     }

@@ -1,13 +1,13 @@
 import { findMinimum } from '../math/findMinimum';
-import { computeMean, computeSum } from '../math/statistics';
+import { computeSum } from '../math/statistics';
 import { parseTimeSig } from '../music/bars';
 import { BEAT_EPSILON } from '../music/limits';
 import type { MeterChange } from '../music/types';
+import { roundToGrid } from '../notation/writing/noteValues';
 import { quantizeDurations } from './quantizeDurations';
+import { removeTimingOffset, type Timing } from './timing';
 import type { SourceNote } from './types';
 
-/** "exact" was entered in an editor, "metronomic" played to a click, and "free" played without. */
-export type Timing = 'exact' | 'metronomic' | 'free';
 type GridTiming = Exclude<Timing, 'free'>;
 
 /** One beat of the grid, and the onsets that fall in it. */
@@ -31,35 +31,10 @@ const SUBDIVISIONS = [
   { count: 6, cost: 8 },
   { count: 8, cost: 9 },
   { count: 5, cost: 14 },
+  { count: 12, cost: 18 },
 ];
 /** Two onsets in one slot lose a note, which is worse than any subdivision. */
 const COLLISION_COST = 12;
-
-/** Contains every position of 32nd notes and their triplets. */
-const EXACT_GRID_BEATS = 1 / 24;
-const EXACT_TOLERANCE_BEATS = 0.003;
-/** Leaves room for the played-out trills and grace notes of a notation program's export. */
-const MIN_EXACT_FRACTION = 0.75;
-const METRONOMIC_GRIDS_BEATS = [1 / 2, 1 / 3, 1 / 4];
-/** Mean cosine of the onsets' phase in a grid: 1 when on it, and about 0 when unrelated to it. */
-const MIN_GRID_ALIGNMENT = 0.3;
-/** Unrelated onsets exceed this divided by √count about once in a hundred files. */
-const CHANCE_ALIGNMENT = 1.7;
-
-export function classifyTiming(notes: readonly SourceNote[]): Timing {
-  const onsetBeats = notes.map((note) => note.startBeat);
-  const exactOnsetBeats = onsetBeats.filter(
-    (beat) => Math.abs(beat - roundToStep(beat, EXACT_GRID_BEATS)) < EXACT_TOLERANCE_BEATS,
-  );
-  if (exactOnsetBeats.length >= MIN_EXACT_FRACTION * notes.length) {
-    return 'exact';
-  }
-  const minAlignment = Math.max(MIN_GRID_ALIGNMENT, CHANCE_ALIGNMENT / Math.sqrt(notes.length));
-  const alignments = METRONOMIC_GRIDS_BEATS.map((stepBeats) =>
-    computeMean(onsetBeats.map((beat) => Math.cos((2 * Math.PI * beat) / stepBeats))),
-  );
-  return Math.max(...alignments) >= minAlignment ? 'metronomic' : 'free';
-}
 
 /**
  * Rounds a line to the simplest subdivision that fits each beat. `meterChanges` starts at beat 0.
@@ -70,7 +45,9 @@ export function quantizeToGrid(
   meterChanges: readonly MeterChange[],
   timing: GridTiming,
 ): SourceNote[] {
-  const startBeats = groupOnsetsByCell(notes, meterChanges).flatMap((cell) => {
+  const isPlayedLive = timing === 'metronomic';
+  const centeredNotes = isPlayedLive ? removeTimingOffset(notes) : notes;
+  const startBeats = groupOnsetsByCell(centeredNotes, meterChanges).flatMap((cell) => {
     const { count } = findMinimum(
       SUBDIVISIONS,
       (subdivision) => subdivision.cost + computeFitCost(cell, subdivision.count, timing),
@@ -79,7 +56,7 @@ export function quantizeToGrid(
   });
   return quantizeDurations(
     notes.map((note, index) => ({ ...note, startBeat: startBeats[index] })),
-    { isPlayedLive: timing === 'metronomic' },
+    { isPlayedLive },
   );
 }
 
@@ -123,10 +100,6 @@ function snapOnsets(
   slotCount: number,
 ): number[] {
   return onsetBeats.map(
-    (beat) => startBeat + roundToStep(beat - startBeat, durationBeats / slotCount),
+    (beat) => startBeat + roundToGrid(beat - startBeat, durationBeats / slotCount),
   );
-}
-
-function roundToStep(value: number, step: number): number {
-  return Math.round(value / step) * step;
 }

@@ -3,7 +3,10 @@ import type { Clef, KeyChange, MeterChange, Note, Score } from '../music/types';
 
 /** A note as a file gives it: it may overlap others, and lie between semitones. */
 export interface SourceNote extends Partial<
-  Pick<Note, 'spelling' | 'bow' | 'finger' | 'string' | 'isThumb' | 'articulation'>
+  Pick<
+    Note,
+    'spelling' | 'bow' | 'finger' | 'string' | 'isThumb' | 'harmonicOffset' | 'articulation'
+  >
 > {
   /** Sounding pitch; fractional for a microtone. */
   midi: number;
@@ -11,6 +14,10 @@ export interface SourceNote extends Partial<
   durationBeats: number;
   isTiedToNext?: boolean;
   isSlurredToNext?: boolean;
+  /** Played back, but not printed. */
+  isHidden?: boolean;
+  /** Under a diamond, `midi` is the touched pitch until `resolveHarmonics` replaces it. */
+  harmonicSign?: 'circle' | 'diamond';
   /** 1 for the top staff of the part. */
   staffNumber?: number;
   /** Absent for a clef that cellists do not read. */
@@ -34,6 +41,8 @@ export interface SourceMeasure {
   keySig: string;
   /** `startBeat` is relative to the measure, and ties are not merged. */
   notes: SourceNote[];
+  /** For an empty measure under a % sign, how many measures back its notes are; otherwise 0. */
+  repeatDistance: number;
   directions: MeasureDirections;
 }
 
@@ -41,7 +50,10 @@ export interface SourceMeasure {
 export interface NotatedPart {
   kind: 'notated';
   measures: SourceMeasure[];
+  isCello: boolean;
   graceNoteCount: number;
+  cueNoteCount: number;
+  hasMeter: boolean;
   /** False when the key signatures do not say major or minor, as MuseScore's do not. */
   hasKeyMode: boolean;
 }
@@ -53,6 +65,8 @@ export interface SequencedPart {
   tempoChanges: { startBeat: number; quartersPerMinute: number }[];
   meterChanges: MeterChange[];
   keyChanges: KeyChange[];
+  /** LilyPond starts a pickup at beat 0, with neither a rest before it nor a meter of its own. */
+  mayHaveUnmarkedPickup: boolean;
 }
 
 export type SourcePart = NotatedPart | SequencedPart;
@@ -72,8 +86,11 @@ export interface ArrangementChanges {
   /** Lower notes of chords and other voices. */
   omittedNoteCount: number;
   omittedGraceNoteCount: number;
+  omittedCueNoteCount: number;
   omittedRestBarCount: number;
   roundedMicrotoneCount: number;
+  /** Harmonics that the file writes with a diamond, at the touched pitch. */
+  rewrittenHarmonicCount: number;
   hasExpandedRepeats: boolean;
   /** The part was played live, and its rhythm was rounded to note values. */
   isQuantized: boolean;

@@ -61,8 +61,12 @@ test('a dal segno leaves for the coda', () => {
     b: { isSegno: true },
     c: { isToCoda: true },
     d: { jump: 'dalSegno' },
-    e: { isCoda: true },
+    e: {},
   };
 
   expect(getPlayingOrder(bars)).toBe('abcdbce');
+});
+
+test('a dal segno with no segno is not taken', () => {
+  expect(getPlayingOrder({ a: {}, b: { jump: 'dalSegno' } })).toBe('ab');
 });

@@ -7,11 +7,9 @@ export interface RepeatMarks {
   endings?: readonly number[];
   /** Target of a dal segno. */
   isSegno?: boolean;
-  /** First bar of the coda. */
-  isCoda?: boolean;
-  /** After a jump, the coda follows this bar. */
+  /** After a jump, this bar leads to the coda, which is written after the jump. */
   isToCoda?: boolean;
-  /** After a jump, the piece ends with this bar. */
+  /** After a jump, the replay ends with this bar. */
   isFine?: boolean;
   /** Taken once, after this bar. */
   jump?: 'daCapo' | 'dalSegno';
@@ -24,7 +22,8 @@ export function expandRepeats<T extends RepeatMarks>(bars: readonly T[]): T[] {
   if (jumpIndex === -1) return repeatedBars;
   return [
     ...repeatedBars.slice(0, jumpIndex + 1),
-    ...listBarsAfterJump(bars, repeatedBars[jumpIndex]),
+    ...listReplayedBars(bars, repeatedBars[jumpIndex]),
+    ...repeatedBars.slice(jumpIndex + 1),
   ];
 }
 
@@ -67,20 +66,13 @@ function listLastPassBars<T extends RepeatMarks>(section: readonly T[]): T[] {
   return passCount === 1 ? [...section] : listPassBars(section, passCount);
 }
 
-function listBarsAfterJump<T extends RepeatMarks>(bars: readonly T[], jumpBar: T): T[] {
-  const unrepeatedBars = splitRepeatSections(bars).flatMap(listLastPassBars);
-  const segnoIndex = unrepeatedBars.findIndex((bar) => bar.isSegno);
-  const replayedBars = unrepeatedBars.slice(
-    jumpBar.jump === 'dalSegno' ? Math.max(segnoIndex, 0) : 0,
-  );
-
+/** A dal segno with no segno before it replays nothing. */
+function listReplayedBars<T extends RepeatMarks>(bars: readonly T[], jumpBar: T): T[] {
+  const earlierBars = bars.slice(0, bars.indexOf(jumpBar) + 1);
+  const unrepeatedBars = splitRepeatSections(earlierBars).flatMap(listLastPassBars);
+  const startIndex = jumpBar.jump === 'daCapo' ? 0 : unrepeatedBars.findIndex((bar) => bar.isSegno);
+  if (startIndex === -1) return [];
+  const replayedBars = unrepeatedBars.slice(startIndex);
   const exitIndex = replayedBars.findIndex((bar) => bar.isFine || bar.isToCoda);
-  if (exitIndex === -1) return replayedBars;
-  const codaIndex = bars.findIndex((bar) => bar.isCoda);
-  const codaBars =
-    replayedBars[exitIndex].isToCoda && codaIndex !== -1 ? bars.slice(codaIndex) : [];
-  return [
-    ...replayedBars.slice(0, exitIndex + 1),
-    ...splitRepeatSections(codaBars).flatMap(expandSection),
-  ];
+  return exitIndex === -1 ? replayedBars : replayedBars.slice(0, exitIndex + 1);
 }

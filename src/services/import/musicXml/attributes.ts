@@ -1,4 +1,3 @@
-import { DEFAULT_TIME_SIG } from '@/utils/arrangement/melody';
 import { computeSum } from '@/utils/math/statistics';
 import type { Clef } from '@/utils/music/types';
 
@@ -6,6 +5,7 @@ import { normalizeKeySig, normalizeTimeSig } from '../normalize';
 import {
   findChild,
   findChildren,
+  findDescendant,
   getChildNumber,
   getChildText,
   type XmlElement,
@@ -20,12 +20,15 @@ export interface Transposition {
 /** The values of `<attributes>` elements, each of which holds until it is changed. */
 export interface PartAttributes {
   divisionsPerQuarter: number;
-  timeSig: string;
+  /** Null until the part gives one. */
+  timeSig: string | null;
   writtenFifths: number;
   /** Empty when the key names none. */
   mode: string;
   transposition: Transposition;
   clefsByStaff: Map<number, Clef | undefined>;
+  /** The number of measures that the current % sign repeats, or 0. */
+  repeatDistance: number;
 }
 
 const STEPS_PER_OCTAVE = 7;
@@ -41,11 +44,12 @@ const CELLO_CLEFS: ReadonlyMap<string, Clef> = new Map([
 export function createPartAttributes(): PartAttributes {
   return {
     divisionsPerQuarter: 1,
-    timeSig: DEFAULT_TIME_SIG,
+    timeSig: null,
     writtenFifths: 0,
     mode: '',
     transposition: { semitones: 0, steps: 0 },
     clefsByStaff: new Map(),
+    repeatDistance: 0,
   };
 }
 
@@ -68,6 +72,11 @@ export function updateAttributes(attributes: PartAttributes, element: XmlElement
   const transpose = findChild(element, 'transpose');
   if (transpose) {
     attributes.transposition = readTransposition(transpose);
+  }
+  const measureRepeat = findDescendant(element, 'measure-style', 'measure-repeat');
+  if (measureRepeat) {
+    const isStart = measureRepeat.attributes.type === 'start';
+    attributes.repeatDistance = isStart ? Number(measureRepeat.text) || 1 : 0;
   }
   for (const clef of findChildren(element, 'clef')) {
     attributes.clefsByStaff.set(Number(clef.attributes.number ?? 1), readClef(clef));

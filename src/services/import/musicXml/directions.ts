@@ -1,20 +1,23 @@
 import type { MeasureDirections } from '@/utils/arrangement/types';
 import { clampValue } from '@/utils/math/statistics';
 
+import { getNoteTypeBeats } from './duration';
 import { findChild, findChildren, getChildText, type XmlElement } from './xmlElement';
 
 const DEFAULT_PASS_COUNT = 2;
 /** Bounds the length of the written-out part. Pachelbel's ground bass has 28 passes. */
 const MAX_PASS_COUNT = 64;
-const BEAT_UNIT_QUARTERS: Readonly<Partial<Record<string, number>>> = {
-  whole: 4,
-  half: 2,
-  quarter: 1,
-  eighth: 0.5,
-  '16th': 0.25,
-};
 const DIRECTION_MARKUP =
-  /<(ending|repeat|metronome|sound\s[^<>]*(tempo|dacapo|segno|coda|fine)\s*=)/;
+  /<(ending|repeat|metronome|words|segno|coda|sound\s[^<>]*(tempo|dacapo|segno|coda|fine)\s*=)/;
+/** Sibelius, Dorico and scanning programs write these as text, with no `<sound>` element. */
+const JUMP_WORDS: readonly [RegExp, MeasureDirections][] = [
+  // A remark such as "tacet on D.S." is not a jump.
+  [/\b(on|only|after|tacet)\b/i, {}],
+  [/\b(d\.\s?c|da capo)\b/i, { jump: 'daCapo' }],
+  [/\b(d\.\s?s|dal segno)\b/i, { jump: 'dalSegno' }],
+  [/^\W*fine\W*$/i, { isFine: true }],
+  [/^(to|al|alla) coda\b/i, { isToCoda: true }],
+];
 
 /** A quick test of unparsed text, false only when the measure has no repeat, jump or tempo mark. */
 export function mayContainDirections(measureXml: string): boolean {
@@ -32,14 +35,30 @@ export function readDirections(measure: XmlElement): MeasureDirections {
     } else if (child.name === 'direction') {
       findChildren(child, 'sound').forEach((sound) => applySound(directions, sound));
       findChildren(child, 'direction-type')
-        .flatMap((type) => findChildren(type, 'metronome'))
-        .forEach((metronome) => applyTempo(directions, readMetronome(metronome)));
+        .flatMap((type) => type.children)
+        .forEach((mark) => applyMark(directions, mark));
     }
   }
-  return directions;
+  // Beside a jump, the signs are part of its text: "D.S.", the segno, "al", the coda sign.
+  const { isSegno, isToCoda, isFine, ...otherDirections } = directions;
+  return directions.jump ? otherDirections : directions;
+}
+
+function applyMark(directions: MeasureDirections, mark: XmlElement): void {
+  if (mark.name === 'metronome') {
+    applyTempo(directions, readMetronome(mark));
+  } else if (mark.name === 'words') {
+    Object.assign(directions, JUMP_WORDS.find(([pattern]) => pattern.test(mark.text))?.[1]);
+  } else if (mark.name === 'segno') {
+    directions.isSegno = true;
+  } else if (mark.name === 'coda') {
+    // The same sign opens the coda, but there it comes after the jump and has no effect.
+    directions.isToCoda = true;
+  }
 }
 
 function applyBarline(directions: MeasureDirections, barline: XmlElement): void {
+  barline.children.forEach((mark) => applyMark(directions, mark));
   const repeat = findChild(barline, 'repeat')?.attributes;
   if (repeat?.direction === 'forward') {
     directions.startsRepeat = true;
@@ -49,11 +68,12 @@ function applyBarline(directions: MeasureDirections, barline: XmlElement): void 
     directions.hasFinalBarline = true;
   }
 
-  const ending = findChild(barline, 'ending')?.attributes;
-  const endingNumbers = ending?.number?.match(/\d+/g);
-  if (ending?.type === 'start' && endingNumbers) {
+  const ending = findChild(barline, 'ending');
+  const endingType = ending?.attributes.type;
+  const endingNumbers = ending?.attributes.number?.match(/\d+/g) ?? ending?.text.match(/\d+/g);
+  if (endingType === 'start' && endingNumbers) {
     directions.endingNumbers = endingNumbers.slice(0, MAX_PASS_COUNT).map(parsePassNumber);
-  } else if (ending?.type === 'stop' || ending?.type === 'discontinue') {
+  } else if (endingType === 'stop' || endingType === 'discontinue') {
     directions.hasEndingStop = true;
   }
 }
@@ -67,7 +87,6 @@ function applySound(directions: MeasureDirections, { attributes }: XmlElement): 
   if (attributes.dacapo === 'yes') directions.jump = 'daCapo';
   if (attributes.dalsegno !== undefined) directions.jump = 'dalSegno';
   if (attributes.segno !== undefined) directions.isSegno = true;
-  if (attributes.coda !== undefined) directions.isCoda = true;
   if (attributes.tocoda !== undefined) directions.isToCoda = true;
   if (attributes.fine !== undefined) directions.isFine = true;
 }
@@ -82,7 +101,6 @@ function applyTempo(directions: MeasureDirections, quartersPerMinute: number): v
 /** Returns quarter notes per minute, or NaN for a mark with no number. The text may be "c. 60". */
 function readMetronome(metronome: XmlElement): number {
   const beatsPerMinute = Number(/\d+(\.\d+)?/.exec(getChildText(metronome, 'per-minute'))?.[0]);
-  const unitQuarters = BEAT_UNIT_QUARTERS[getChildText(metronome, 'beat-unit')] ?? 1;
-  const dotFactor = findChild(metronome, 'beat-unit-dot') ? 1.5 : 1;
-  return beatsPerMinute * unitQuarters * dotFactor;
+  const dotCount = findChildren(metronome, 'beat-unit-dot').length;
+  return beatsPerMinute * (getNoteTypeBeats(getChildText(metronome, 'beat-unit'), dotCount) ?? 1);
 }

@@ -1,5 +1,5 @@
 import { normalizeText } from '../normalize';
-import { CELLO_PROGRAM } from '../parts';
+import { CELLO_PROGRAM, isCelloName } from '../parts';
 import type { PartSummary } from '../types';
 import { findChild, findChildren, getChildText, type XmlElement } from './xmlElement';
 
@@ -9,8 +9,9 @@ export interface ScoreHeader {
   instrumentsByPartId: Map<string, Pick<PartSummary, 'name' | 'program'>>;
 }
 
-/** What notation programs write when the author gave no title or composer. */
-const PLACEHOLDER_TEXT = /^(title|untitled( score)?|composer( \/ arranger)?)$/i;
+/** What notation programs write when the author gave no title, composer or part name. */
+const PLACEHOLDER_TEXT =
+  /^(title|untitled( score| project \d+)?|flow \d+|composer( \/ arranger)?|music21( fragment)?|musicxml part)$/i;
 
 export function readHeader(header: XmlElement): ScoreHeader {
   const creators = findChildren(findChild(header, 'identification'), 'creator');
@@ -37,11 +38,16 @@ function readInstrument(scorePart: XmlElement): Pick<PartSummary, 'name' | 'prog
     getChildText(findChild(scorePart, 'midi-instrument'), 'midi-program'),
   );
   // Some files give no program, and a part may be named only "Solo".
-  const sound = getChildText(findChild(scorePart, 'score-instrument'), 'instrument-sound');
-  const soundProgram = sound.startsWith('strings.cello') ? CELLO_PROGRAM : null;
+  const instrument = findChild(scorePart, 'score-instrument');
+  const isCello = [
+    getChildText(instrument, 'instrument-sound'),
+    getChildText(instrument, 'instrument-name'),
+    getChildText(scorePart, 'part-abbreviation'),
+  ].some(isCelloName);
+  const program = programNumber >= 1 ? programNumber - 1 : null;
   return {
-    name: normalizeText(getChildText(scorePart, 'part-name')),
-    program: soundProgram ?? (programNumber >= 1 ? programNumber - 1 : null),
+    name: findMeaningfulText([getChildText(scorePart, 'part-name')]),
+    program: isCello ? CELLO_PROGRAM : program,
   };
 }
 

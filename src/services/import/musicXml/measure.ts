@@ -1,3 +1,4 @@
+import { DEFAULT_TIME_SIG } from '@/utils/arrangement/melody';
 import type { SourceMeasure, SourceNote } from '@/utils/arrangement/types';
 import { getBarDurationBeats } from '@/utils/music/bars';
 
@@ -8,7 +9,14 @@ import {
   updateAttributes,
 } from './attributes';
 import { readDirections } from './directions';
-import { hasTieStart, listNotations, readBowing, readFingering } from './notations';
+import { readDurationBeats } from './duration';
+import {
+  hasTieStart,
+  listNotations,
+  readBowing,
+  readFingering,
+  readHarmonicSign,
+} from './notations';
 import { readPitch } from './pitch';
 import { updateSlurs, type VoiceSlurs } from './slurs';
 import { findChild, getChildNumber, getChildText, type XmlElement } from './xmlElement';
@@ -20,6 +28,7 @@ export interface PartState {
   attributes: PartAttributes;
   slursByVoice: Map<string, VoiceSlurs>;
   graceNoteCount: number;
+  cueNoteCount: number;
 }
 
 export function createPartState(isCello: boolean): PartState {
@@ -28,6 +37,7 @@ export function createPartState(isCello: boolean): PartState {
     attributes: createPartAttributes(),
     slursByVoice: new Map(),
     graceNoteCount: 0,
+    cueNoteCount: 0,
   };
 }
 
@@ -42,21 +52,30 @@ export function readMeasure(measure: XmlElement, state: PartState): SourceMeasur
     const [element] = elements;
     if (element.name === 'note') {
       readChord(elements, cursorBeat, state).forEach((note) => notes.push(note));
-      cursorBeat += readDurationBeats(element, attributes);
+      cursorBeat += readDurationBeats(element, attributes.divisionsPerQuarter);
     } else if (element.name === 'forward') {
-      cursorBeat += readDurationBeats(element, attributes);
+      cursorBeat += readDurationBeats(element, attributes.divisionsPerQuarter);
     } else if (element.name === 'backup') {
-      cursorBeat = Math.max(0, cursorBeat - readDurationBeats(element, attributes));
+      cursorBeat = Math.max(
+        0,
+        cursorBeat - readDurationBeats(element, attributes.divisionsPerQuarter),
+      );
     } else if (element.name === 'attributes') {
       updateAttributes(attributes, element);
     }
     endBeat = Math.max(endBeat, cursorBeat);
   }
+  // Some programs write out the notes under a % sign, and some never stop the sign.
+  if (notes.length > 0) {
+    attributes.repeatDistance = 0;
+  }
+  const timeSig = attributes.timeSig ?? DEFAULT_TIME_SIG;
   return {
-    durationBeats: endBeat || getBarDurationBeats(attributes.timeSig),
-    timeSig: attributes.timeSig,
+    durationBeats: endBeat || getBarDurationBeats(timeSig),
+    timeSig,
     keySig: getSoundingKeySig(attributes),
     notes,
+    repeatDistance: attributes.repeatDistance,
     directions: readDirections(measure),
   };
 }
@@ -93,7 +112,7 @@ function readChord(
   });
 
   const voiceName = getChildText(elements[0], 'voice');
-  const voice = state.slursByVoice.get(voiceName) ?? { notes: [], startIndexByNumber: new Map() };
+  const voice = state.slursByVoice.get(voiceName) ?? { chords: [], startIndexByNumber: new Map() };
   state.slursByVoice.set(voiceName, voice);
   updateSlurs(voice, notes, chordNotations);
   return notes;
@@ -107,11 +126,15 @@ function readNote(
   state: PartState,
 ): SourceNote | null {
   const pitch = findChild(element, 'pitch');
-  if (!pitch || findChild(element, 'cue')) {
+  if (!pitch) {
     return null;
   }
-  const { clefsByStaff, transposition } = state.attributes;
-  const durationBeats = readDurationBeats(element, state.attributes);
+  if (findChild(element, 'cue')) {
+    state.cueNoteCount += 1;
+    return null;
+  }
+  const { clefsByStaff, divisionsPerQuarter, transposition } = state.attributes;
+  const durationBeats = readDurationBeats(element, divisionsPerQuarter);
   if (durationBeats === 0) {
     state.graceNoteCount += 1;
     return null;
@@ -119,18 +142,16 @@ function readNote(
   const { midi, spelling } = readPitch(pitch, transposition);
   const staffNumber = getChildNumber(element, 'staff') ?? 1;
   const clef = transposition.semitones === 0 ? clefsByStaff.get(staffNumber) : undefined;
-  const isTiedToNext = hasTieStart(element, notations);
-  const note = { midi, spelling, startBeat, durationBeats, isTiedToNext, staffNumber, clef };
+  const note: SourceNote = {
+    midi,
+    spelling,
+    startBeat,
+    durationBeats,
+    staffNumber,
+    clef,
+    isTiedToNext: hasTieStart(element, notations),
+    isHidden: element.attributes['print-object'] === 'no',
+    harmonicSign: readHarmonicSign(element, notations),
+  };
   return state.isCello ? Object.assign(note, readFingering(notations)) : note;
-}
-
-function readDurationBeats(element: XmlElement, attributes: PartAttributes): number {
-  if (findChild(element, 'grace')) {
-    return 0;
-  }
-  const duration = getChildNumber(element, 'duration');
-  if (duration === undefined || duration < 0) {
-    throw new RangeError(`<${element.name}> must have a non-negative duration, got ${duration}`);
-  }
-  return duration / attributes.divisionsPerQuarter;
 }

@@ -19,6 +19,7 @@ const SCORE_XML = formatScoreXml(
 const readNotes = (part) => readPartNotes(encodeUtf8(formatScoreXml([part])));
 const readMelody = async (...measures) => formatMelody(await readNotes({ measures }));
 const declareEncoding = (encoding) => SCORE_XML.replace('UTF-8', encoding);
+const insertBeforeNote = (xml) => encodeUtf8(SCORE_XML.replace('<note>', `${xml}<note>`));
 const encodeUtf16 = (text) => Buffer.from(text, 'utf16le');
 
 describe('the same score', () => {
@@ -34,9 +35,36 @@ describe('the same score', () => {
       'with CRLF and a leading blank line',
       () => encodeUtf8(`\n${SCORE_XML}`.replaceAll('\n', '\r\n')),
     ],
+    ['with tags in a comment', () => insertBeforeNote('<!-- </measure> -->')],
     [
-      'with tags in a comment',
-      () => encodeUtf8(SCORE_XML.replace('<note>', '<!-- </measure> --><note>')),
+      'with tags in a CDATA section',
+      () =>
+        insertBeforeNote(
+          '<direction><direction-type><words><![CDATA[</part><pitch>]]></words></direction-type></direction>',
+        ),
+    ],
+    [
+      'with tags in a processing instruction',
+      () => insertBeforeNote('<?GP <root><string>3</string></root> ?>'),
+    ],
+    [
+      'with an apostrophe in a processing instruction',
+      () => insertBeforeNote("<?Dolet can't export this line?>"),
+    ],
+    ['with single-quoted attributes', () => encodeUtf8(SCORE_XML.replaceAll('"', "'"))],
+    [
+      'with a default namespace',
+      () => encodeUtf8(SCORE_XML.replace('version="4.0"', 'xmlns="urn:musicxml"')),
+    ],
+    [
+      'with a DOCTYPE',
+      () =>
+        encodeUtf8(
+          SCORE_XML.replace(
+            '<score-',
+            '<!DOCTYPE score-partwise SYSTEM "partwise.dtd" [<!ENTITY a "b">]><score-',
+          ),
+        ),
     ],
     [
       'in UTF-16 inside .mxl',
@@ -92,6 +120,30 @@ test('a second voice starts where backup and forward leave it', async () => {
   });
 
   expect(notes[1]).toMatchObject({ spelling: 'D3', startBeat: 1 });
+});
+
+test('a change of divisions applies from where it stands', async () => {
+  const divisions = '<attributes><divisions>24</divisions></attributes>';
+
+  expect(await readMelody(formatNoteXml('C3') + divisions + formatNoteXml('D3'))).toBe('C3 D3:0.5');
+});
+
+test('rounded tuplet durations do not add up to an error', async () => {
+  const sextuplet =
+    '<type>16th</type><time-modification><actual-notes>6</actual-notes><normal-notes>4</normal-notes></time-modification>';
+  const measure =
+    '<attributes><divisions>256</divisions></attributes>' +
+    formatNoteXml('C3', 1, sextuplet).replace('<duration>12', '<duration>42').repeat(24);
+
+  const notes = await readNotes({ measures: [measure] });
+
+  expect(notes[18].startBeat).toBeCloseTo(3);
+});
+
+test('an unescaped ampersand is text', async () => {
+  const bytes = encodeUtf8(SCORE_XML.replace('Träumerei', 'Theme & Variations'));
+
+  expect((await openValidFile(bytes)).title).toBe('Theme & Variations');
 });
 
 test('a cue note is a rest', async () => {

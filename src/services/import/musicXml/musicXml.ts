@@ -75,7 +75,10 @@ async function readPart(source: PartSource, task: CooperativeTask): Promise<Nota
   return {
     kind: 'notated',
     measures,
+    isCello,
     graceNoteCount: state.graceNoteCount,
+    cueNoteCount: state.cueNoteCount,
+    hasMeter: state.attributes.timeSig !== null,
     hasKeyMode: state.attributes.mode !== '',
   };
 }

@@ -1,13 +1,12 @@
 import type { SourceNote } from '@/utils/arrangement/types';
+import { FINGERS } from '@/utils/fingering/placements';
 import { STRING_NAMES } from '@/utils/music/tuning';
-import type { Finger } from '@/utils/music/types';
 
-import { findChildren, type XmlElement } from './xmlElement';
+import { findChild, findChildren, getChildText, type XmlElement } from './xmlElement';
 
 type Bowing = Pick<SourceNote, 'bow' | 'articulation'>;
 type Fingering = Pick<SourceNote, 'finger' | 'string' | 'isThumb'>;
 
-const FINGERS: readonly Finger[] = [0, 1, 2, 3, 4];
 const GROUP_NAMES = ['technical', 'articulations'];
 const BOWINGS: ReadonlyMap<string, Bowing> = new Map([
   ['down-bow', { bow: 'down' }],
@@ -30,6 +29,17 @@ export function listNotations(note: XmlElement): XmlElement[] {
 /** `<tie>` gives the sound and `<tied>` the engraving; some programs write only one of them. */
 export function hasTieStart(note: XmlElement, notations: readonly XmlElement[]): boolean {
   return note.children.some(isTieStart) || notations.some(isTieStart);
+}
+
+export function readHarmonicSign(
+  note: XmlElement,
+  notations: readonly XmlElement[],
+): SourceNote['harmonicSign'] {
+  const harmonic = notations.find((mark) => mark.name === 'harmonic');
+  if (getChildText(note, 'notehead') === 'diamond' || findChild(harmonic, 'touching-pitch')) {
+    return 'diamond';
+  }
+  return harmonic && 'circle';
 }
 
 export function readBowing(notations: readonly XmlElement[]): Bowing {

@@ -2,9 +2,9 @@ import type { SourceNote } from '@/utils/arrangement/types';
 
 import type { XmlElement } from './xmlElement';
 
-/** The notes of one voice so far, and the index at which each of its open slurs began. */
+/** The chords of one voice so far, and the index at which each of its open slurs began. */
 export interface VoiceSlurs {
-  notes: SourceNote[];
+  chords: (readonly SourceNote[])[];
   startIndexByNumber: Map<string, number>;
 }
 
@@ -20,10 +20,13 @@ export function updateSlurs(
   chordNotes: readonly SourceNote[],
   notations: readonly XmlElement[],
 ): void {
-  const chordIndex = voice.notes.length;
+  const chordIndex = voice.chords.length;
+  // A slur that stops on a grace note or a rest ends at the chord before it.
+  const stopIndex = chordNotes.length > 0 ? chordIndex : Math.max(0, chordIndex - 1);
   // Stops come first, because one note can end a slur and start another with the same number.
   for (const number of listSlurNumbers(notations, 'stop')) {
-    for (const note of voice.notes.slice(voice.startIndexByNumber.get(number) ?? chordIndex)) {
+    const startIndex = voice.startIndexByNumber.get(number) ?? stopIndex;
+    for (const note of voice.chords.slice(startIndex, stopIndex).flat()) {
       note.isSlurredToNext = true;
     }
     voice.startIndexByNumber.delete(number);
@@ -33,7 +36,9 @@ export function updateSlurs(
       voice.startIndexByNumber.set(number, chordIndex);
     }
   }
-  chordNotes.forEach((note) => voice.notes.push(note));
+  if (chordNotes.length > 0) {
+    voice.chords.push(chordNotes);
+  }
 }
 
 function listSlurNumbers(notations: readonly XmlElement[], type: 'start' | 'stop'): string[] {

@@ -28,14 +28,20 @@ const parser = new XMLParser({
 
 /** Returns a nameless element whose child is the root. Throws unless `xml` is well formed. */
 export function parseXmlDocument(xml: string): XmlElement {
-  // Indentation is a third of a typical file, and both passes visit it one character at a time.
-  const compactXml = xml.replace(/>\s+</g, '><').trim();
+  const normalizedXml = xml
+    // The parser fails on a processing instruction that contains an apostrophe.
+    .replace(/<\?[^<>]*\?>/g, '')
+    // Some programs leave the "&" of a title or lyric unescaped.
+    .replace(/&(?!#?\w+;)/g, '&amp;')
+    // Indentation is a third of a typical file, and both passes visit it one character at a time.
+    .replace(/>\s+</g, '><')
+    .trim();
   // The parser alone accepts unbalanced tags, and would drop notes without an error.
-  const validation = XMLValidator.validate(compactXml);
+  const validation = XMLValidator.validate(normalizedXml);
   if (validation !== true) {
     throw new SyntaxError(`xml is not well formed: ${validation.err.msg}`);
   }
-  return createElement('', parser.parse(compactXml), NO_ATTRIBUTES);
+  return createElement('', parser.parse(normalizedXml), NO_ATTRIBUTES);
 }
 
 /** Returns an element whose children are the sibling elements in `xml`. */

@@ -11,17 +11,17 @@ import {
 import type { Stave } from 'vexflow/bravura';
 
 import { groupAdjacent } from '../../math/groupAdjacent';
+import { STAFF_SPACE } from '../metrics';
 import type { Drawing } from '../types';
 import { shareBeam } from '../writing/eventLinks';
 import type { WrittenEvent } from '../writing/types';
 import { drawMultiBarRest } from './drawMultiBarRest';
+import { getOppositeSide } from './edges';
 import { createStave } from './glyphs';
 import { appendDrawing, createDrawing } from './paths';
 import { RecordingContext } from './recordingContext';
-import { STAFF_SPACE } from '../metrics';
 import { ABOVE, BELOW } from './types';
 import type { BarEvent, DrawnEvent } from './types';
-import { getOppositeSide } from './edges';
 
 /** VexFlow's default of 0.25 looks steep at phone spacing. */
 const MAX_BEAM_SLOPE = 0.12;
