@@ -4,6 +4,7 @@ export interface ContourPoint {
   /** Fractional MIDI number. */
   pitch: number;
   levelDbfs: number;
+  /** See `PitchFrame`. */
   purity: number;
 }
 

@@ -8,7 +8,7 @@ const VIEWPORTS = [LANDSCAPE_PHONE, SMALL_PHONE, PHONE];
 test('Hum, from ready to a failed save', async ({ page }) => {
   await openApp(page, '/hum?microphone=cello');
   await expect(page.getByText('Tap to start')).toBeVisible();
-  await captureScreen(page, 'hum-ready');
+  await captureScreen(page, 'hum-ready', VIEWPORTS);
 
   await clickButton(page, 'Start humming');
   await page.getByText(/1\d notes so far/).waitFor();
