@@ -8,9 +8,14 @@ import { type PerformedNote, synthesizeTone } from './synthesizePerformance';
 /** Takes the stream's time and returns the notes that are now due, timed on the same clock. */
 export type Performer = (timeSec: number) => PerformedNote[];
 
+interface SynthesizedAudioOptions extends Partial<SimulatedHardware> {
+  /** The time on each stream's clock at which a call interrupts it. */
+  interruptionTimeSec?: number;
+}
+
 /** Feeds the real analysis with a synthesized cello, which also sounds from the speakers. */
 export function createSynthesizedAudioService(
-  hardware: Partial<SimulatedHardware>,
+  { interruptionTimeSec = Infinity, ...hardware }: SynthesizedAudioOptions,
   createPerformer: () => Performer,
 ): AudioService {
   const speaker = createSpeaker();
@@ -41,6 +46,9 @@ export function createSynthesizedAudioService(
             takeDueNotes(timeSec).forEach((note) => playNote(note, note.startTimeSec - timeSec));
           }
           options.onTick?.(timeSec);
+          if (timeSec >= interruptionTimeSec) {
+            driver.interrupt();
+          }
         },
       });
     },

@@ -70,6 +70,10 @@ function summarizePlan(plan: PluckPlan): TableRow {
     'In tune': formatPercent(accuracy.inTuneCount, accuracy.assessedCount),
     'On time': formatPercent(accuracy.onTimeCount, accuracy.timedCount),
     'Followed in wait mode': formatPercent(matchedResults.length, noteResults.length),
+    'In tune in wait mode': formatPercent(
+      computeAccuracy(matchedResults).inTuneCount,
+      matchedResults.length,
+    ),
   };
 }
 

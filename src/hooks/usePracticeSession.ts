@@ -64,8 +64,9 @@ export function usePracticeSession(
       onProgress: (plan, progress) => useLivePassStore.setState({ plan, progress }),
       onPassEnd(result) {
         if (activity !== 'listen') {
+          const stateBeforePass = store.getState();
           dispatch({ type: 'passEnded', result, attemptId: createId(), startedAt });
-          savePass(store.getState(), result);
+          savePass(stateBeforePass, store.getState());
         }
       },
       onStop: (reason) =>

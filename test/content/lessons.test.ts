@@ -105,3 +105,18 @@ test('no two exercises have the same melody', () => {
   );
   expect(new Set(melodies).size).toBe(lessons.length);
 });
+
+test('only the exercises before the bow hold have no bow signs', () => {
+  const pluckedLessons = lessons.filter(({ exerciseScoreId }) =>
+    loadBundledScore(exerciseScoreId).notes.every(({ bow }) => bow === 'none'),
+  );
+  expect(pluckedLessons.map(({ id }) => id)).toEqual(['first-notes', 'tuning-safely']);
+});
+
+test.each(['from-the-balcony', 'twin-voices', 'glass-bells'])(
+  '%s stays in fourth position, as its lesson says',
+  (scoreId) => {
+    const positions = loadBundledScore(scoreId).notes.map(({ position }) => position);
+    expect(new Set(positions)).toEqual(new Set(['4th']));
+  },
+);

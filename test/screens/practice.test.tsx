@@ -1,20 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { loadBundledScore } from '@/services/catalog/scoreCatalog';
+
 import { installFakeAppState } from '../support/appState';
 import { createFakeAudio } from '../support/fakeAudio';
 import { getDrawnVerdict } from '../support/notation';
-import { renderPractice, startPerformance } from '../support/practice';
+import { listSessions, renderPractice, SHORT_SCORE, startPerformance } from '../support/practice';
 import { advanceTime, pressButton, renderApp } from '../support/renderApp';
 import { createTestScore } from '../support/scores';
-
-/** Three bars of one second each. */
-const SCORE = createTestScore('D3 E3 F#3 G3 A3 D3', {
-  id: 'idea-1',
-  kind: 'idea',
-  timeSig: '2/4',
-  tempo: 120,
-});
 
 let appState;
 
@@ -22,43 +16,33 @@ beforeEach(() => {
   appState = installFakeAppState();
 });
 
-async function listSessions(app) {
-  return (await app.repositories.sessions.listSessions({ limit: 10 })).sessions;
-}
-
 function renderWithHardware(hardware) {
-  return renderPractice(SCORE, { services: { audio: createFakeAudio(hardware) } });
-}
-
-async function selectMode(name) {
-  await pressButton('Practice options');
-  await pressButton(name, 'radio');
-  await pressButton('Dismiss');
+  return renderPractice(SHORT_SCORE, { services: { audio: createFakeAudio(hardware) } });
 }
 
 describe('with the metronome', () => {
   test('the count-in shows its beat', async () => {
-    const { audio } = await renderPractice(SCORE);
+    const { audio } = await renderPractice(SHORT_SCORE);
 
-    await (await startPerformance(audio, SCORE)).advanceToBeat(-0.5);
+    await (await startPerformance(audio, SHORT_SCORE)).advanceToBeat(-0.5);
 
     expect(screen.getByText('Count-in')).toBeOnTheScreen();
     expect(screen.getByLabelText('Beat 2 of 2')).toBeOnTheScreen();
   });
 
   test('notes take their colours while the piece is still playing', async () => {
-    const { audio } = await renderPractice(SCORE);
+    const { audio } = await renderPractice(SHORT_SCORE);
     const getDeviation = (noteIndex) => [{}, { centsOff: -25 }, { gain: 0 }][noteIndex];
 
-    await (await startPerformance(audio, SCORE, { getDeviation })).advanceToBeat(4.2);
+    await (await startPerformance(audio, SHORT_SCORE, { getDeviation })).advanceToBeat(4.2);
 
     expect([0, 1, 2, 3].map(getDrawnVerdict)).toEqual(['inTune', 'flat', 'unsure', null]);
   });
 
   test('finishing opens the summary of the saved session', async () => {
-    const app = await renderPractice(SCORE);
+    const app = await renderPractice(SHORT_SCORE);
 
-    await (await startPerformance(app.audio, SCORE)).advanceToEnd();
+    await (await startPerformance(app.audio, SHORT_SCORE)).advanceToEnd();
 
     const [session] = await listSessions(app);
     expect(app.getPathname()).toBe(`/summary/${session.id}`);
@@ -67,7 +51,7 @@ describe('with the metronome', () => {
   test('a correct performance is on time through 250 ms of latency at 48 kHz', async () => {
     const app = await renderWithHardware({ clickLatencyMs: 250, sampleRateHz: 48_000 });
 
-    await (await startPerformance(app.audio, SCORE)).advanceToEnd();
+    await (await startPerformance(app.audio, SHORT_SCORE)).advanceToEnd();
 
     expect(await listSessions(app)).toMatchObject([
       { timingMode: 'measured', unsureCount: 0, exerciseScore: 1 },
@@ -75,7 +59,7 @@ describe('with the metronome', () => {
   });
 
   test('the clicks follow the chosen tempo', async () => {
-    const { audio } = await renderPractice(SCORE);
+    const { audio } = await renderPractice(SHORT_SCORE);
     await pressButton(/^Tempo, 120 crotchet/);
     await pressButton('Slow');
     await pressButton('Done');
@@ -106,8 +90,8 @@ describe('stopping early', () => {
     ['closing the screen', () => pressButton('Close')],
     ['a stalled microphone', (app) => Object.assign(app.audio.hardware, { isStalled: true })],
   ])('%s saves a partial session and releases the microphone', async (_, stop) => {
-    const app = await renderPractice(SCORE);
-    await (await startPerformance(app.audio, SCORE)).advanceToBeat(3.2);
+    const app = await renderPractice(SHORT_SCORE);
+    await (await startPerformance(app.audio, SHORT_SCORE)).advanceToBeat(3.2);
 
     await stop(app);
     await advanceTime(600);
@@ -118,23 +102,60 @@ describe('stopping early', () => {
     expect(app.audio.getActiveMode()).toBeNull();
   });
 
+  test('a call says what happened', async () => {
+    const { audio } = await renderPractice(SHORT_SCORE);
+    await (await startPerformance(audio, SHORT_SCORE)).advanceToBeat(3.2);
+
+    await act(async () => audio.interrupt());
+
+    expect(screen.getByText(/stopped the music\. Your notes so far are kept/)).toBeOnTheScreen();
+  });
+
+  test('Pro expiring in mid-play keeps what was played', async () => {
+    const app = await renderApp('/practice/stepping-stones', {
+      isPro: true,
+      prefs: { level: 'experienced' },
+    });
+    await (
+      await startPerformance(app.audio, loadBundledScore('stepping-stones'))
+    ).advanceToBeat(2.2);
+
+    app.entitlement.configure({ subscription: 'expired' });
+    await appState.setStatus('active');
+    await advanceTime(0);
+
+    expect(await listSessions(app)).toMatchObject([
+      { isPartial: true, noteResults: { length: 2 } },
+    ]);
+  });
+
+  test('a double tap on Play leaves the microphone off', async () => {
+    const { audio } = await renderPractice(SHORT_SCORE);
+
+    await pressButton('Play');
+    await pressButton('Pause');
+    await advanceTime(500);
+
+    expect(audio.getActiveMode()).toBeNull();
+  });
+
   test('resuming counts in to the paused bar and completes the same session', async () => {
-    const app = await renderPractice(SCORE);
-    await (await startPerformance(app.audio, SCORE)).advanceToBeat(3.2);
+    const app = await renderPractice(SHORT_SCORE);
+    await (await startPerformance(app.audio, SHORT_SCORE)).advanceToBeat(3.2);
     await pressButton('Pause');
     const [{ id }] = await listSessions(app);
 
     await (
-      await startPerformance(app.audio, SCORE, { range: { fromBar: 2, toBar: 3 } })
+      await startPerformance(app.audio, SHORT_SCORE, { range: { fromBar: 2, toBar: 3 } })
     ).advanceToEnd();
 
     expect(await listSessions(app)).toMatchObject([{ id, isPartial: false, exerciseScore: 1 }]);
   });
 
   test('a pause goes back to where the playing stopped', async () => {
-    const { audio } = await renderPractice(SCORE);
+    const { audio } = await renderPractice(SHORT_SCORE);
     await (
-      await startPerformance(audio, SCORE, { range: { fromBar: 1, toBar: 1 } })
+      await startPerformance(audio, SHORT_SCORE, { range: { fromBar: 1, toBar: 1 } })
     ).advanceToBeat(4.8);
 
     await pressButton('Pause');
@@ -143,74 +164,13 @@ describe('stopping early', () => {
   });
 
   test('Finish opens the summary of a partial session', async () => {
-    const app = await renderPractice(SCORE);
-    await (await startPerformance(app.audio, SCORE)).advanceToBeat(2);
+    const app = await renderPractice(SHORT_SCORE);
+    await (await startPerformance(app.audio, SHORT_SCORE)).advanceToBeat(2);
     await pressButton('Pause');
 
     await pressButton('Finish');
 
     expect(app.getPathname()).toMatch(/^\/summary\//);
-  });
-});
-
-describe('tools', () => {
-  test('Listen plays from the selected bar with the microphone off', async () => {
-    const { audio } = await renderPractice(SCORE);
-    await pressButton(/^Bar 2:/);
-
-    await pressButton('Listen');
-    await advanceTime(500);
-
-    expect(audio.sounds.map(({ hz }) => Math.round(hz))).toEqual([185, 196, 220, 147]);
-    expect(audio.getActiveMode()).toBe('playback');
-  });
-
-  test('a loop saves its bars and counts in again', async () => {
-    const app = await renderPractice(SCORE, { query: '?fromBar=2&toBar=2' });
-
-    await (
-      await startPerformance(app.audio, SCORE, { range: { fromBar: 2, toBar: 2 } })
-    ).advanceToBeat(7);
-
-    expect(await listSessions(app)).toMatchObject([
-      { noteResults: [{ barNumber: 2 }, { barNumber: 2 }] },
-    ]);
-    expect(screen.getByText('Count-in')).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['the written note', 146.83, 'inTune'],
-    ['a semitone too high', 155.56, null],
-  ])('in wait mode, %s at %d Hz gives the verdict %s', async (_, hz, expectedVerdict) => {
-    const { audio } = await renderPractice(SCORE);
-    await selectMode(/^Wait for me/);
-    await pressButton('Play');
-
-    audio.playTone(hz, 1);
-    await advanceTime(1000);
-
-    expect(getDrawnVerdict(0)).toBe(expectedVerdict);
-  });
-
-  test('a note skipped in wait mode is unsure', async () => {
-    await renderPractice(SCORE);
-    await selectMode(/^Wait for me/);
-    await pressButton('Play');
-    await advanceTime(200);
-
-    await pressButton('Skip this note');
-    await advanceTime(50);
-
-    expect(getDrawnVerdict(0)).toBe('unsure');
-  });
-
-  test('the fingerboard helper can be turned on', async () => {
-    await renderPractice(SCORE, { prefs: { fingerHelperDefault: false } });
-    expect(screen.queryByText('Open D string')).toBeNull();
-
-    await pressButton('Fingerboard helper');
-
-    expect(screen.getByText('Open D string')).toBeOnTheScreen();
   });
 });
 
@@ -242,17 +202,6 @@ describe('without the microphone', () => {
 
     expect(screen.getByText('You reached the end')).toBeOnTheScreen();
     expect([app.audio.sounds, await listSessions(app)]).toEqual([[], []]);
-  });
-
-  test('reading an exercise through offers to move on from its lesson', async () => {
-    const services = { audio: createFakeAudio({ permission: 'denied' }) };
-    await renderApp('/practice/first-steps?tempo=160', { services });
-    await pressButton('Read silently');
-
-    await pressButton('Play');
-    await advanceTime(15_000);
-
-    expect(screen.getByRole('button', { name: 'Move on for now' })).toBeOnTheScreen();
   });
 
   test('silent reading uses no audio hardware, so it works during a call', async () => {
@@ -292,7 +241,7 @@ describe('opening', () => {
   });
 
   test('malformed query parameters are ignored', async () => {
-    await renderPractice(SCORE, { query: '?fromBar=x&tempo=1e9' });
+    await renderPractice(SHORT_SCORE, { query: '?fromBar=x&tempo=1e9' });
 
     expect(screen.getByText('Bar 1 of 3')).toBeOnTheScreen();
   });

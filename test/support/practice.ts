@@ -1,3 +1,4 @@
+import type { Repositories } from '@/services/storage/repositories';
 import { addFingeringAndBowing } from '@/utils/fingering/addFingeringAndBowing';
 import { listBars } from '@/utils/music/bars';
 import type { Score } from '@/utils/music/types';
@@ -13,6 +14,7 @@ import {
 import type { FakeAudio } from './fakeAudio';
 import { layOutNotation } from './notation';
 import { advanceTime, pressButton, renderApp } from './renderApp';
+import { createTestScore } from './scores';
 import { saveAsIdea } from './summary';
 
 /** Long enough for the stream to start and schedule its first click. */
@@ -21,6 +23,24 @@ const STREAM_START_MS = 200;
 const ASSESSMENT_DELAY_MS = 800;
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[1]> & { query?: string };
+
+/** Three bars of one second each. */
+export const SHORT_SCORE = createTestScore('D3 E3 F#3 G3 A3 D3', {
+  id: 'idea-1',
+  kind: 'idea',
+  timeSig: '2/4',
+  tempo: 120,
+});
+
+export async function listSessions({ repositories }: { repositories: Repositories }) {
+  return (await repositories.sessions.listSessions({ limit: 10 })).sessions;
+}
+
+export async function selectMode(name: RegExp) {
+  await pressButton('Practice options');
+  await pressButton(name, 'radio');
+  await pressButton('Dismiss');
+}
 
 /** Stores `score` as an idea and opens it in Practice. */
 export async function renderPractice(score: Score, { query = '', ...options }: RenderOptions = {}) {

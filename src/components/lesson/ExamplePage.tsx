@@ -5,13 +5,11 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { MicrophoneProblemCard } from '@/components/audio/MicrophoneProblemCard';
-import { FingerboardCard } from '@/components/fingerboard/FingerboardCard';
+import { MelodyFingerboardCard } from '@/components/fingerboard/MelodyFingerboardCard';
 import { Button } from '@/components/ui/Button';
 import { usePrefs } from '@/hooks/usePrefs';
 import { useStepExample } from '@/hooks/useStepExample';
 import type { LessonStep, StepExample } from '@/utils/course/types';
-import { isOpenString } from '@/utils/music/score';
-import type { Note } from '@/utils/music/types';
 
 import { FeedbackCard } from './FeedbackCard';
 import type { Pagination } from './LessonPage';
@@ -30,6 +28,7 @@ export function ExamplePage({ step, example, pagination }: ExamplePageProps): Re
   const { showNoteNames } = usePrefs().prefs;
   const state = useStepExample(example);
   const { activeNoteIndex, feedback, isListening, microphoneProblem } = state;
+  const { notes } = example.score;
   const tryLabel = feedback ? 'Try again' : 'Try it';
 
   const controls = microphoneProblem ? (
@@ -71,24 +70,12 @@ export function ExamplePage({ step, example, pagination }: ExamplePageProps): Re
         />
       )}
       {example.showsFingerboard && (
-        <ExampleFingerboard notes={example.score.notes} activeNoteIndex={activeNoteIndex} />
+        <MelodyFingerboardCard
+          notes={notes}
+          note={activeNoteIndex === null ? null : notes[activeNoteIndex]}
+        />
       )}
     </StepPage>
-  );
-}
-
-interface ExampleFingerboardProps {
-  notes: readonly Note[];
-  activeNoteIndex: number | null;
-}
-
-/** Leaves out the hand and its position for open strings alone, which come before either is taught. */
-function ExampleFingerboard({ notes, activeNoteIndex }: ExampleFingerboardProps): ReactElement {
-  const note = activeNoteIndex === null ? null : notes[activeNoteIndex];
-  return notes.every(isOpenString) ? (
-    <FingerboardCard note={note && { ...note, position: null }} markedNotes={notes} />
-  ) : (
-    <FingerboardCard note={note} />
   );
 }
 

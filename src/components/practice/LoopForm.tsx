@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { PracticeControls } from '@/hooks/usePracticeSession';
 import { clampBarRange, getFullRange, selectPassage } from '@/utils/practice/barRange';
 import { formatBarRange } from '@/utils/practice/labels';
+import type { PracticeState } from '@/utils/practice/practiceState';
 import type { BarRange } from '@/utils/practice/types';
 
 import { BarSlider } from './BarSlider';
@@ -17,14 +19,8 @@ interface LoopFormProps extends PracticeControls {
 }
 
 export function LoopForm({ state, dispatch, onDone }: LoopFormProps): ReactElement {
-  const { bars, startBar, loopRange } = state;
-  const [editedRange, setRange] = useState(loopRange);
-  const range =
-    editedRange ??
-    clampBarRange(
-      { fromBar: startBar, toBar: Math.max(1, startBar) + DEFAULT_LOOP_BAR_COUNT - 1 },
-      bars,
-    );
+  const { bars, loopRange } = state;
+  const [range, setRange] = useState(loopRange ?? getDefaultLoopRange(state));
   const hasNotes = selectPassage(state, range).notes.length > 0;
 
   function applyLoop(newRange: BarRange | null): void {
@@ -51,6 +47,7 @@ export function LoopForm({ state, dispatch, onDone }: LoopFormProps): ReactEleme
         label={hasNotes ? `Loop ${formatBarRange(range)}` : 'No note starts in these bars'}
         isDisabled={!hasNotes}
         onPress={() => applyLoop(range)}
+        style={styles.submit}
       />
       {loopRange && (
         <Button label="Stop looping" variant="secondary" onPress={() => applyLoop(null)} />
@@ -58,3 +55,13 @@ export function LoopForm({ state, dispatch, onDone }: LoopFormProps): ReactEleme
     </>
   );
 }
+
+/** A pickup, bar 0, comes in addition to the full bars. */
+function getDefaultLoopRange({ bars, startBar }: PracticeState): BarRange {
+  const toBar = Math.max(1, startBar) + DEFAULT_LOOP_BAR_COUNT - 1;
+  return clampBarRange({ fromBar: startBar, toBar }, bars);
+}
+
+const styles = StyleSheet.create((theme) => ({
+  submit: { marginTop: theme.spacing.sm },
+}));

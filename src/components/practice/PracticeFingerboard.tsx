@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { FingerboardCard } from '@/components/fingerboard/FingerboardCard';
+import { MelodyFingerboardCard } from '@/components/fingerboard/MelodyFingerboardCard';
 import { useCursorNoteIndex } from '@/hooks/useCursorNoteIndex';
 import { formatPitchClass, getNoteSpelling } from '@/utils/music/spelling';
 import type { PracticeState } from '@/utils/practice/practiceState';
@@ -10,7 +10,8 @@ import { useIsCompactLayout } from './PracticeLayout';
 export function PracticeFingerboard({ state }: { state: PracticeState }): ReactElement {
   const note = state.score.notes[useCursorNoteIndex(state)];
   return (
-    <FingerboardCard
+    <MelodyFingerboardCard
+      notes={state.score.notes}
       note={note}
       noteName={formatPitchClass(getNoteSpelling(note, state.score))}
       showBow

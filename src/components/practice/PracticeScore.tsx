@@ -2,11 +2,11 @@ import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { ScoreView } from '@/components/notation/ScoreView';
+import type { VerdictLookup } from '@/components/notation/types';
 import { useLivePassStore } from '@/context/livePassStore';
 import type { PracticeControls } from '@/hooks/usePracticeSession';
-import type { Verdict } from '@/utils/assessment/types';
 import { findFirstNoteIndex } from '@/utils/practice/barRange';
-import type { PracticeAttempt } from '@/utils/practice/practiceState';
+import type { PracticeAttempt } from '@/utils/practice/practiceAttempt';
 
 interface PracticeScoreProps extends PracticeControls {
   showNoteNames: boolean;
@@ -50,18 +50,25 @@ export function PracticeScore({
   );
 }
 
-/** Notes that a pass replays keep their earlier colours until its count-in ends. */
-function useVerdicts(attempt: PracticeAttempt | null): ReadonlyMap<number, Verdict> {
+/**
+ * Notes that a pass replays keep their earlier colours until its count-in ends. The live results
+ * are indexed in place, so a new verdict costs the same at any point of a long score.
+ */
+function useVerdicts(attempt: PracticeAttempt | null): VerdictLookup {
   const liveResults = useLivePassStore(({ progress }) => progress?.noteResults);
-  const firstReplayedIndex = useLivePassStore(({ plan, progress }) =>
+  const firstLiveIndex = useLivePassStore(({ plan, progress }) =>
     plan && progress?.isAssessing ? plan.passage.firstNoteIndex : Infinity,
+  );
+  const savedVerdicts = useMemo(
+    () => new Map(attempt?.noteResults.map(({ noteIndex, verdict }) => [noteIndex, verdict])),
+    [attempt],
   );
 
   return useMemo(() => {
-    const earlierResults = attempt?.noteResults.filter(
-      ({ noteIndex }) => noteIndex < firstReplayedIndex,
-    );
-    const results = [...(earlierResults ?? []), ...(liveResults ?? [])];
-    return new Map(results.map(({ noteIndex, verdict }) => [noteIndex, verdict]));
-  }, [attempt, firstReplayedIndex, liveResults]);
+    const getVerdict: VerdictLookup['get'] = (noteIndex) =>
+      noteIndex < firstLiveIndex
+        ? savedVerdicts.get(noteIndex)
+        : liveResults?.[noteIndex - firstLiveIndex]?.verdict;
+    return { get: getVerdict, has: (noteIndex) => getVerdict(noteIndex) !== undefined };
+  }, [firstLiveIndex, liveResults, savedVerdicts]);
 }

@@ -1,14 +1,18 @@
-import { useRouter } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { useIsFocused, useRouter } from 'expo-router';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { MicrophoneProblemCard } from '@/components/audio/MicrophoneProblemCard';
 import { LessonProgressCard } from '@/components/course/LessonProgressCard';
+import { Notice } from '@/components/ui/Notice';
 import { usePracticeSession } from '@/hooks/usePracticeSession';
 import { usePrefs } from '@/hooks/usePrefs';
 import { useWakeLock } from '@/hooks/useWakeLock';
 import { findLessonByScoreId } from '@/services/catalog/lessonCatalog';
 import type { Score } from '@/utils/music/types';
-import type { PracticeOptions } from '@/utils/practice/practiceState';
+import { describeInterruption } from '@/utils/practice/labels';
+import type { PracticeOptions, PracticeState } from '@/utils/practice/practiceState';
+import type { MicrophoneProblem } from '@/utils/practice/types';
 
 import { PracticeFingerboard } from './PracticeFingerboard';
 import { PracticeHeader } from './PracticeHeader';
@@ -24,42 +28,44 @@ interface PracticeViewProps {
 }
 
 export function PracticeView({ score, options }: PracticeViewProps): ReactElement {
-  const router = useRouter();
   const { prefs } = usePrefs();
   const { skipNote, ...controls } = usePracticeSession(score, options);
   const { state, dispatch } = controls;
   const [showsFingerboard, setShowsFingerboard] = useState(prefs.fingerHelperDefault);
   const [sheetName, setSheetName] = useState<PracticeSheetName | null>(null);
-  const finishedSessionId = state.isFinished ? state.attempt?.id : undefined;
+  const blockingProblem = getBlockingProblem(state);
 
   useWakeLock(true);
-  useEffect(() => {
-    if (finishedSessionId !== undefined) {
-      router.replace(`/summary/${finishedSessionId}`);
-    }
-  }, [finishedSessionId, router]);
+  useSummaryRedirect(state);
 
   function openSheet(name: PracticeSheetName): void {
     dispatch({ type: 'runStopped' });
     setSheetName(name);
   }
 
-  function readSilently(): void {
-    dispatch({ type: 'modeSelected', mode: 'reading' });
+  function renderHelper(): ReactNode {
+    if (blockingProblem) {
+      return (
+        <MicrophoneProblemCard
+          problem={blockingProblem}
+          onRetry={() => dispatch({ type: 'playingStarted' })}
+          secondaryAction={{
+            label: 'Read silently',
+            onPress: () => dispatch({ type: 'modeSelected', mode: 'reading' }),
+          }}
+        />
+      );
+    }
+    if (state.problem === 'interrupted') {
+      return <Notice tone="status" icon={CirclePause} message={describeInterruption(state)} />;
+    }
+    // Reading has no summary, which is where a lesson otherwise offers the way on.
+    const lesson = findLessonByScoreId(score.id);
+    if (lesson && state.mode === 'reading' && state.isFinished && state.activity === null) {
+      return <LessonProgressCard lesson={lesson} />;
+    }
+    return showsFingerboard && <PracticeFingerboard state={state} />;
   }
-
-  const problemCard = (state.problem === 'denied' || state.problem === 'busy') &&
-    state.activity === null && (
-      <MicrophoneProblemCard
-        problem={state.problem}
-        onRetry={() => dispatch({ type: 'playingStarted' })}
-        secondaryAction={{ label: 'Read silently', onPress: readSilently }}
-      />
-    );
-
-  // Reading has no summary, which is where a lesson otherwise offers the way on.
-  const readLesson = state.isFinished && state.mode === 'reading' && findLessonByScoreId(score.id);
-  const lessonCard = readLesson && <LessonProgressCard lesson={readLesson} />;
 
   return (
     <>
@@ -67,7 +73,7 @@ export function PracticeView({ score, options }: PracticeViewProps): ReactElemen
         header={<PracticeHeader state={state} onOptionsPress={() => openSheet('options')} />}
         score={<PracticeScore {...controls} showNoteNames={prefs.showNoteNames} />}
         status={
-          !problemCard && (
+          !blockingProblem && (
             <StatusStrip
               {...controls}
               onModePress={() => openSheet('options')}
@@ -75,9 +81,7 @@ export function PracticeView({ score, options }: PracticeViewProps): ReactElemen
             />
           )
         }
-        helper={
-          problemCard || lessonCard || (showsFingerboard && <PracticeFingerboard state={state} />)
-        }
+        helper={renderHelper()}
         transport={
           <TransportBar
             {...controls}
@@ -93,4 +97,22 @@ export function PracticeView({ score, options }: PracticeViewProps): ReactElemen
       )}
     </>
   );
+}
+
+/** An interruption blocks nothing, and listening needs no microphone. */
+function getBlockingProblem({ problem, activity }: PracticeState): MicrophoneProblem | null {
+  return problem === 'interrupted' || activity !== null ? null : problem;
+}
+
+/** Waits for focus, because `replace` acts on whichever screen is on top. */
+function useSummaryRedirect({ isFinished, attempt }: PracticeState): void {
+  const router = useRouter();
+  const isFocused = useIsFocused();
+  const sessionId = attempt?.id;
+
+  useEffect(() => {
+    if (isFocused && isFinished && sessionId !== undefined) {
+      router.replace(`/summary/${sessionId}`);
+    }
+  }, [isFinished, isFocused, router, sessionId]);
 }

@@ -1,14 +1,17 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Hand from 'lucide-react-native/icons/hand';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/ui/IconButton';
 import type { PracticeControls } from '@/hooks/usePracticeSession';
+import type { PracticeState } from '@/utils/practice/practiceState';
 
 import { useIsCompactLayout } from './PracticeLayout';
 import { TempoButton } from './TempoButton';
@@ -33,7 +36,7 @@ export function TransportBar({
   const sizes = BUTTON_SIZES[useIsCompactLayout() ? 'compact' : 'regular'];
   const isRunning = state.activity !== null;
   const isListening = state.activity === 'listen';
-  const playLabel = state.attempt ? 'Resume' : 'Play';
+  const mainButton = getMainButton(state);
 
   return (
     <View style={styles.bar}>
@@ -51,8 +54,8 @@ export function TransportBar({
         onPress={onLoopPress}
       />
       <IconButton
-        icon={isRunning ? Pause : Play}
-        accessibilityLabel={isRunning ? 'Pause' : playLabel}
+        icon={mainButton.icon}
+        accessibilityLabel={mainButton.label}
         variant="primary"
         size={sizes.play}
         onPress={() => dispatch({ type: isRunning ? 'runStopped' : 'playingStarted' })}
@@ -73,6 +76,14 @@ export function TransportBar({
       />
     </View>
   );
+}
+
+/** Listening has no position to resume from, so it stops rather than pauses. */
+function getMainButton({ activity, attempt }: PracticeState): { icon: LucideIcon; label: string } {
+  if (activity === null) {
+    return { icon: Play, label: attempt ? 'Resume' : 'Play' };
+  }
+  return activity === 'listen' ? { icon: Square, label: 'Stop' } : { icon: Pause, label: 'Pause' };
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,8 @@ import { computeAccuracy } from '../assessment/accuracy';
 import { SAME_NOTE_CENTS } from '../assessment/targetPitch';
 import { PITCH_TOLERANCE_CENTS } from '../assessment/verdict';
 import { getActiveRange, getFullRange } from './barRange';
-import type { PracticeAttempt, PracticeState } from './practiceState';
+import type { PracticeAttempt } from './practiceAttempt';
+import type { PracticeState } from './practiceState';
 import type { BarRange, PracticeMode } from './types';
 
 export interface StatusText {
@@ -60,9 +61,6 @@ export function formatAttempt({ noteResults }: PracticeAttempt): string {
 export function describePause(state: PracticeState): StatusText | null {
   const barName = formatBarName(state.startBar);
   const detail = state.attempt ? formatAttempt(state.attempt) : 'Press play when ready';
-  if (state.problem === 'interrupted') {
-    return { title: 'Interrupted', detail };
-  }
   if (state.isFinished) {
     return { title: 'You reached the end', detail: 'Press play to go again' };
   }
@@ -72,6 +70,13 @@ export function describePause(state: PracticeState): StatusText | null {
   return state.startBar === getActiveRange(state).fromBar
     ? null
     : { title: `Starting from ${barName}`, detail };
+}
+
+export function describeInterruption({ attempt }: PracticeState): string {
+  const cause = 'A call, another app or a change of headphones stopped the music.';
+  return attempt
+    ? `${cause} Your notes so far are kept. Press play to carry on.`
+    : `${cause} Press play when you are ready.`;
 }
 
 /** `centsOff` is null while the pitch is unclear. */

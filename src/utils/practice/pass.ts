@@ -65,7 +65,7 @@ export function getNextNoteIndex(passage: Passage, playedCount: number): number 
 /** Adds an assessor's new results and pitch frames to `progress`. */
 export function applyAssessorUpdate(
   progress: PassProgress,
-  { noteResults, frames }: AssessorUpdate,
+  { noteResults, frames }: Pick<AssessorUpdate, 'noteResults' | 'frames'>,
   settings: RunSettings,
 ): PassProgress {
   return {

@@ -25,3 +25,18 @@ test('the reading is the centre of a vibrato', () => {
 test('there is no reading once the pitch becomes unclear', () => {
   expect(getTraceReading(createTrace(2, (timeSec) => (timeSec < 1.5 ? 20 : null)))).toBeNull();
 });
+
+test.each([-200, -98, 103])(
+  'a previous note %i cents away gives no correction to a correct note that follows it',
+  (previousNoteCents) => {
+    const trace = createTrace(1.5, (timeSec) => (timeSec < 0.3 ? previousNoteCents : 0));
+
+    const readings = trace.map((_, index) => getTraceReading(trace.slice(0, index + 1)));
+
+    expect(new Set(readings)).toEqual(new Set([null, 0]));
+  },
+);
+
+test('a wrong note that is held gets its reading', () => {
+  expect(getTraceReading(createTrace(1, () => -200))).toBe(-200);
+});

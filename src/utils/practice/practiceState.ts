@@ -1,5 +1,3 @@
-import { mergeNoteResults } from '../assessment/practiceSession';
-import type { NoteResult, TimingMode } from '../assessment/types';
 import { clampValue } from '../math/statistics';
 import { listBars } from '../music/bars';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../music/limits';
@@ -11,6 +9,7 @@ import {
   getFullRange,
   getNoteBarNumber,
 } from './barRange';
+import { addPass, type PracticeAttempt } from './practiceAttempt';
 import type {
   Activity,
   BarRange,
@@ -19,18 +18,6 @@ import type {
   PassResult,
   PracticeMode,
 } from './types';
-
-/** The playing that is saved as one practice session, across pauses and passes of a loop. */
-export interface PracticeAttempt {
-  id: string;
-  startedAt: Date;
-  durationSec: number;
-  /** The slowest tempo used, so that the record never overstates. */
-  tempo: number;
-  noteResults: readonly NoteResult[];
-  timingMode: TimingMode;
-  isPartial: boolean;
-}
 
 export interface PracticeState extends BarredScore {
   mode: PracticeMode;
@@ -114,7 +101,7 @@ export function reducePracticeState(state: PracticeState, action: PracticeAction
         problem: null,
       };
     case 'listeningStarted':
-      return { ...state, activity: 'listen' };
+      return { ...clearInterruption(state), activity: 'listen' };
     case 'passEnded':
       return endPass(state, action);
     case 'runStopped':
@@ -130,10 +117,19 @@ function clampTempo(tempo: number): number {
   return clampValue(Math.round(tempo), MIN_TEMPO_BPM, MAX_TEMPO_BPM);
 }
 
+function clearInterruption(state: PracticeState): PracticeState {
+  return state.problem === 'interrupted' ? { ...state, problem: null } : state;
+}
+
 /** The next pass starts a new practice session; the current one was saved after its last pass. */
 function closeAttempt(state: PracticeState, startBar: number): PracticeState {
-  const problem = state.problem === 'interrupted' ? null : state.problem;
-  return { ...state, problem, attempt: null, isFinished: false, originBar: startBar, startBar };
+  return {
+    ...clearInterruption(state),
+    attempt: null,
+    isFinished: false,
+    originBar: startBar,
+    startBar,
+  };
 }
 
 function restartRange(state: PracticeState): PracticeState {
@@ -162,36 +158,16 @@ function selectBar(state: PracticeState, barNumber: number): PracticeState {
 }
 
 function endPass(state: PracticeState, action: PassEndedAction): PracticeState {
-  const { resumeNoteIndex, noteResults } = action.result;
+  const { result, attemptId, startedAt } = action;
+  const { resumeNoteIndex } = result;
   return {
     ...state,
-    attempt: noteResults.length > 0 ? addPass(state, action) : state.attempt,
+    attempt: addPass(state.attempt, result, { id: attemptId, startedAt, tempo: state.tempo }),
     isFinished: resumeNoteIndex === null && state.loopRange === null,
     startBar:
       resumeNoteIndex === null
         ? getActiveRange(state).fromBar
         : getNoteBarNumber(state, resumeNoteIndex),
-  };
-}
-
-function addPass(
-  { attempt, tempo }: PracticeState,
-  { result, attemptId, startedAt }: PassEndedAction,
-): PracticeAttempt {
-  const isPartial = result.resumeNoteIndex !== null;
-  const durationSec = (attempt?.durationSec ?? 0) + result.durationSec;
-  // A loop is always stopped in mid-pass; its last complete pass is the one that counts.
-  if (isPartial && attempt?.isPartial === false) {
-    return { ...attempt, durationSec };
-  }
-  return {
-    id: attempt?.id ?? attemptId,
-    startedAt: attempt?.startedAt ?? startedAt,
-    durationSec,
-    tempo: Math.min(attempt?.tempo ?? tempo, tempo),
-    noteResults: mergeNoteResults(attempt?.noteResults ?? [], result.noteResults),
-    timingMode: attempt?.timingMode === 'steadiness' ? 'steadiness' : result.timingMode,
-    isPartial,
   };
 }
 

@@ -1,5 +1,6 @@
 import { synthesizeTone } from '../../../dev/audio/synthesizePerformance';
 import { createTestScore } from '../../../test/support/scores';
+import { generateSilence } from '../../../test/support/signals';
 import { listBars } from '../music/bars';
 import { DEFAULT_TUNING, getOpenStringHz } from '../music/tuning';
 import { selectPassage } from './barRange';
@@ -17,6 +18,10 @@ function createTestPass() {
 function playString(pass, string) {
   const hz = getOpenStringHz(string, DEFAULT_TUNING);
   pass.pushSamples(synthesizeTone({ hz, durationSec: 1 }, SAMPLE_RATE_HZ), SAMPLE_RATE_HZ, 0);
+}
+
+function playSilence(pass, durationSec) {
+  pass.pushSamples(generateSilence(durationSec, SAMPLE_RATE_HZ), SAMPLE_RATE_HZ, 0);
 }
 
 test('the cursor moves on when the awaited note is played', () => {
@@ -40,5 +45,43 @@ test('a pass with a skipped note still reaches its end', () => {
       { noteIndex: 1, verdict: 'unsure' },
       { noteIndex: 2, verdict: 'inTune' },
     ],
+  });
+});
+
+test('waiting after the last note played adds no practice time', () => {
+  const pass = createTestPass();
+  playString(pass, 'D');
+  const { durationSec } = pass.getResult();
+
+  playSilence(pass, 5);
+
+  expect(pass.getResult().durationSec).toBe(durationSec);
+});
+
+describe('once the last note has matched', () => {
+  function playToLastNote() {
+    const pass = createTestPass();
+    playString(pass, 'D');
+    playString(pass, 'A');
+    return pass;
+  }
+
+  test.each([
+    [0.5, false],
+    [2, true],
+  ])('after %d s, isComplete is %s', (elapsedSec, expectedIsComplete) => {
+    const pass = playToLastNote();
+
+    playSilence(pass, elapsedSec);
+
+    expect(pass.isComplete()).toBe(expectedIsComplete);
+  });
+
+  test('there is nothing left to skip', () => {
+    const pass = playToLastNote();
+
+    pass.skipNote();
+
+    expect(pass.getResult().noteResults).toHaveLength(2);
   });
 });

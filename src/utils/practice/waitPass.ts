@@ -1,4 +1,4 @@
-import type { Assessor } from '../assessment/assessor';
+import type { Assessor, AssessorUpdate } from '../assessment/assessor';
 import { createNoteMatcher } from '../assessment/noteMatcher';
 import type { NoteResult } from '../assessment/types';
 import type { Passage } from './barRange';
@@ -12,6 +12,9 @@ import {
 } from './pass';
 import type { RunSettings } from './types';
 
+/** A note matches soon after it starts. This lets the last one end, and its verdict be seen. */
+const LAST_NOTE_DELAY_SEC = 1.5;
+
 /** A pass whose cursor stays on each note until it has been played. */
 export function createWaitPass(settings: RunSettings, passage: Passage): Pass {
   let progress: PassProgress = {
@@ -20,13 +23,18 @@ export function createWaitPass(settings: RunSettings, passage: Passage): Pass {
     trace: [],
   };
   let matcher: Assessor | null = null;
-  let durationSec = 0;
+  let currentTimeSec = 0;
+  let lastResultTimeSec = 0;
 
   function getAwaitedNoteIndex(): number | null {
     return getNextNoteIndex(passage, progress.noteResults.length);
   }
 
-  function moveCursor(): void {
+  function applyUpdate(update: Pick<AssessorUpdate, 'noteResults' | 'frames'>): void {
+    progress = applyAssessorUpdate(progress, update, settings);
+    if (update.noteResults.length > 0) {
+      lastResultTimeSec = currentTimeSec;
+    }
     const noteIndex = getAwaitedNoteIndex();
     if (noteIndex !== null && noteIndex !== progress.noteIndex) {
       progress = { ...progress, noteIndex, trace: [] };
@@ -41,32 +49,34 @@ export function createWaitPass(settings: RunSettings, passage: Passage): Pass {
 
   return {
     getProgress: () => progress,
-    isComplete: () => getAwaitedNoteIndex() === null,
+    isComplete: () =>
+      getAwaitedNoteIndex() === null && currentTimeSec >= lastResultTimeSec + LAST_NOTE_DELAY_SEC,
 
     pushSamples(samples, sampleRateHz) {
       matcher ??= createMatcher(sampleRateHz);
-      durationSec += samples.length / sampleRateHz;
-      progress = applyAssessorUpdate(progress, matcher.pushSamples(samples), settings);
-      moveCursor();
+      currentTimeSec += samples.length / sampleRateHz;
+      applyUpdate(matcher.pushSamples(samples));
     },
 
     skipNote() {
-      const { noteIndex, noteResults } = progress;
+      const noteIndex = getAwaitedNoteIndex();
+      if (noteIndex === null) {
+        return;
+      }
       const result: NoteResult = {
         noteIndex,
         centsOff: null,
         onsetErrorMs: null,
         verdict: 'unsure',
       };
-      progress = { ...progress, noteResults: [...noteResults, result] };
+      applyUpdate({ noteResults: [result], frames: [] });
       matcher = null;
-      moveCursor();
     },
 
     getResult: () => ({
       noteResults: progress.noteResults,
       timingMode: 'untimed',
-      durationSec,
+      durationSec: lastResultTimeSec,
       resumeNoteIndex: getAwaitedNoteIndex(),
     }),
   };

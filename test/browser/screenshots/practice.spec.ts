@@ -1,5 +1,8 @@
 import { expect, type Page, test } from '@playwright/test';
 
+import { MAX_TITLE_LENGTH } from '@/utils/music/limits';
+
+import { saveTestIdeas } from '../../support/ideas';
 import {
   captureScreen,
   LANDSCAPE_PHONE,
@@ -97,6 +100,39 @@ test('practice with a busy microphone', async ({ page }) => {
   await openApp(page, `${ODE_TO_JOY}?microphone=busy`);
   await clickButton(page, 'Play');
   await captureScreen(page, 'practice-busy');
+});
+
+test('practice interrupted by a call', async ({ page }) => {
+  await openApp(page, `${ODE_TO_JOY}?microphone=interrupted`);
+  await startOnPausedClock(page, 'Play');
+  await page.clock.runFor(9000);
+  await expect(page.getByText(/stopped the music/)).toBeVisible();
+  await captureRun(page, 'practice-interrupted', [LANDSCAPE_PHONE, SMALL_PHONE, PHONE]);
+});
+
+test('practice with the longest title', async ({ page }) => {
+  const title = 'Variations on a tune from the long walk home '
+    .repeat(2)
+    .slice(0, MAX_TITLE_LENGTH);
+  await openApp(page, '/practice/idea-1?microphone=silent', {
+    prefs: { fingerHelperDefault: false, showNoteNames: true },
+    seedStorage: (repositories) => saveTestIdeas(repositories, [{ title }]),
+  });
+  await expect(page.getByText(title)).toBeVisible();
+  await captureScreen(page, 'practice-long-title', [LANDSCAPE_PHONE, SMALL_PHONE]);
+});
+
+test('practice with unreadable storage', async ({ page }) => {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = (key) => {
+      if (key.includes('idea-1')) throw new Error(`could not read ${key}`);
+      return getItem.call(localStorage, key);
+    };
+  });
+  await openApp(page, '/practice/idea-1');
+  await expect(page.getByText('Couldn’t open this piece')).toBeVisible();
+  await captureScreen(page, 'practice-error');
 });
 
 test('practice with a missing score', async ({ page }) => {
