@@ -58,6 +58,7 @@ function summarizeGroup(label: string, trials: readonly Trial[]): TableRow {
     'Correct: unsure': formatShare(['none'], isUnsure),
     '25 cents named': formatShare(['sharp', 'flat'], isNamed),
     '150 ms named': formatShare(['early', 'late'], isNamed),
+    '150 ms untimed': formatShare(['early', 'late'], ({ result }) => result.onsetErrorMs === null),
     'Semitone: in tune': formatShare(['semitone'], ({ result }) => isInTune(result)),
     'Silent: unsure': formatShare(['silent'], isUnsure),
   };

@@ -114,7 +114,9 @@ export function findBowChange(
     return { timeSec: decisiveAttack.timeSec, hasNewSound: cues.clearAttack !== null };
   }
   const timesSec = listConfirmedTimesSec(cues);
-  return timesSec.length > 0 ? { timeSec: computeMedian(timesSec), hasNewSound: false } : null;
+  return timesSec.length > 0
+    ? { timeSec: computeQuantile(timesSec, LEGATO_CUE_QUANTILE), hasNewSound: false }
+    : null;
 }
 
 function containsBreak(frames: readonly NoteFrame[]): boolean {
