@@ -25,12 +25,12 @@ export function isDecayOfEarlierNote(context: NoteContext, segment: NoteSegment)
     (frame) => frame.levelDbfs,
   );
   const minLevelDbfs = Math.max(...earlierLevelsDbfs) - MAX_LEVEL_DROP_DB;
-  // A weak onset may be that release. A short note is tested at its last frame at the latest.
+  // A weak onset may be that release. A short note is tested on its last two frames.
   const releaseSec = onset?.timeSec ?? note.startSec + MAX_RELEASE_DELAY_SEC;
-  const lastFrameSec = segment.frames[segment.frames.length - 1].timeSec;
+  const latestTestSec = segment.frames[segment.frames.length - 2].timeSec;
   const firstTestSec = Math.min(
     Math.max(releaseSec, note.startSec) + FRAME_DURATION_SEC,
-    lastFrameSec,
+    latestTestSec,
   );
 
   return !sliceByTime(toneFrames, firstTestSec, Infinity).some(({ timeSec, levelDbfs }) => {

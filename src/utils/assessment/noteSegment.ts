@@ -102,8 +102,9 @@ function findEndSec(context: NoteContext, playedCents: number, startSec: number)
   }
   const nextOnset = findBowChange(context, next, startSec + MIN_ONSET_INTERVAL_SEC);
   const mayBeNextNote = !nextOnset?.hasNewSound && startSec > (note.startSec + next.startSec) / 2;
-  const lastFrameSec = (nextOnset?.timeSec ?? next.startSec) - FRAME_DURATION_SEC / 2;
-  return mayBeNextNote ? startSec : Math.min(endSec, lastFrameSec);
+  const lastFrameSec =
+    Math.min(endSec, nextOnset?.timeSec ?? next.startSec) - FRAME_DURATION_SEC / 2;
+  return mayBeNextNote ? startSec : lastFrameSec;
 }
 
 /** Drops the previous note's pitch, and the next note's unless `ownCents` still follows it. */
