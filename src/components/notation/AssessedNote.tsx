@@ -7,6 +7,7 @@ import type { Verdict } from '@/utils/assessment/types';
 import type { EngravedNote } from '@/utils/notation/types';
 
 import { DrawingPaths } from './DrawingPaths';
+import { getPaintOpacity } from './paintOpacity';
 import { VERDICT_STYLES } from './verdictStyles';
 
 interface AssessedNoteProps {
@@ -34,8 +35,8 @@ export const AssessedNote = memo(function AssessedNote({
   const color = theme.colors[colorName];
   const progress = useSharedValue(isAnimated ? 0 : 1);
   // The uncoloured note is hidden at the end, or it would show at the antialiased edges.
-  const inkProps = useAnimatedProps(() => ({ opacity: progress.get() < 1 ? 1 : 0 }));
-  const verdictProps = useAnimatedProps(() => ({ opacity: progress.get() }));
+  const inkProps = useAnimatedProps(() => getPaintOpacity(progress.get() < 1 ? 1 : 0));
+  const verdictProps = useAnimatedProps(() => getPaintOpacity(progress.get()));
 
   useEffect(() => {
     progress.set(withTiming(1, { duration: COLOR_CHANGE_MS }));

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { getAnimatedStyle, makeMutable } from 'react-native-reanimated';
+import { G } from 'react-native-svg';
 
 import * as systemDrawing from '@/utils/notation/drawing/drawSystem';
 
@@ -44,8 +45,14 @@ it('does not engrave again for a verdict', () => {
 
 it('dims the bars outside the loop', () => {
   renderScore({ loopRange: { fromBar: 2, toBar: 2 } });
-  expect(screen.getByTestId('bar-1').props.opacity).toBeLessThan(0.5);
-  expect(screen.getByTestId('bar-2').props.opacity).toBe(1);
+  expect(screen.getByTestId('bar-1').props.fillOpacity).toBeLessThan(0.5);
+  expect(screen.getByTestId('bar-2').props.fillOpacity).toBe(1);
+});
+
+it('fades no group through `opacity`, which costs a bitmap each on Android', () => {
+  renderScore({ loopRange: { fromBar: 2, toBar: 2 }, verdicts: new Map([[0, 'flat']]) });
+  const groups = screen.UNSAFE_getAllByType(G);
+  expect(groups.filter((group) => group.props.opacity !== undefined)).toHaveLength(0);
 });
 
 it('reports the index of a pressed note', () => {

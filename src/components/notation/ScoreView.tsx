@@ -54,6 +54,8 @@ function SystemList({
     <FlashList
       {...listProps}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      // Without it, Android gives every drag to a scrolling screen around the score.
+      nestedScrollEnabled
       // The key stops a recycled cell from animating verdicts that its new system already has.
       renderItem={({ item: systemIndex }) => (
         <SystemView key={systemIndex} system={engraver.getSystem(systemIndex)} {...overlayProps} />

@@ -8,6 +8,7 @@ import type { EngravedNote, EngravedSystem } from '@/utils/notation/types';
 import { AssessedNote } from './AssessedNote';
 import { BarLabels } from './BarLabels';
 import { DrawingPaths } from './DrawingPaths';
+import { getPaintOpacity } from './paintOpacity';
 import type { ScoreOverlayProps } from './types';
 
 interface SystemDrawingProps extends Pick<ScoreOverlayProps, 'verdicts' | 'loopRange'> {
@@ -56,7 +57,7 @@ export const SystemDrawing = memo(function SystemDrawing({
         <G
           key={bar.barNumber}
           testID={`bar-${bar.barNumber}`}
-          opacity={getBarOpacity(bar.barNumber, loopRange)}
+          {...getPaintOpacity(getBarOpacity(bar.barNumber, loopRange))}
         >
           {bar.notes.map(renderNote)}
           <DrawingPaths drawing={bar.drawing} color={colors.text} />

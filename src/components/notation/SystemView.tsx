@@ -32,7 +32,7 @@ export function SystemView({
         highlightedNoteIndices={highlightedNoteIndices}
       />
       <View
-        accessible
+        accessible={!isInteractive}
         role="img"
         aria-hidden={isInteractive}
         accessibilityLabel={system.bars.map((bar) => describeBar(bar, verdicts)).join('. ')}
