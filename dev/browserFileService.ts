@@ -20,6 +20,9 @@ export function createBrowserFileService(): FileService {
       link.click();
       URL.revokeObjectURL(link.href);
     },
+
+    // A download leaves no copy in the app.
+    deleteSharedFiles: async () => undefined,
   };
 }
 

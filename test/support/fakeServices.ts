@@ -28,6 +28,7 @@ export function createFakeFiles() {
   return {
     pickFile,
     shareJsonFile: jest.fn<Promise<void>, [string, string]>(async () => undefined),
+    deleteSharedFiles: jest.fn(async () => undefined),
     setNextFile(name: string, bytes: Uint8Array) {
       pickFile.mockImplementationOnce(async (maxByteCount) =>
         bytes.length > maxByteCount

@@ -7,7 +7,7 @@ import type { FileService, PickFileResult } from './types';
 const EXPORT_DIRECTORY_NAME = 'export';
 
 export function createDeviceFileService(): FileService {
-  return { pickFile, shareJsonFile };
+  return { pickFile, shareJsonFile, deleteSharedFiles };
 }
 
 async function pickFile(maxByteCount: number): Promise<PickFileResult> {
@@ -35,13 +35,18 @@ async function pickFile(maxByteCount: number): Promise<PickFileResult> {
 
 /** The receiving app may read the file after the sheet closes, so the next export deletes it. */
 async function shareJsonFile(name: string, json: string): Promise<void> {
+  await deleteSharedFiles();
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-  if (directory.exists) {
-    directory.delete();
-  }
   directory.create();
   const file = new File(directory, name);
   file.create();
   file.write(json);
   await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+}
+
+async function deleteSharedFiles(): Promise<void> {
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  if (directory.exists) {
+    directory.delete();
+  }
 }

@@ -8,4 +8,6 @@ export interface FileService {
   pickFile(maxByteCount: number): Promise<PickFileResult>;
   /** Offers `json` as a file named `name` through the system share sheet. */
   shareJsonFile(name: string, json: string): Promise<void>;
+  /** Deletes the copy that `shareJsonFile` leaves in the app's cache. */
+  deleteSharedFiles(): Promise<void>;
 }
