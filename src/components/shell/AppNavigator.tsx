@@ -7,6 +7,9 @@ import { useEntitlementRefresh } from '@/hooks/useEntitlementRefresh';
 
 import { FailedSaveBanner } from './FailedSaveBanner';
 
+/** From iOS 26, a swipe anywhere goes back by default, even one that starts on a slider or a row. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function AppNavigator(): ReactElement {
   const { theme } = useUnistyles();
   const isOnboardingDone = useAppStore('prefs', (state) => state.prefs.onboardingDone);
@@ -18,7 +21,7 @@ export function AppNavigator(): ReactElement {
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors }}>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={SCREEN_OPTIONS}>
         <Stack.Protected guard={isOnboardingDone}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="lesson/[lessonId]" />
