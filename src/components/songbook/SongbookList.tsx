@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
@@ -11,7 +11,7 @@ import type { ScoreEntry } from '@/utils/songbook/scoreEntry';
 import { SongbookRow } from './SongbookRow';
 
 interface SongbookListProps {
-  /** A new array scrolls the list to its top. */
+  /** Different entries start the list at its top. */
   entries: readonly ScoreEntry[];
   onClearFilter: () => void;
 }
@@ -23,10 +23,11 @@ function renderEntry({ item }: ListRenderItemInfo<ScoreEntry>): ReactElement {
 export function SongbookList({ entries, onClearFilter }: SongbookListProps): ReactElement {
   const listRef = useRef<FlashListRef<ScoreEntry>>(null);
   useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [entries]);
 
   return (
     <FlashList
+      // FlashList 2 throws when a row's layout event arrives after `data` has shrunk past it.
+      key={entries.map((entry) => entry.id).join()}
       ref={listRef}
       data={entries}
       renderItem={renderEntry}
@@ -41,8 +42,6 @@ export function SongbookList({ entries, onClearFilter }: SongbookListProps): Rea
           <Button label="Show everything" variant="secondary" onPress={onClearFilter} />
         </StateMessage>
       }
-      // On by default; it would keep a visible row in place while the results around it change.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
