@@ -21,12 +21,8 @@ export default function IdeasScreen(): ReactElement {
   const { values: ideas, unreadableCount } =
     state.status === 'loaded' ? state.value : { values: [], unreadableCount: 0 };
 
-  return (
-    <Screen
-      isScrollable={ideas.length === 0}
-      header={<ScreenHeader title="My ideas" subtitle={formatImportQuota(remainingImportCount)} />}
-      footer={<NewIdeaActions />}
-    >
+  const notices = (
+    <>
       {!canImport && <QuotaNotice />}
       {unreadableCount > 0 && (
         <Notice
@@ -35,6 +31,16 @@ export default function IdeasScreen(): ReactElement {
           action={{ label: 'Try again', onPress: state.retry }}
         />
       )}
+    </>
+  );
+
+  return (
+    <Screen
+      isScrollable={ideas.length === 0}
+      header={<ScreenHeader title="My ideas" subtitle={formatImportQuota(remainingImportCount)} />}
+      footer={<NewIdeaActions />}
+    >
+      {ideas.length === 0 && notices}
       {state.status === 'loading' && <LoadingState label="Opening your ideas" />}
       {state.status === 'failed' && (
         <StateMessage
@@ -46,7 +52,7 @@ export default function IdeasScreen(): ReactElement {
         </StateMessage>
       )}
       {state.status === 'loaded' &&
-        (ideas.length > 0 ? <IdeaList ideas={ideas} /> : <EmptyIdeas />)}
+        (ideas.length > 0 ? <IdeaList ideas={ideas} header={notices} /> : <EmptyIdeas />)}
     </Screen>
   );
 }

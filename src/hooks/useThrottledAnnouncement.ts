@@ -6,8 +6,8 @@ const MIN_INTERVAL_MS = 3000;
 /** A message that is replaced sooner than this is not worth speaking. */
 const DEBOUNCE_MS = 400;
 
-/** Has the screen reader speak the latest `message`, without cutting the previous one short. */
-export function useThrottledAnnouncement(message: string | null): void {
+/** Has the screen reader speak the latest `message`. Only an urgent one cuts the previous short. */
+export function useThrottledAnnouncement(message: string | null, { isUrgent = false } = {}): void {
   const lastAnnouncedAtMs = useRef(-Infinity);
 
   useEffect(() => {
@@ -18,8 +18,8 @@ export function useThrottledAnnouncement(message: string | null): void {
         lastAnnouncedAtMs.current = performance.now();
         AccessibilityInfo.announceForAccessibility(message);
       },
-      Math.max(DEBOUNCE_MS, remainingMs),
+      isUrgent ? DEBOUNCE_MS : Math.max(DEBOUNCE_MS, remainingMs),
     );
     return () => clearTimeout(timer);
-  }, [message]);
+  }, [isUrgent, message]);
 }

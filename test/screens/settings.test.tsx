@@ -45,7 +45,8 @@ test.each([
 ])('sensitivity step %d stores the threshold %d', async (stepIndex, confidenceThreshold) => {
   const app = await renderSettings();
 
-  fireEvent(screen.getByLabelText('Microphone sensitivity'), 'valueChange', stepIndex);
+  const slider = screen.getByTestId('native-slider', { includeHiddenElements: true });
+  fireEvent(slider, 'valueChange', stepIndex);
   await advanceTime(0);
 
   expect(await app.repositories.prefs.load()).toMatchObject({ confidenceThreshold });

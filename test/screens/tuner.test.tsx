@@ -185,6 +185,15 @@ describe('with a screen reader', () => {
     ]);
   });
 
+  test('a warning is spoken without that wait', async () => {
+    const app = await renderTuner();
+
+    await app.playTone(230);
+    await app.playTone(235);
+
+    expect(announce).toHaveBeenLastCalledWith(expect.stringContaining('too tight'));
+  });
+
   test('nothing is spoken while no string sounds', async () => {
     await renderTuner();
 

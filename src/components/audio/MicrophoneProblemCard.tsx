@@ -2,14 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Linking, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Linking, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { MicrophoneProblem } from '@/utils/practice/types';
 
 interface MicrophoneProblemCardProps {
@@ -54,9 +55,7 @@ export function MicrophoneProblemCard({
 }: MicrophoneProblemCardProps): ReactElement {
   const { icon, title, message, actionLabel } = CONTENT[problem];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Card style={styles.card}>

@@ -23,6 +23,9 @@ interface FingerboardCardProps extends FingerboardProps {
 /** Window width, in points at the default text size, from which both labels fit side by side. */
 const MIN_ONE_LINE_HEADER_WIDTH = 380;
 
+/** The card keeps its height while the notes change, and a label still fits 320 points. */
+const SINGLE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+
 /** The fingerboard under a heading that names the string, finger and position. */
 export function FingerboardCard({
   note = null,
@@ -39,15 +42,14 @@ export function FingerboardCard({
   const details = [bowLabel, note?.position && formatPositionName(note.position)];
   return (
     <Card style={[styles.card(isCompact), style]}>
-      {/* One line each, so that the card keeps its height while the notes change. */}
       <View style={!isHeaderStacked && styles.headerRow}>
-        <AppText variant={isCompact ? 'captionStrong' : 'bodyStrong'} numberOfLines={1}>
+        <AppText variant={isCompact ? 'captionStrong' : 'bodyStrong'} {...SINGLE_LINE}>
           {note ? formatPlacementLabel(note, noteName) : title}
         </AppText>
         <AppText
           variant="caption"
           color="textSecondary"
-          numberOfLines={1}
+          {...SINGLE_LINE}
           style={!isHeaderStacked && styles.details}
         >
           {details.filter(Boolean).join(' · ') || ' '}

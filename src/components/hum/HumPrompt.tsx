@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { HumPhase } from '@/hooks/useHumRecorder';
 import { MIN_HUM_NOTE_COUNT } from '@/utils/hum/limits';
 
@@ -26,11 +27,7 @@ export function HumPrompt({ phase }: { phase: IdlePhase }): ReactElement {
   const { title, message } = PROMPTS[phase];
   const hasFailed = phase === 'tooFewNotes';
 
-  useEffect(() => {
-    if (hasFailed) {
-      AccessibilityInfo.announceForAccessibility(title);
-    }
-  }, [hasFailed, title]);
+  useAnnouncement(hasFailed ? title : null);
 
   return (
     <View style={styles.prompt}>

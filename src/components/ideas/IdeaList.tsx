@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { useUnistyles } from 'react-native-unistyles';
 
 import { useIsPro } from '@/hooks/useAccess';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
@@ -15,7 +16,14 @@ import { IdeaSheet, type IdeaSheetPage } from './IdeaSheet';
 /** Anchoring would keep a new idea hidden above the first row. */
 const SCROLL_ANCHORING = { disabled: true };
 
-export function IdeaList({ ideas }: { ideas: readonly IdeaSummary[] }): ReactElement {
+interface IdeaListProps {
+  ideas: readonly IdeaSummary[];
+  /** Scrolls with the list, so that it cannot crowd the rows out at large text sizes. */
+  header: ReactElement;
+}
+
+export function IdeaList({ ideas, header }: IdeaListProps): ReactElement {
+  const { theme } = useUnistyles();
   const router = useRouter();
   const isPro = useIsPro();
   const now = useCurrentDate();
@@ -26,6 +34,8 @@ export function IdeaList({ ideas }: { ideas: readonly IdeaSummary[] }): ReactEle
       <FlashList
         data={ideas}
         keyExtractor={(idea) => idea.scoreId}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={{ gap: theme.spacing.md }}
         ItemSeparatorComponent={Divider}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         showsVerticalScrollIndicator={false}

@@ -3,14 +3,15 @@ import Check from 'lucide-react-native/icons/check';
 import Ear from 'lucide-react-native/icons/ear';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Mic from 'lucide-react-native/icons/mic';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
 import type { ColorName } from '@/components/ui/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { StepFeedback } from '@/utils/course/stepFeedback';
 
 interface FeedbackCardProps {
@@ -32,11 +33,7 @@ const BADGES: Record<
 export function FeedbackCard({ feedback, shouldAnnounce }: FeedbackCardProps): ReactElement {
   const { tone, title, detail } = feedback;
 
-  useEffect(() => {
-    if (shouldAnnounce) {
-      AccessibilityInfo.announceForAccessibility(`${title}. ${detail}`);
-    }
-  }, [shouldAnnounce, title, detail]);
+  useAnnouncement(shouldAnnounce ? `${title}. ${detail}` : null);
 
   return (
     <Card style={styles.card}>

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StepIndicator } from '@/components/ui/StepIndicator';
 import { TextLink } from '@/components/ui/TextLink';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export interface Pagination {
   pageIndex: number;
@@ -45,9 +46,7 @@ export function LessonPage({
   const isExercise = pageIndex === exercisePageIndex;
   const overline = isExercise ? 'Exercise' : `Step ${pageIndex + 1} of ${pageCount}`;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${overline}. ${title}`);
-  }, [overline, title]);
+  useAnnouncement(`${overline}. ${title}`);
 
   const header = (
     <ScreenHeader

@@ -27,15 +27,7 @@ export function NumberSlider({ name, value, min, max, onChange }: NumberSliderPr
         onPress={() => onChange(value - 1)}
       />
       <View style={styles.slider}>
-        <Slider
-          accessibilityLabel={name}
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
-          step={1}
-          disabled={min === max}
-          onValueChange={onChange}
-        />
+        <Slider accessibilityLabel={name} value={value} min={min} max={max} onChange={onChange} />
       </View>
       <IconButton
         icon={Plus}

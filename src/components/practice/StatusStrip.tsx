@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLivePassStore } from '@/context/livePassStore';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { PracticeControls } from '@/hooks/usePracticeSession';
 import { describePause, formatAttempt, MODE_TEXTS } from '@/utils/practice/labels';
 
@@ -85,6 +86,8 @@ function StoppedStatus({
   onModePress,
 }: Omit<StatusStripProps, 'onSkipPress'>): ReactElement {
   const pause = describePause(state);
+  useAnnouncement(pause && `${pause.title}. ${pause.detail}`);
+
   if (!pause) {
     const { title } = MODE_TEXTS[state.mode];
     return (
@@ -103,7 +106,7 @@ function StoppedStatus({
   }
   return (
     <>
-      <View accessible aria-live="polite" style={styles.pauseText}>
+      <View accessible style={styles.pauseText}>
         <StripText variant="captionStrong">{pause.title}</StripText>
         <StripText variant="caption" color="textSecondary">
           {pause.detail}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatFingerLabel } from '@/utils/fingering/labels';
 import { hasEnoughNotes, type LocationStatistics } from '@/utils/progress/intonation';
 import { describeLocation, describeSpread, formatLocationName } from '@/utils/progress/findingText';
@@ -13,15 +14,18 @@ import { SpreadBar, SpreadScale } from './SpreadBar';
 export function LocationDetail({ location }: { location: LocationStatistics }): ReactElement {
   const { noteCount, sessionCount } = location;
   const counts = `${formatCount(noteCount, 'note')} in ${formatCount(sessionCount, 'session')}`;
+  const description = describeLocation(location);
+  useAnnouncement(description);
+
   return (
-    <View aria-live="polite" style={styles.panel}>
+    <View style={styles.panel}>
       <View>
         <AppText variant="bodyStrong">{formatLocationName(location)}</AppText>
         <AppText variant="caption" color="textSecondary">
           {[formatFingerLabel(location), counts].filter(Boolean).join(' · ')}
         </AppText>
       </View>
-      <AppText variant="label">{describeLocation(location)}</AppText>
+      <AppText variant="label">{description}</AppText>
       {hasEnoughNotes(noteCount, sessionCount) && (
         <>
           <View>

@@ -23,6 +23,8 @@ export function SensitivitySlider({
   confidenceThreshold,
   onChange,
 }: SensitivitySliderProps): ReactElement {
+  const currentStep = convertThresholdToStep(confidenceThreshold);
+  const maxStep = convertThresholdToStep(MIN_CONFIDENCE_THRESHOLD);
   return (
     <View style={styles.container}>
       <RowContent
@@ -31,11 +33,11 @@ export function SensitivitySlider({
       />
       <Slider
         accessibilityLabel="Microphone sensitivity"
-        minimumValue={0}
-        maximumValue={convertThresholdToStep(MIN_CONFIDENCE_THRESHOLD)}
-        step={1}
-        value={convertThresholdToStep(confidenceThreshold)}
-        onValueChange={(stepIndex) => onChange(convertStepToThreshold(stepIndex))}
+        value={currentStep}
+        min={0}
+        max={maxStep}
+        valueText={`${currentStep + 1} of ${maxStep + 1}`}
+        onChange={(stepIndex) => onChange(convertStepToThreshold(stepIndex))}
       />
       <View style={styles.labels}>
         <AppText variant="caption" color="textSecondary">

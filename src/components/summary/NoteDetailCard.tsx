@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { formatNoteName } from '@/utils/music/spelling';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { formatNoteName, formatSpokenName } from '@/utils/music/spelling';
 import { formatBarName } from '@/utils/practice/labels';
 import { getResultSpelling } from '@/utils/summary/faultGroups';
 import { describePitch, describeTiming, type Finding } from '@/utils/summary/faultText';
@@ -36,7 +37,14 @@ export function NoteDetailCard({
 }: NoteDetailCardProps): ReactElement {
   const { noteResults } = review.session;
   const result = noteResults[resultIndex];
-  const noteName = formatNoteName(getResultSpelling(result, review));
+  const spelling = getResultSpelling(result, review);
+  const barName = formatBarName(result.barNumber);
+  const pitch = describePitch(result, review);
+  const timing = describeTiming(result, review);
+  useAnnouncement(
+    `${formatSpokenName(spelling)} in ${barName}. Pitch: ${pitch.label}. Timing: ${timing.label}.`,
+  );
+
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -46,8 +54,8 @@ export function NoteDetailCard({
           isDisabled={resultIndex === 0}
           onPress={() => onSelect(resultIndex - 1)}
         />
-        <AppText variant="subheading" isCentered aria-live="polite" style={styles.cell}>
-          {`${noteName} in ${formatBarName(result.barNumber)}`}
+        <AppText variant="subheading" isCentered style={styles.cell}>
+          {`${formatNoteName(spelling)} in ${barName}`}
         </AppText>
         <IconButton
           icon={ChevronRight}
@@ -57,8 +65,8 @@ export function NoteDetailCard({
         />
       </View>
       <View style={styles.row}>
-        <FindingCell aspect="Pitch" finding={describePitch(result, review)} />
-        <FindingCell aspect="Timing" finding={describeTiming(result, review)} />
+        <FindingCell aspect="Pitch" finding={pitch} />
+        <FindingCell aspect="Timing" finding={timing} />
       </View>
     </Card>
   );

@@ -64,7 +64,7 @@ export function HintCard({ store, isListening, isTonePlaying }: HintCardProps): 
 
   // The microphone picks up the screen reader, so announcing "unclear" would repeat for ever.
   const isClear = useStore(store, (state) => state.tuner.reading.hint !== 'lowConfidence');
-  useThrottledAnnouncement(isClear ? `${title}. ${detail}` : null);
+  useThrottledAnnouncement(isClear ? `${title}. ${detail}` : null, { isUrgent: isWarning });
 
   return (
     <Card accessible style={[styles.card, isWarning && styles.warningCard]}>

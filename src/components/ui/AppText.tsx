@@ -12,10 +12,10 @@ export interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
-const DEFAULT_MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 /** Large variants scale less, so that a single word still fits a 320-point screen. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+const VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1,
   title: 1.25,
   headline: 1.3,
@@ -33,7 +33,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles.text(variant, color),

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -20,6 +20,9 @@ interface ListRowProps extends RowContentProps {
   /** Defaults to the title and the subtitle. */
   accessibilityLabel?: string;
 }
+
+/** At the default text size. `trailing` moves to its own line rather than leave the text less. */
+const MIN_TEXT_WIDTH = 72;
 
 /** The layout of a row, without interaction. */
 export function RowContent({ title, subtitle, leading, trailing }: RowContentProps): ReactElement {
@@ -59,13 +62,16 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   row: {
     minHeight: theme.sizes.button,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: theme.spacing.md,
     paddingVertical: theme.spacing.md,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH * Math.min(runtime.fontScale, MAX_FONT_SCALE) },
 }));

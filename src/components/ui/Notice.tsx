@@ -1,11 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from './AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { TextLink } from './TextLink';
 
@@ -17,14 +19,13 @@ export interface NoticeProps {
   action?: { label: string; onPress: () => void };
 }
 
+/** At the default text size. The action moves to its own line rather than leave the message less. */
+const MIN_MESSAGE_WIDTH = 100;
+
 export function Notice({ message, tone = 'info', icon, action }: NoticeProps): ReactElement {
   const isError = tone === 'error';
 
-  useEffect(() => {
-    if (tone !== 'info') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message, tone]);
+  useAnnouncement(tone === 'info' ? null : message);
 
   return (
     <View style={styles.notice(isError)}>
@@ -45,14 +46,20 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps): R
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   notice: (isError: boolean) => ({
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: theme.spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: theme.spacing.md,
     paddingHorizontal: theme.spacing.md,
     borderRadius: theme.radii.field,
     backgroundColor: isError ? theme.colors.accentMuted : theme.colors.surfaceMuted,
   }),
-  message: { flex: 1, paddingVertical: theme.spacing.md },
+  message: {
+    flexGrow: 1,
+    flexBasis: MIN_MESSAGE_WIDTH * Math.min(runtime.fontScale, MAX_FONT_SCALE),
+    paddingVertical: theme.spacing.md,
+  },
 }));

@@ -21,6 +21,9 @@ interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
+/** The header does not scroll, so its text grows less than the content's. */
+const SINGLE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+
 export function ScreenHeader({
   exitKind = 'back',
   onExit,
@@ -39,12 +42,12 @@ export function ScreenHeader({
       />
       <View style={styles.titleColumn}>
         {title !== undefined && (
-          <AppText variant="bodyStrong" role="heading" numberOfLines={1}>
+          <AppText variant="bodyStrong" role="heading" {...SINGLE_LINE}>
             {title}
           </AppText>
         )}
         {subtitle !== undefined && (
-          <AppText variant="caption" color="textSecondary" isTabular numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" isTabular {...SINGLE_LINE}>
             {subtitle}
           </AppText>
         )}

@@ -28,7 +28,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay(insets.left, insets.right)}>
         <Pressable
           accessible={false}
           aria-hidden
@@ -52,7 +52,12 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
 }
 
 const styles = StyleSheet.create((theme) => ({
-  overlay: { flex: 1, backgroundColor: theme.colors.scrim },
+  overlay: (leftInset: number, rightInset: number) => ({
+    flex: 1,
+    paddingLeft: leftInset,
+    paddingRight: rightInset,
+    backgroundColor: theme.colors.scrim,
+  }),
   backdrop: (topInset: number) => ({ flexGrow: 1, minHeight: topInset + theme.spacing.xxl }),
   sheet: {
     flexShrink: 1,

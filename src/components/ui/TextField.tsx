@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import { AppText } from './AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { AppText, MAX_FONT_SCALE } from './AppText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -12,6 +14,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
   const { theme } = useUnistyles();
   const hasError = errorMessage !== undefined;
+  useAnnouncement(errorMessage ?? null);
+
   return (
     <View style={styles.field}>
       <AppText variant="overline" color="textSecondary" aria-hidden>
@@ -19,14 +23,14 @@ export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps
       </AppText>
       <TextInput
         accessibilityLabel={label}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={theme.colors.textSecondary}
         cursorColor={theme.colors.accent}
         {...inputProps}
         style={styles.input(hasError)}
       />
       {hasError && (
-        <AppText variant="caption" color="accent" role="alert">
+        <AppText variant="caption" color="accent">
           {errorMessage}
         </AppText>
       )}

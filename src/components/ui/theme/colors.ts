@@ -53,7 +53,7 @@ export const lightColors = {
   inTune: '#187346',
   offPitch: '#C27400',
   offPitchText: '#965700',
-  unsure: '#8A8A90',
+  unsure: '#87878D',
   unsureText: '#67676D',
   /** Icons on a filled verdict colour. */
   onVerdict: '#FFFFFF',
