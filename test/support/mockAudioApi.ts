@@ -20,7 +20,9 @@ function createDefaultState() {
     hasOverlappingCalls: false,
     isCallPending: false,
     contextCount: 0,
+    context: null,
     recorder: null,
+    outputDeviceIds: ['speaker'],
     outputTimeSec: OUTPUT_CLOCK_ORIGIN_SEC,
   };
 }
@@ -66,6 +68,10 @@ export const AudioManager = {
   observeAudioInterruptions: (isEnabled) =>
     nativeAudio.calls.push(`observeAudioInterruptions(${isEnabled})`),
   setAudioSessionActivity: (isActive) => callNativeOrReject(`setAudioSessionActivity(${isActive})`),
+  getDevicesInfo: async () => ({
+    availableInputs: [{ id: 'microphone' }],
+    availableOutputs: nativeAudio.outputDeviceIds.map((id) => ({ id })),
+  }),
   addSystemEventListener(name, callback) {
     const listener = { name, callback };
     nativeAudio.listeners.add(listener);
@@ -77,6 +83,8 @@ export const AudioManager = {
 export class AudioRecorder {
   isRecording = false;
   isFileOutputEnabled = false;
+  /** A failed start is permanent, as on Android. */
+  hasFailed = false;
   emittedSec = 0;
   audioCallback = null;
   errorCallback = null;
@@ -107,7 +115,8 @@ export class AudioRecorder {
   }
 
   async start() {
-    this.isRecording = await callNative('recorder.start');
+    this.isRecording = (await callNative('recorder.start')) && !this.hasFailed;
+    this.hasFailed = !this.isRecording;
     this.emittedSec = 0;
     return this.isRecording
       ? { status: 'success' }
@@ -133,16 +142,26 @@ export class AudioRecorder {
 export class AudioContext {
   sampleRate = 48_000;
   destination = {};
+  /** Set when the output device has gone while the context was suspended. */
+  isDisconnected = false;
 
   constructor() {
     nativeAudio.contextCount += 1;
+    nativeAudio.context = this;
   }
 
   get currentTime() {
     return nativeAudio.outputTimeSec;
   }
 
-  resume = () => callNativeOrReject('context.resume');
+  async resume() {
+    await callNativeOrReject('context.resume');
+    if (this.isDisconnected) {
+      throw new Error('Failed to resume audio context.');
+    }
+  }
+
+  close = () => callNativeOrReject('context.close');
   suspend = () => callNativeOrReject('context.suspend');
 
   createBuffer = (_channelCount, length, sampleRate) => ({

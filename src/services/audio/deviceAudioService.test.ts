@@ -206,7 +206,6 @@ describe('failures', () => {
   test.each([
     ['interruption', { type: 'began' }, [['interrupted']]],
     ['interruption', { type: 'ended' }, []],
-    ['routeChange', { reason: 'OldDeviceUnavailable' }, [['routeChanged']]],
     ['routeChange', { reason: 'CategoryChange' }, []],
   ])('the event %s %j gives the stops %j', async (name, event, expectedStops) => {
     const { onStop } = await openStream();
@@ -214,6 +213,43 @@ describe('failures', () => {
     emitSystemEvent(name, event);
 
     expect(onStop.mock.calls).toEqual(expectedStops);
+  });
+
+  test('connecting headphones stops the stream', async () => {
+    const { onStop } = await openStream();
+
+    nativeAudio.outputDeviceIds.push('headphones');
+    if (Platform.OS === 'ios') {
+      emitSystemEvent('routeChange', { reason: 'NewDeviceAvailable' });
+    }
+    await jest.advanceTimersByTimeAsync(300);
+
+    expect(onStop.mock.calls).toEqual([['routeChanged']]);
+  });
+
+  test('unchanged devices do not stop the stream', async () => {
+    const { onStop } = await openStream();
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(onStop).not.toHaveBeenCalled();
+  });
+
+  test('a stream starts after the suspended output has been disconnected', async () => {
+    (await openStream('playback')).close();
+    nativeAudio.context.isDisconnected = true;
+
+    expect((await openStream('playback')).onStart).toHaveBeenCalled();
+  });
+
+  test('the microphone starts after a failed attempt', async () => {
+    nativeAudio.failingCall = 'recorder.start';
+    await openStream();
+    nativeAudio.failingCall = null;
+
+    await openStream();
+
+    expect(nativeAudio.recorder.isRecording).toBe(true);
   });
 
   test('a recorder error stops the stream', async () => {

@@ -8,6 +8,7 @@ import {
 
 import { createAudioService } from './audioService';
 import { createSoundPlayer, type SoundPlayer } from './soundPlayer';
+import { subscribeToSystemEvents, type Subscription } from './systemEvents';
 import type {
   AudioDriver,
   AudioService,
@@ -36,9 +37,6 @@ const SESSION_OPTIONS: Readonly<Record<StreamMode, SessionOptions>> = {
   playback: { iosCategory: 'playback', iosMode: 'default' },
 };
 
-/** The other reasons include the app's own category change. */
-const DEVICE_CHANGE_REASONS = ['NewDeviceAvailable', 'OldDeviceUnavailable'];
-
 export function createDeviceAudioService(): AudioService {
   return createAudioService(createDeviceDriver());
 }
@@ -48,7 +46,7 @@ function createDeviceDriver(): AudioDriver {
   let sharedContext: AudioContext | null = null;
   let sharedRecorder: AudioRecorder | null = null;
   let player: SoundPlayer | null = null;
-  let subscriptions: { remove(): void }[] = [];
+  let subscriptions: Subscription[] = [];
   let activeMode: StreamMode = 'playback';
 
   async function startStream(mode: StreamMode, listener: DriverListener): Promise<void> {
@@ -60,13 +58,36 @@ function createDeviceDriver(): AudioDriver {
     await AudioManager.setAudioSessionActivity(true);
 
     if (mode !== 'playback') {
-      sharedRecorder ??= new AudioRecorder();
-      await startRecorder(sharedRecorder, listener);
+      await startInput(listener);
     }
     // On iOS both calls restart the shared engine, so the clocks are steady only after this one.
+    await startOutput().catch(replaceOutput);
+  }
+
+  async function startInput(listener: DriverListener): Promise<void> {
+    sharedRecorder ??= new AudioRecorder();
+    try {
+      await startRecorder(sharedRecorder, listener);
+    } catch (error) {
+      // On Android the recorder would keep the stream that failed, and retry only that one.
+      await stopInput();
+      sharedRecorder = null;
+      throw error;
+    }
+  }
+
+  async function startOutput(): Promise<void> {
     sharedContext ??= new AudioContext();
     await sharedContext.resume();
     player = createSoundPlayer(sharedContext);
+  }
+
+  /** On Android a context never reopens an output that failed to open or to resume. */
+  async function replaceOutput(): Promise<void> {
+    const failedContext = sharedContext;
+    sharedContext = null;
+    await failedContext?.close();
+    await startOutput();
   }
 
   async function stopStream(): Promise<void> {
@@ -119,21 +140,6 @@ async function requestPermission(): Promise<MicrophonePermission> {
   const isGranted =
     (await hasPermission()) || (await AudioManager.requestRecordingPermissions()) === 'Granted';
   return isGranted ? 'granted' : 'denied';
-}
-
-function subscribeToSystemEvents(listener: DriverListener): { remove(): void }[] {
-  return [
-    AudioManager.addSystemEventListener('interruption', ({ type }) => {
-      if (type === 'began') {
-        listener.onFailure('interrupted');
-      }
-    }),
-    AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
-      if (DEVICE_CHANGE_REASONS.includes(reason)) {
-        listener.onFailure('routeChanged');
-      }
-    }),
-  ];
 }
 
 /** File output is never enabled, so the samples exist only in the buffers passed to `listener`. */
