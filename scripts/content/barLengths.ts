@@ -5,7 +5,7 @@ import { createBarError, TICKS_PER_QUARTER, type WrittenBar } from './abcTypes';
 
 type BarContent = Pick<WrittenBar, 'events' | 'timeSig'>;
 
-export function countWrittenTicks(bar: BarContent): number {
+function countWrittenTicks(bar: BarContent): number {
   return computeSum(bar.events.map((event) => event.durationTicks));
 }
 

@@ -65,7 +65,7 @@ describe('playing order', () => {
     async (text) => {
       const arrangement = await arrangeMeasures(
         formatBar('C3') + formatWords('Fine') + FINAL_BARLINE,
-        formatBar('D3') + formatWords(text),
+        formatBar('D3') + formatWords(text) + FINAL_BARLINE,
       );
 
       expect(listPitches(arrangement)).toBe('C3 D3 C3');
@@ -73,9 +73,17 @@ describe('playing order', () => {
   );
 
   test('a remark about a jump is not a jump', async () => {
-    const arrangement = await arrangeMeasures(formatBar('C3') + formatWords('pizz. on D.C.'));
+    const arrangement = await arrangeMeasures(
+      formatBar('C3') + formatWords('pizz. on D.C.') + FINAL_BARLINE,
+    );
 
     expect(listPitches(arrangement)).toBe('C3');
+  });
+
+  test('a heading that contains "da capo" is not a jump', async () => {
+    expect(listPitches(await arrangeMeasures(formatWords('Aria da capo') + formatBar('C3')))).toBe(
+      'C3',
+    );
   });
 
   test('a D.S. al Coda follows signs that have no playback element', async () => {
@@ -104,7 +112,7 @@ describe('playing order', () => {
     const arrangement = await arrangeMeasures(
       formatBar('C3') + formatWords('Fine') + FINAL_BARLINE,
       formatBar('D3') + formatWords('Fine'),
-      formatBar('E3') + formatWords('D.C.'),
+      formatBar('E3') + formatWords('D.C. al Fine'),
     );
 
     expect(listPitches(arrangement)).toBe('C3 D3 E3 D3');

@@ -6,7 +6,7 @@ import type { SourceNote } from './types';
 
 /** No pickup, then one to three sixteenths and three eighths. */
 const CANDIDATE_PICKUP_BEATS = [0, 0.25, 0.5, 0.75, 1.5];
-/** In the songbook, a false pickup improves the fit by 3% at most, and a true one by about 50%. */
+/** Syncopation can improve the fit of a false pickup slightly; a true one gains about 50%. */
 const MIN_FIT_RATIO = 1.25;
 
 /**

@@ -9,15 +9,16 @@ const DEFAULT_PASS_COUNT = 2;
 const MAX_PASS_COUNT = 64;
 const DIRECTION_MARKUP =
   /<(ending|repeat|metronome|words|segno|coda|sound\s[^<>]*(tempo|dacapo|segno|coda|fine)\s*=)/;
-/** Sibelius, Dorico and scanning programs write these as text, with no `<sound>` element. */
-const JUMP_WORDS: readonly [RegExp, MeasureDirections][] = [
-  // A remark such as "tacet on D.S." is not a jump.
-  [/\b(on|only|after|tacet)\b/i, {}],
-  [/\b(d\.\s?c|da capo)\b/i, { jump: 'daCapo' }],
-  [/\b(d\.\s?s|dal segno)\b/i, { jump: 'dalSegno' }],
-  [/^\W*fine\W*$/i, { isFine: true }],
-  [/^(to|al|alla) coda\b/i, { isToCoda: true }],
-];
+/** Some programs write jumps only as text, with no `<sound>` element. */
+const WORD_PATTERNS = {
+  daCapo: /\b(d\.\s?c|da capo)\b/i,
+  dalSegno: /\b(d\.\s?s|dal segno)\b/i,
+  fine: /^\W*fine\W*$/i,
+  toCoda: /^(to|al|alla) coda\b/i,
+  destination: /\bal\b/i,
+  /** As in "tacet on D.S.". */
+  remark: /\b(on|only|after|tacet)\b/i,
+};
 
 /** A quick test of unparsed text, false only when the measure has no repeat, jump or tempo mark. */
 export function mayContainDirections(measureXml: string): boolean {
@@ -27,6 +28,9 @@ export function mayContainDirections(measureXml: string): boolean {
 /** Reads the repeat signs, endings, jumps and tempo of a measure. Absent marks have no key. */
 export function readDirections(measure: XmlElement): MeasureDirections {
   const directions: MeasureDirections = {};
+  const hasClosingBarline = findChildren(measure, 'barline').some(
+    ({ attributes }) => attributes.location !== 'left',
+  );
   for (const child of measure.children) {
     if (child.name === 'barline') {
       applyBarline(directions, child);
@@ -34,9 +38,13 @@ export function readDirections(measure: XmlElement): MeasureDirections {
       applySound(directions, child);
     } else if (child.name === 'direction') {
       findChildren(child, 'sound').forEach((sound) => applySound(directions, sound));
-      findChildren(child, 'direction-type')
-        .flatMap((type) => type.children)
-        .forEach((mark) => applyMark(directions, mark));
+      for (const type of findChildren(child, 'direction-type')) {
+        type.children.forEach((mark) => applyMark(directions, mark));
+        const text = findChildren(type, 'words')
+          .map((words) => words.text)
+          .join(' ');
+        applyWords(directions, text, hasClosingBarline);
+      }
     }
   }
   // Beside a jump, the signs are part of its text: "D.S.", the segno, "al", the coda sign.
@@ -47,14 +55,22 @@ export function readDirections(measure: XmlElement): MeasureDirections {
 function applyMark(directions: MeasureDirections, mark: XmlElement): void {
   if (mark.name === 'metronome') {
     applyTempo(directions, readMetronome(mark));
-  } else if (mark.name === 'words') {
-    Object.assign(directions, JUMP_WORDS.find(([pattern]) => pattern.test(mark.text))?.[1]);
   } else if (mark.name === 'segno') {
     directions.isSegno = true;
   } else if (mark.name === 'coda') {
     // The same sign opens the coda, but there it comes after the jump and has no effect.
     directions.isToCoda = true;
   }
+}
+
+/** With no destination and no closing barline, "da capo" is a heading such as "Aria da capo". */
+function applyWords(directions: MeasureDirections, text: string, hasClosingBarline: boolean): void {
+  const mayJump =
+    (hasClosingBarline || WORD_PATTERNS.destination.test(text)) && !WORD_PATTERNS.remark.test(text);
+  if (mayJump && WORD_PATTERNS.daCapo.test(text)) directions.jump ??= 'daCapo';
+  if (mayJump && WORD_PATTERNS.dalSegno.test(text)) directions.jump ??= 'dalSegno';
+  if (WORD_PATTERNS.fine.test(text)) directions.isFine = true;
+  if (WORD_PATTERNS.toCoda.test(text)) directions.isToCoda = true;
 }
 
 function applyBarline(directions: MeasureDirections, barline: XmlElement): void {

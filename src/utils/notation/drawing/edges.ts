@@ -6,11 +6,11 @@ export function getOppositeSide(side: Side): Side {
   return side === ABOVE ? BELOW : ABOVE;
 }
 
-export function getStaffEdge(side: Side): number {
+function getStaffEdge(side: Side): number {
   return side === ABOVE ? 0 : STAFF_HEIGHT;
 }
 
-export function selectOutermost(side: Side, firstY: number, secondY: number): number {
+function selectOutermost(side: Side, firstY: number, secondY: number): number {
   return side === ABOVE ? Math.min(firstY, secondY) : Math.max(firstY, secondY);
 }
 
