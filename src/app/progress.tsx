@@ -13,6 +13,7 @@ import { LoadingState, StateMessage } from '@/components/ui/StateMessage';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useRecentSessions } from '@/hooks/useRecentSessions';
 import { useSessionHistory } from '@/hooks/useSessionHistory';
+import { useStoredDrill } from '@/hooks/useStoredDrill';
 import { PROGRESS_DAY_COUNT } from '@/utils/progress/progressReport';
 import { formatLocalDate } from '@/utils/time/localDate';
 
@@ -21,6 +22,7 @@ export default function ProgressScreen(): ReactElement {
   const today = formatLocalDate(useCurrentDate());
   const history = useSessionHistory();
   const recentSessions = useRecentSessions(today);
+  const storedDrill = useStoredDrill(today);
   const header = (
     <ScreenHeader title="Your progress" subtitle={`Last ${PROGRESS_DAY_COUNT} days`} />
   );
@@ -83,7 +85,7 @@ export default function ProgressScreen(): ReactElement {
             action={{ label: 'Try again', onPress: retryLoading }}
           />
         ) : (
-          <ProgressOverview recentSessions={sessions} today={today} />
+          <ProgressOverview recentSessions={sessions} today={today} storedDrill={storedDrill} />
         )}
       </HistoryList>
     </Screen>

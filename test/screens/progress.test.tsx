@@ -107,6 +107,16 @@ describe('drill', () => {
     expect(await app.repositories.drill.load()).toMatchObject({ title: 'Morning drill' });
   });
 
+  test('keeps its headline when later practice shows a larger tendency', async () => {
+    const app = await renderProgress(simulateFlatNotes(), true);
+    await pressButton('Start drill');
+
+    await app.repositories.sessions.saveSessions(simulateFlatNotes((note) => note.midi === 52));
+    await app.relaunch('/progress');
+
+    expect(screen.getByText('Your F sharp on the D string sits low')).toBeOnTheScreen();
+  });
+
   test('replaces that of an earlier day', async () => {
     const app = await renderProgress(simulateFlatNotes(), true);
     await app.repositories.drill.save({ ...score, id: getDrillId('2020-01-01') });

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import { useRecentSessions } from '@/hooks/useRecentSessions';
 import type { PracticeSession } from '@/utils/assessment/types';
-import { compareDrill } from '@/utils/progress/drillComparison';
+import { compareDrill, selectBaselineSessions } from '@/utils/progress/drillComparison';
 import { isDrillId } from '@/utils/progress/generateDrill';
 
 import { ComparisonChart } from './ComparisonChart';
@@ -36,7 +36,9 @@ function ComparisonList({ session }: DrillComparisonProps): ReactElement {
   const loadedSessions =
     earlierSessions.status === 'loaded' ? earlierSessions.value.sessions : null;
   const comparisons = useMemo(
-    () => loadedSessions && compareDrill(session, loadedSessions),
+    () =>
+      loadedSessions &&
+      compareDrill(session, selectBaselineSessions(loadedSessions, session.scoreId)),
     [session, loadedSessions],
   );
 

@@ -8,6 +8,8 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Notice } from '@/components/ui/Notice';
 import type { PracticeSession } from '@/utils/assessment/types';
+import type { Score } from '@/utils/music/types';
+import { generateDrill } from '@/utils/progress/generateDrill';
 import { createProgressReport, PROGRESS_DAY_COUNT } from '@/utils/progress/progressReport';
 import {
   describeMistunedStrings,
@@ -25,6 +27,8 @@ interface ProgressOverviewProps {
   recentSessions: readonly PracticeSession[];
   /** YYYY-MM-DD. */
   today: string;
+  /** Today's drill, once it has been started. It then stays the same all day. */
+  storedDrill: Score | null;
 }
 
 const NO_RECENT_PRACTICE: Finding = {
@@ -32,11 +36,19 @@ const NO_RECENT_PRACTICE: Finding = {
   detail: 'Play a lesson or a piece, and your map and trends will start again.',
 };
 
-export function ProgressOverview({ recentSessions, today }: ProgressOverviewProps): ReactElement {
+export function ProgressOverview({
+  recentSessions,
+  today,
+  storedDrill,
+}: ProgressOverviewProps): ReactElement {
   const router = useRouter();
   const { locations, mistunedStrings, timingTendency, dailyTotals } = useMemo(
     () => createProgressReport(recentSessions, today),
     [recentSessions, today],
+  );
+  const drill = useMemo(
+    () => storedDrill ?? generateDrill(locations, today),
+    [storedDrill, locations, today],
   );
   if (recentSessions.length === 0) {
     return <FindingCard icon={CalendarDays} finding={NO_RECENT_PRACTICE} />;
@@ -45,12 +57,12 @@ export function ProgressOverview({ recentSessions, today }: ProgressOverviewProp
   return (
     <View style={styles.cards}>
       <IntonationCard locations={locations} />
-      <DrillCard locations={locations} today={today} />
+      <DrillCard drill={drill} />
       {mistunedStrings.length > 0 && (
         <Notice
           icon={Gauge}
           message={describeMistunedStrings(mistunedStrings)}
-          action={{ label: 'Tune', onPress: () => router.dismissTo('/tuner') }}
+          action={{ label: 'Tune', onPress: () => router.navigate('/tune') }}
         />
       )}
       <AccuracyTrendCard title="Pitch accuracy" days={dailyTotals} field="pitchAccuracy" />

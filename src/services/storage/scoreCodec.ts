@@ -41,6 +41,7 @@ export const storedScoreSchema = object({
   level: string().oneOf(['beginner', 'intermediate', 'advanced'] as const),
   description: string(),
   editionNote: string(),
+  advice: string(),
 });
 
 export function encodeScore(score: Score): unknown {

@@ -1,7 +1,7 @@
 import { findBarIndex, listBars } from '../music/bars';
 import type { Score } from '../music/types';
 import { formatLocalDate } from '../time/localDate';
-import { computeAccuracy, computeExerciseScore } from './accuracy';
+import { computeAccuracy, computeExerciseScore, hasEnoughAssessedNotes } from './accuracy';
 import type { NoteResult, PracticeSession, SessionNoteResult, TimingMode } from './types';
 
 export interface PracticeSessionFields {
@@ -20,7 +20,8 @@ export interface PracticeSessionFields {
 
 export function createPracticeSession(fields: PracticeSessionFields): PracticeSession {
   const { score, noteResults, timingMode, isPartial, isSustained } = fields;
-  const { pitchAccuracy, timingAccuracy, unsureCount } = computeAccuracy(noteResults);
+  const accuracy = computeAccuracy(noteResults);
+  const isRepresentative = hasEnoughAssessedNotes(accuracy);
   const attempt = { noteResults, noteCount: score.notes.length, timingMode, isSustained };
   return {
     id: fields.id,
@@ -32,10 +33,10 @@ export function createPracticeSession(fields: PracticeSessionFields): PracticeSe
     localDate: formatLocalDate(fields.startedAt),
     durationSec: Math.round(fields.durationSec),
     tempo: fields.tempo,
-    pitchAccuracy,
-    timingAccuracy,
+    pitchAccuracy: isRepresentative ? accuracy.pitchAccuracy : null,
+    timingAccuracy: isRepresentative ? accuracy.timingAccuracy : null,
     exerciseScore: isPartial ? null : computeExerciseScore(attempt),
-    unsureCount,
+    unsureCount: accuracy.unsureCount,
     isPartial,
     timingMode,
     noteResults: addNoteFacts(noteResults, score),

@@ -43,9 +43,9 @@ export interface PracticeSession {
   localDate: string;
   durationSec: number;
   tempo: number;
-  /** In [0, 1]; null when no note was assessed for pitch. */
+  /** In [0, 1]; null when too few notes were assessed for pitch. */
   pitchAccuracy: number | null;
-  /** In [0, 1]; null when no onset was timed. */
+  /** In [0, 1]; null when `pitchAccuracy` is, or when no onset was timed. */
   timingAccuracy: number | null;
   /** In [0, 1]; null unless the attempt qualifies for a score. */
   exerciseScore: number | null;

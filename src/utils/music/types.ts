@@ -93,6 +93,8 @@ export interface Score {
   description?: string;
   /** How this edition differs from the original, such as chords reduced to one line. */
   editionNote?: string;
+  /** On a drill, how to correct the fault that `description` names. */
+  advice?: string;
 }
 
 /** The settings that determine target frequencies. */

@@ -1,3 +1,4 @@
+import type { SessionSummary } from '../assessment/types';
 import { PITCH_TOLERANCE_CENTS } from '../assessment/verdict';
 import { selectDrillTargets } from './drillTargets';
 import { analyzeIntonation, type LocationStatistics } from './intonation';
@@ -13,6 +14,17 @@ export interface LocationComparison {
 const MIN_DRILL_NOTE_COUNT = 4;
 /** A smaller change is within the scatter of a few notes. */
 const MIN_CHANGE_CENTS = 5;
+
+/** Keeps the sessions before the first attempt at `drillId`: those that the drill was written from. */
+export function selectBaselineSessions<Session extends SessionSummary>(
+  sessions: readonly Session[],
+  drillId: string,
+): Session[] {
+  const attempts = sessions.filter((session) => session.scoreId === drillId);
+  return sessions.filter(({ startedAt }) =>
+    attempts.every((attempt) => startedAt < attempt.startedAt),
+  );
+}
 
 /** Compares the weakest locations of `earlierSessions` with how they sounded in `drillSession`. */
 export function compareDrill(

@@ -1,7 +1,7 @@
 import { listPitchBiases, type LocationStatistics } from './intonation';
 
-/** A two-minute drill gives each of three locations at least eight bars. */
-const MAX_TARGET_COUNT = 3;
+/** One for each section of the drill, which covers a finger that is off on every string. */
+const MAX_TARGET_COUNT = 4;
 
 /**
  * Returns the weakest locations, weakest first: the supported tendencies or, when there is none,

@@ -5,7 +5,6 @@ import { formatSignedInteger } from '../text/formatSignedInteger';
 import {
   hasEnoughNotes,
   hasPitchBias,
-  listPitchBiases,
   MIN_NOTE_COUNT,
   type LocationStatistics,
 } from './intonation';
@@ -63,20 +62,25 @@ export function describeSpread(location: LocationStatistics): string {
   return `The middle half of your notes landed between ${lowerCents} and ${upperCents} cents.`;
 }
 
-/** Names the largest supported tendency, or returns null when there is none. */
-export function describePitchTendency(locations: readonly LocationStatistics[]): Finding | null {
-  const [bias] = listPitchBiases(locations);
-  if (!bias) {
-    return null;
+/** Names the tendency at the first of `targets`, and only on the strings that the drill covers. */
+export function describeDrillTargets(
+  targets: readonly LocationStatistics[],
+  locations: readonly LocationStatistics[],
+): Finding {
+  const [bias] = targets;
+  if (!hasPitchBias(bias)) {
+    return {
+      title: 'Work on your least steady notes',
+      detail: 'So far no finger clearly runs sharp or flat.',
+    };
   }
   const direction = bias.medianCents < 0 ? 'flat' : 'sharp';
   const detail = `Aim a little further ${CORRECTIONS[direction]}.`;
-  const biasedStrings = STRING_NAMES.filter((string) =>
-    isFingerBiased(
-      locations.filter((other) => other.string === string && other.finger === bias.finger),
-      bias,
-    ),
-  );
+  const biasedStrings = STRING_NAMES.filter((string) => {
+    const isSameFinger = (other: LocationStatistics): boolean =>
+      other.string === string && other.finger === bias.finger;
+    return targets.some(isSameFinger) && isBiasShared(locations.filter(isSameFinger), bias);
+  });
   if (bias.finger !== null && biasedStrings.length > 1) {
     const strings =
       biasedStrings.length === STRING_NAMES.length ? 'every string' : joinNames(biasedStrings);
@@ -120,15 +124,9 @@ export function describeTimingTendency(tendency: TimingTendency): Finding {
   }
 }
 
-/** True when the finger shares `bias` on a string, and no well-measured note there says otherwise. */
-function isFingerBiased(
-  locations: readonly LocationStatistics[],
-  bias: LocationStatistics,
-): boolean {
-  return (
-    locations.some(hasPitchBias) &&
-    locations.every(({ status }) => status === bias.status || status === 'undetermined')
-  );
+/** True when no well-measured location contradicts `bias`. */
+function isBiasShared(locations: readonly LocationStatistics[], bias: LocationStatistics): boolean {
+  return locations.every(({ status }) => status === bias.status || status === 'undetermined');
 }
 
 function joinNames(names: readonly string[]): string {

@@ -79,6 +79,13 @@ test('the weak location makes up at least a quarter of the notes', () => {
   expect(targetNotes.length / notes.length).toBeGreaterThanOrEqual(0.25);
 });
 
+test('a finger that is flat on every string is drilled on every string', () => {
+  const thirdFingerMidis = [40, 47, 54, 61];
+  const { notes } = createDrill(firstPositionScore, thirdFingerMidis);
+
+  expect(notes.map((note) => note.midi)).toEqual(expect.arrayContaining(thirdFingerMidis));
+});
+
 test('a weak location is never approached from another', () => {
   const weakMidis = [F_SHARP_MIDI, G_MIDI];
   const { notes } = createDrill(firstPositionScore, weakMidis);

@@ -7,6 +7,7 @@ import type { KeyChange, Note, Score } from '../music/types';
 import { CLOSING_PHRASES, OPENING_PHRASES, type PhraseNote } from './drillPhrases';
 import { assignRoles, listLocationPlacements } from './drillRoles';
 import { selectDrillTargets } from './drillTargets';
+import { describeDrillTargets } from './findingText';
 import type { LocationStatistics } from './intonation';
 import { getLocationKeySig } from './locationKey';
 
@@ -59,10 +60,13 @@ export function generateDrill(
     meterChanges: [],
     clefChanges: [],
   });
+  const finding = describeDrillTargets(targets, locations);
   return addFingeringAndBowing({
     ...draft,
     id: getDrillId(localDate),
     title: 'Daily drill',
+    description: finding.title,
+    advice: finding.detail,
     kind: 'exercise',
     tier: 'pro',
     ownerCreated: false,

@@ -80,6 +80,22 @@ test('an error shared by a string that was never played open is not blamed on th
   expect(listBiasedMidis(createSessions(5, flatNotes))).toEqual([]);
 });
 
+test('a shared error that a few open notes cannot rule out is not blamed on the fingers', () => {
+  const flatNotes = [E, F_SHARP, G].map((note) => ({ ...note, centsOff: -15 }));
+  const sessions = createSessions(3, [{ ...OPEN_D, centsOff: -8 }, ...flatNotes]);
+
+  expect(listBiasedMidis(sessions)).toEqual([]);
+});
+
+test('a flat note is found beside the only other note of its string', () => {
+  const sessions = createSessions(5, [
+    { ...E, centsOff: -5 },
+    { ...F_SHARP, centsOff: -20 },
+  ]);
+
+  expect(listBiasedMidis(sessions)).toEqual([54]);
+});
+
 describe('200 simulated players with 12 cents of scatter and ten practice sessions', () => {
   const score = createFirstPositionScore(2);
 

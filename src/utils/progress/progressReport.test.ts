@@ -3,9 +3,10 @@ import { createTestNoteResult, createTestSession } from '../../../test/support/s
 import { createFirstPositionScore } from '../../../test/support/simulatedPlayers';
 import type { Note } from '../music/types';
 import { averageTrendEnds, listDailyTotals } from './dailyTotals';
-import { compareDrill } from './drillComparison';
+import { compareDrill, selectBaselineSessions } from './drillComparison';
+import { generateDrill } from './generateDrill';
 import { analyzeIntonation } from './intonation';
-import { describePitchTendency } from './findingText';
+import { describeSessionResult } from './progressText';
 import { findTimingTendency } from './timingTendency';
 
 const scores = [createFirstPositionScore(4)];
@@ -66,16 +67,24 @@ describe('daily totals', () => {
   });
 });
 
-describe('pitch tendency wording', () => {
-  test.each<[string | undefined, (note: Note) => boolean]>([
+test('a practice session that was mostly unsure lists no percentages', () => {
+  const [session] = simulatePlayer({ unsureFraction: 0.8 }, 1);
+
+  expect(describeSessionResult(session)).toBe('Too little was heard');
+});
+
+describe('drill headline', () => {
+  test.each<[string, (note: Note) => boolean]>([
     ['Your third finger runs flat on D and A', (note) => note.finger === 3 && note.midi > 50],
     ['Your third finger runs flat on every string', (note) => note.finger === 3],
     ['Your F sharp on the D string sits low', (note) => note.midi === 54],
-    [undefined, () => false],
+    ['Work on your least steady notes', () => false],
   ])('the title is %s', (expectedTitle, isFlat) => {
     const sessions = simulatePlayer({ getBiasCents: (note) => (isFlat(note) ? -18 : 0) });
 
-    expect(describePitchTendency(analyzeIntonation(sessions))?.title).toBe(expectedTitle);
+    expect(generateDrill(analyzeIntonation(sessions), '2027-01-08')?.description).toBe(
+      expectedTitle,
+    );
   });
 });
 
@@ -92,6 +101,14 @@ describe('drill comparison', () => {
     [20, 'overcorrected'],
   ])('moving from -25 to %d cents is %s', (cents, outcome) => {
     expect(compareDrill(simulateFSharp(cents)[0], earlierSessions)).toMatchObject([{ outcome }]);
+  });
+
+  test('a second attempt has the same baseline as the first', () => {
+    const sessions = earlierSessions.map((session, index) =>
+      index === 4 ? { ...session, scoreId: 'drill-2027-01-08' } : session,
+    );
+
+    expect(selectBaselineSessions(sessions, 'drill-2027-01-08')).toEqual(sessions.slice(0, 4));
   });
 
   test('a single note of the drill is not compared', () => {

@@ -10,7 +10,7 @@ interface OpenStringError {
 const OPEN_STRING_SCATTER_CENTS = 12;
 /** An open-string error counts from this many standard errors. */
 const MIN_STANDARD_SCORE = 2.5;
-/** With no open string to go by, an error this large at every location may be the string's. */
+/** An error this large at every location is the string's, unless the open string rules that out. */
 const MIN_SHARED_ERROR_CENTS = 5;
 
 /**
@@ -34,15 +34,37 @@ export function estimateTuningErrors(sessionSamples: readonly StringSamples[]): 
  */
 function estimateTuningError(sessionSamples: readonly StringSamples[]): number {
   const stoppedErrors = listStoppedErrors(sessionSamples);
-  const openError = measureOpenString(sessionSamples);
-  if (openError === null) {
-    return isSharedError(stoppedErrors) ? computeMedian(stoppedErrors) : 0;
-  }
-  if (stoppedErrors.length === 0 || !differsFrom(openError, 0)) {
+  if (stoppedErrors.length === 0) {
     return 0;
   }
-  const limit = openError.meanCents + Math.sign(openError.meanCents) * openError.standardErrorCents;
-  return clampValue(computeMedian(stoppedErrors), Math.min(0, limit), Math.max(0, limit));
+  const openError = measureOpenString(sessionSamples);
+  if (openError === null) {
+    return isSharedError(stoppedErrors) ? computeNearestMedian(stoppedErrors, 0) : 0;
+  }
+  const openCents = openError.meanCents;
+  const typicalError = computeNearestMedian(stoppedErrors, openCents);
+  if (isSharedError(stoppedErrors) && !differsFrom(openError, typicalError)) {
+    return computeNearestMedian([...stoppedErrors, openCents], openCents);
+  }
+  if (!differsFrom(openError, 0)) {
+    return 0;
+  }
+  const limit = openCents + Math.sign(openCents) * openError.standardErrorCents;
+  return clampValue(typicalError, Math.min(0, limit), Math.max(0, limit));
+}
+
+/**
+ * Any value between the two middle errors is a median. The one nearest to `cents` keeps one biased
+ * location out of two from passing half of its error to the string.
+ */
+function computeNearestMedian(errors: readonly number[], cents: number): number {
+  const sortedErrors = [...errors].sort((left, right) => left - right);
+  const middleRank = (errors.length - 1) / 2;
+  return clampValue(
+    cents,
+    sortedErrors[Math.floor(middleRank)],
+    sortedErrors[Math.ceil(middleRank)],
+  );
 }
 
 function measureOpenString(sessionSamples: readonly StringSamples[]): OpenStringError | null {
