@@ -21,14 +21,14 @@ import { useStoreActions } from '@/hooks/useStoreActions';
 const APP_PATH_PATTERN = /^\/\w/;
 
 export default function PaywallScreen(): ReactElement {
-  const { next = '' } = useLocalSearchParams<{ next?: string }>();
+  const { next } = useLocalSearchParams();
   const router = useRouter();
   const goBack = useGoBack();
   const isPro = useIsPro();
   const actions = useStoreActions();
   const isBusy = actions.runningAction !== null;
 
-  if (isPro && APP_PATH_PATTERN.test(next)) {
+  if (isPro && typeof next === 'string' && APP_PATH_PATTERN.test(next)) {
     return <Redirect href={next} />;
   }
 

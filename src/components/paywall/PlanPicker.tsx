@@ -20,7 +20,8 @@ const PLAN_LABELS: Record<PlanId, { title: string; period: string }> = {
 };
 
 export function PlanPicker({ plans, actions }: PlanPickerProps): ReactElement {
-  const [selectedPlan, setSelectedPlan] = useState(plans[0]);
+  const [selectedPlanId, setSelectedPlanId] = useState(plans[0].id);
+  const selectedPlan = plans.find((plan) => plan.id === selectedPlanId) ?? plans[0];
   const savingPercent = computeYearlySavingPercent(plans);
   const isBusy = actions.runningAction !== null;
   const { period } = PLAN_LABELS[selectedPlan.id];
@@ -39,7 +40,7 @@ export function PlanPicker({ plans, actions }: PlanPickerProps): ReactElement {
           valueLabel={plan.displayPrice}
           isSelected={plan.id === selectedPlan.id}
           isDisabled={isBusy}
-          onPress={() => setSelectedPlan(plan)}
+          onPress={() => setSelectedPlanId(plan.id)}
         />
       ))}
       <StoreOutcomeNotice outcome={actions.outcome} />
