@@ -102,3 +102,15 @@ test('a slow check that began before a purchase does not undo it', async () => {
 
   expect(getState().isPro).toBe(true);
 });
+
+test('a check that fails does not discard the answer of an earlier, slower one', async () => {
+  const { getState, entitlement } = await launchWithCachedPro(NEXT_DAY, { store: 'slow' });
+  void getState().refreshEntitlement();
+  await jest.advanceTimersByTimeAsync(0);
+
+  entitlement.configure({ store: 'unavailable' });
+  await getState().refreshEntitlement();
+  await jest.advanceTimersByTimeAsync(STORE_TIMEOUT_MS);
+
+  expect(getState().entitlement?.source).toBe('store');
+});

@@ -31,8 +31,10 @@ export function createEntitlementStore(
   cache: Repositories['entitlement'],
   runSave: RunSave,
 ): StoreApi<EntitlementState> {
-  /** Identifies the newest check, so that a slow answer cannot replace a later one. */
+  // Checks are numbered in order, so that a slow answer cannot replace a later one.
   let latestCheckId = 0;
+  let appliedCheckId = 0;
+  const createCheckId = (): number => ++latestCheckId;
 
   /** Offline, both stores answer from a device cache, which is not a check. */
   async function assertOnline(): Promise<void> {
@@ -46,8 +48,8 @@ export function createEntitlementStore(
       set({ entitlement, isPro: isProActive(entitlement, new Date()) });
     }
 
-    function saveEntitlement(entitlement: Entitlement): Promise<void> {
-      latestCheckId += 1;
+    function saveEntitlement(entitlement: Entitlement, checkId = createCheckId()): Promise<void> {
+      appliedCheckId = checkId;
       setEntitlement(entitlement);
       return runSave({
         key: 'entitlement',
@@ -72,11 +74,10 @@ export function createEntitlementStore(
 
       async refreshEntitlement() {
         setEntitlement(get().entitlement);
-        latestCheckId += 1;
-        const checkId = latestCheckId;
+        const checkId = createCheckId();
         const entitlement = await fetchEntitlement().catch(() => null);
-        if (entitlement && checkId === latestCheckId) {
-          await saveEntitlement(entitlement);
+        if (entitlement && checkId > appliedCheckId) {
+          await saveEntitlement(entitlement, checkId);
         }
       },
 

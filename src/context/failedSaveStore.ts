@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { createTaskQueue } from '@/utils/async/createTaskQueue';
+
 export interface SaveTask {
   /** A later task with the same key supersedes a failed one. */
   key: string;
@@ -13,32 +15,40 @@ export interface FailedSaveState {
   /** Never rejects: a task that fails joins `failedTasks`, which the app shows with a retry. */
   runSave(task: SaveTask): Promise<void>;
   retryFailedSaves(): Promise<void>;
-  discardFailedSaves(): void;
+  /** Waits for the saves in progress, then forgets those that failed. */
+  discardFailedSaves(): Promise<void>;
 }
 
 export type RunSave = FailedSaveState['runSave'];
 
 export function createFailedSaveStore(): StoreApi<FailedSaveState> {
+  // One queue for every action, so that a retry cannot write over the save that supersedes it.
+  const enqueue = createTaskQueue();
+
   return createStore<FailedSaveState>((set, get) => {
-    const listOtherTasks = (key: string): SaveTask[] =>
-      get().failedTasks.filter((task) => task.key !== key);
+    async function attemptSave(task: SaveTask): Promise<void> {
+      const otherTasks = get().failedTasks.filter(({ key }) => key !== task.key);
+      try {
+        await task.write();
+        set({ failedTasks: otherTasks });
+      } catch {
+        set({ failedTasks: [...otherTasks, task] });
+      }
+    }
+
     return {
       failedTasks: [],
 
-      async runSave(task) {
-        try {
-          await task.write();
-          set({ failedTasks: listOtherTasks(task.key) });
-        } catch {
-          set({ failedTasks: [...listOtherTasks(task.key), task] });
-        }
-      },
+      runSave: (task) => enqueue(() => attemptSave(task)),
 
-      async retryFailedSaves() {
-        await Promise.all(get().failedTasks.map(get().runSave));
-      },
+      retryFailedSaves: () =>
+        enqueue(async () => {
+          for (const task of get().failedTasks) {
+            await attemptSave(task);
+          }
+        }),
 
-      discardFailedSaves: () => set({ failedTasks: [] }),
+      discardFailedSaves: () => enqueue(async () => set({ failedTasks: [] })),
     };
   });
 }

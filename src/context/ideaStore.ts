@@ -1,10 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Repositories } from '@/services/storage/repositories';
-import type { ImportCount } from '@/services/storage/singletonRecords';
 import { createTaskQueue } from '@/utils/async/createTaskQueue';
+import { getCurrentImportCount, type ImportCount } from '@/utils/entitlement/importCount';
 import type { IdeaWithScore } from '@/utils/ideas/types';
-import { formatLocalMonth } from '@/utils/time/localDate';
 
 export type IdeaDraft = Pick<IdeaWithScore, 'score' | 'source' | 'originalFileName'>;
 
@@ -18,10 +17,6 @@ export interface IdeaState {
   createIdea(draft: IdeaDraft): Promise<string>;
   renameIdea(scoreId: string, title: string): Promise<void>;
   deleteIdea(scoreId: string): Promise<void>;
-}
-
-export function getMonthlyImportCount(importCount: ImportCount | null, now: Date): number {
-  return importCount?.month === formatLocalMonth(now) ? importCount.count : 0;
 }
 
 export function createIdeaStore(
@@ -87,11 +82,12 @@ function buildIdea(
 ): IdeaWithScore {
   const now = new Date();
   const createdAt = now.toISOString();
+  const { month, count } = getCurrentImportCount(importCount, now);
   return {
     ...draft,
     scoreId,
-    importMonth: formatLocalMonth(now),
-    importOrdinal: getMonthlyImportCount(importCount, now) + 1,
+    importMonth: month,
+    importOrdinal: count + 1,
     updatedAt: createdAt,
     score: {
       ...draft.score,

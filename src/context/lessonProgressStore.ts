@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Repositories } from '@/services/storage/repositories';
+import { mergeLessonProgress } from '@/utils/backup/mergeRecords';
 import type { LessonProgress, ProgressByLessonId } from '@/utils/course/types';
 
 import type { RunSave } from './failedSaveStore';
@@ -28,12 +29,10 @@ export function createLessonProgressStore(
     saveLessonProgress(progress) {
       set({ progressByLessonId: { ...get().progressByLessonId, [progress.lessonId]: progress } });
       return runSave({
-        key: 'lessonProgress',
+        key: `lessonProgress/${progress.lessonId}`,
         subject: 'your lesson progress',
-        write: () =>
-          repository.save(
-            Object.values(get().progressByLessonId).filter((entry) => entry !== undefined),
-          ),
+        // Merged, because a restore in progress may have stored lessons that are not loaded yet.
+        write: () => repository.merge([progress], mergeLessonProgress),
       });
     },
   }));

@@ -1,6 +1,6 @@
-import { getMonthlyImportCount } from '@/context/ideaStore';
 import { useAppStore } from '@/context/ServicesProvider';
 import { getRemainingImportCount } from '@/utils/entitlement/accessPolicy';
+import { getCurrentImportCount } from '@/utils/entitlement/importCount';
 
 import { useCurrentDate } from './useCurrentDate';
 
@@ -16,7 +16,7 @@ export function useIsPro(): boolean {
 
 export function useImportQuota(): ImportQuota {
   const importCount = useAppStore('ideas', (state) => state.importCount);
-  const monthlyImportCount = getMonthlyImportCount(importCount, useCurrentDate());
+  const monthlyImportCount = getCurrentImportCount(importCount, useCurrentDate()).count;
   const remainingImportCount = getRemainingImportCount(monthlyImportCount, useIsPro());
   return { remainingImportCount, canImport: remainingImportCount !== 0 };
 }

@@ -18,8 +18,8 @@ export function useDeleteUserData(): DeleteUserData {
   >();
 
   async function deleteAndReload(): Promise<'deleted'> {
+    await stores.failedSaves.getState().discardFailedSaves();
     await repositories.deleteUserData();
-    stores.failedSaves.getState().discardFailedSaves();
     await loadUserData(stores);
     return 'deleted';
   }

@@ -1,5 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { listLessons } from '@/services/catalog/lessonCatalog';
+
+import backupVersion1 from '../fixtures/backup-v1.json';
 import { advanceTime, pressButton, renderApp } from '../support/renderApp';
 import { createTestSession } from '../support/sessions';
 
@@ -91,11 +95,10 @@ test.each(['utf8', 'utf16le'] as const)(
   'a backup re-saved as %s with a byte order mark is restored',
   async (encoding) => {
     const app = await renderSettings();
-    const { backup } = await app.repositories.backup.createBackup();
 
     app.files.setNextFile(
       'backup.txt',
-      Uint8Array.from(Buffer.from(`\uFEFF${JSON.stringify(backup, null, 2)}`, encoding)),
+      Uint8Array.from(Buffer.from(`\uFEFF${JSON.stringify(backupVersion1, null, 2)}`, encoding)),
     );
     await pressButton(/^Restore from backup/);
 
@@ -129,4 +132,53 @@ test.each([
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(app.storage.writeCount).toBe(expectedWriteCount);
+});
+
+test('an export that lacks an unsaved change says so', async () => {
+  const app = await renderSettings();
+  app.storage.shouldFailWrite = () => true;
+  await pressButton('Note names', 'switch');
+
+  await pressButton(/^Export backup/);
+
+  expect(screen.getByText(/they were left out/)).toBeOnTheScreen();
+});
+
+describe('after leaving Settings during a restore', () => {
+  const SESSION_READ_DELAY_MS = 5000;
+
+  async function leaveDuringRestore(url: string) {
+    const app = await renderApp('/settings', { prefs: { level: 'experienced' } });
+    const { getItem } = app.storage;
+    app.storage.getItem = async (key) => {
+      if (key.startsWith('endpin/session/')) {
+        await new Promise((resolve) => setTimeout(resolve, SESSION_READ_DELAY_MS));
+      }
+      return getItem(key);
+    };
+    app.files.setNextFile('backup.json', new TextEncoder().encode(JSON.stringify(backupVersion1)));
+    await pressButton(/^Restore from backup/);
+    await act(async () => router.replace(url));
+    return app;
+  }
+
+  test('starting a lesson does not overwrite the restored ones', async () => {
+    const lessonId = listLessons()[1].id;
+    const app = await leaveDuringRestore(`/lesson/${lessonId}`);
+
+    await advanceTime(3 * SESSION_READ_DELAY_MS);
+
+    expect(await app.repositories.lessonProgress.load()).toMatchObject([
+      { lessonId: 'first-notes', status: 'completed' },
+      { lessonId, status: 'inProgress' },
+    ]);
+  });
+
+  test('deleting stays unavailable on return', async () => {
+    await leaveDuringRestore('/terms');
+
+    await act(async () => router.replace('/settings'));
+
+    expect(screen.getByRole('button', { name: 'Delete all my data' })).toBeDisabled();
+  });
 });

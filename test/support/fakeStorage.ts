@@ -4,7 +4,7 @@ export interface FakeStorage extends KeyValueStore {
   readonly entries: Map<string, string>;
   /** Values and keys returned so far. */
   readCount: number;
-  /** Calls to `setItem` and `multiRemove` so far, including failed ones. */
+  /** Entries set and calls to `multiRemove` so far, including failed ones. */
   writeCount: number;
   shouldFailRead: (key: string) => boolean;
   /** `writeIndex` is the value of `writeCount` before the write. */
@@ -36,9 +36,14 @@ export function createFakeStorage(entries = new Map<string, string>()): FakeStor
       storage.readCount += entries.size;
       return [...entries.keys()];
     },
-    async setItem(key, value) {
-      beginWrite();
-      entries.set(key, value);
+    async multiSet(newEntries) {
+      if (newEntries.length === 0) {
+        throw new Error('Expected array of key-value pairs as first argument to multiSet');
+      }
+      for (const [key, value] of newEntries) {
+        beginWrite();
+        entries.set(key, value);
+      }
     },
     async multiRemove(keys) {
       beginWrite();

@@ -1,13 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 
-import type { BackupOutcome } from '@/hooks/useBackup';
+import type { BackupOutcome } from '@/context/backupStore';
 
 import { Notice } from '../ui/Notice';
 
 const ERROR_MESSAGES: Record<Exclude<BackupOutcome, 'restored'>, string> = {
   exportIncomplete:
-    'Some records on this phone are damaged and were left out. Everything else is in the backup.',
+    'Some records are damaged or couldn’t be saved, so they were left out. Everything else is in the backup.',
   exportFailed: 'Couldn’t create the backup. Check that your phone has free space, then try again.',
   notBackup: 'That file isn’t an Endpin backup. Nothing was changed.',
   tooLarge: 'That file is too large to be an Endpin backup. Nothing was changed.',

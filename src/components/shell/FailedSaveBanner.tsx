@@ -15,10 +15,10 @@ import { Notice } from '../ui/Notice';
 export function FailedSaveBanner(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const { failedTasks, retryFailedSaves } = useAppStore('failedSaves', (state) => state);
-  const [dismissedTasks, setDismissedTasks] = useState<SaveTask[] | null>(null);
+  const [dismissedTasks, setDismissedTasks] = useState<SaveTask[]>([]);
   useForegroundEffect(retryFailedSaves);
 
-  if (failedTasks.length === 0 || failedTasks === dismissedTasks) {
+  if (failedTasks.every((task) => dismissedTasks.includes(task))) {
     return null;
   }
 

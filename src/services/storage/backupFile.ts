@@ -1,26 +1,27 @@
 import { array, mixed, number, object, string } from 'yup';
 
-import { ideaRecord } from './ideaRepository';
-import { decodeEnvelope, type Envelope, type RecordDecoder } from './recordStore';
+import { mapInTimeSlices } from '@/utils/async/mapInTimeSlices';
+import type { LessonProgress } from '@/utils/course/types';
+import type { Score } from '@/utils/music/types';
+import type { UserPrefs } from '@/utils/prefs/userPrefs';
+
+import { type PackedIdea, packedIdeaRecord } from './ideaRepository';
+import { decodeEnvelope, encodeEnvelope, type Envelope } from './recordStore';
 import { timestampField, validateStrictly } from './schemaFields';
-import { sessionRecord } from './sessionRecords';
+import { type PackedSession, packedSessionRecord } from './sessionRecords';
 import { drillRecord, lessonProgressRecord, prefsRecord } from './singletonRecords';
 
-export const BACKUP_FORMAT = 'endpin-backup';
-export const BACKUP_VERSION = 1;
+const BACKUP_FORMAT = 'endpin-backup';
+const BACKUP_VERSION = 1;
 export const MAX_BACKUP_BYTE_COUNT = 100 * 1024 * 1024;
 
-/** The player's own records. The entitlement and the import count are deliberately absent. */
+/** The player's own records, all valid. The entitlement is deliberately absent. */
 export interface Backup {
-  format: string;
-  version: number;
-  exportedAt: string;
-  prefs: Envelope | null;
-  lessonProgress: Envelope | null;
-  drill: Envelope | null;
-  /** Oldest first, which is the order that `addSessionToActivity` needs. */
-  sessions: Envelope[];
-  ideas: Envelope[];
+  prefs: UserPrefs | null;
+  lessonProgress: LessonProgress[] | null;
+  drill: Score | null;
+  sessions: PackedSession[];
+  ideas: PackedIdea[];
 }
 
 export type BackupProblem = 'notBackup' | 'damaged' | 'newerVersion';
@@ -32,9 +33,11 @@ const headerSchema = object({
   version: number().integer().min(1).required(),
 });
 
-const envelopeField = mixed<Envelope>().nullable().defined();
+const envelopeField = mixed((value): value is Envelope => typeof value === 'object')
+  .nullable()
+  .defined();
 
-const backupSchema = headerSchema.shape({
+const fileSchema = headerSchema.shape({
   exportedAt: timestampField,
   prefs: envelopeField,
   lessonProgress: envelopeField,
@@ -43,31 +46,41 @@ const backupSchema = headerSchema.shape({
   ideas: array().required(),
 });
 
+export function serializeBackup({ prefs, lessonProgress, drill, sessions, ideas }: Backup): string {
+  return JSON.stringify({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    exportedAt: new Date().toISOString(),
+    prefs: prefs && encodeEnvelope(prefsRecord, prefs),
+    lessonProgress: lessonProgress && encodeEnvelope(lessonProgressRecord, lessonProgress),
+    drill: drill && encodeEnvelope(drillRecord, drill),
+    sessions: sessions.map((session) => encodeEnvelope(packedSessionRecord, session)),
+    ideas: ideas.map((idea) => encodeEnvelope(packedIdeaRecord, idea)),
+  });
+}
+
 /** Validates every record, so that a restore never starts on a file that it cannot finish. */
-export function parseBackup(json: string): BackupParseResult {
+export async function parseBackup(json: string): Promise<BackupParseResult> {
   try {
     const data: unknown = JSON.parse(json);
     if (validateStrictly(headerSchema, data).version > BACKUP_VERSION) {
       return { status: 'newerVersion' };
     }
-    const backup: Backup = validateStrictly(backupSchema, data);
-    assertValidRecords(backup);
-    return { status: 'valid', backup };
+    return { status: 'valid', backup: await decodeBackup(data) };
   } catch {
     return { status: json.includes(`"${BACKUP_FORMAT}"`) ? 'damaged' : 'notBackup' };
   }
 }
 
-function assertValidRecords(backup: Backup): void {
-  assertValidOrNull(prefsRecord, backup.prefs);
-  assertValidOrNull(lessonProgressRecord, backup.lessonProgress);
-  assertValidOrNull(drillRecord, backup.drill);
-  backup.sessions.forEach((envelope) => decodeEnvelope(sessionRecord, envelope));
-  backup.ideas.forEach((envelope) => decodeEnvelope(ideaRecord, envelope));
-}
-
-function assertValidOrNull(type: RecordDecoder<unknown>, envelope: Envelope | null): void {
-  if (envelope !== null) {
-    decodeEnvelope(type, envelope);
-  }
+async function decodeBackup(data: unknown): Promise<Backup> {
+  const { prefs, lessonProgress, drill, sessions, ideas } = validateStrictly(fileSchema, data);
+  return {
+    prefs: prefs && decodeEnvelope(prefsRecord, prefs),
+    lessonProgress: lessonProgress && decodeEnvelope(lessonProgressRecord, lessonProgress),
+    drill: drill && decodeEnvelope(drillRecord, drill),
+    sessions: await mapInTimeSlices(sessions, (session) =>
+      decodeEnvelope(packedSessionRecord, session),
+    ),
+    ideas: await mapInTimeSlices(ideas, (idea) => decodeEnvelope(packedIdeaRecord, idea)),
+  };
 }

@@ -4,13 +4,16 @@ import { createLessonProgress, recordAttempt } from '@/utils/course/lessonProgre
 import { DEFAULT_PREFS } from '@/utils/prefs/userPrefs';
 
 import { createFakeEntitlement } from '../../../dev/fakeEntitlement';
+import { parseValidBackup } from '../../../test/support/backups';
 import { createFakeStorage } from '../../../test/support/fakeStorage';
 import { createTestScore } from '../../../test/support/scores';
 import { createTestSession } from '../../../test/support/sessions';
-import { parseBackup } from './backupFile';
+import { parseBackup, serializeBackup } from './backupFile';
 import { createRepositories } from './repositories';
 
 const NOW = new Date('2027-01-08T12:00:00.000Z');
+
+jest.useFakeTimers({ now: NOW });
 
 async function createPlayerData() {
   const storage = createFakeStorage();
@@ -35,7 +38,7 @@ async function createPlayerData() {
     await createFakeEntitlement({ subscription: 'pro' }).getEntitlement(),
   );
   const { backup } = await repositories.backup.createBackup();
-  return { storage, repositories, backup, json: JSON.stringify(backup) };
+  return { storage, repositories, backup, json: serializeBackup(backup) };
 }
 
 test('export, delete and restore give identical records', async () => {
@@ -43,7 +46,7 @@ test('export, delete and restore give identical records', async () => {
   const expectedEntries = new Map(storage.entries);
 
   await repositories.deleteUserData();
-  await repositories.backup.restoreBackup(JSON.parse(json));
+  await repositories.backup.restoreBackup(await parseValidBackup(json));
 
   expect(storage.entries).toEqual(expectedEntries);
 });
@@ -58,6 +61,38 @@ test('deleting all data keeps only the entitlement and the import count', async 
 
 test('a backup does not carry Pro', async () => {
   expect((await createPlayerData()).json).not.toContain('isPro');
+});
+
+test('reinstalling and restoring does not give back the imports of the month', async () => {
+  const repositories = createRepositories(createFakeStorage());
+
+  await repositories.backup.restoreBackup((await createPlayerData()).backup);
+
+  expect(await repositories.importCount.load()).toEqual({ month: '2027-01', count: 1 });
+});
+
+test('a restore replaces a damaged session', async () => {
+  const { storage, repositories, backup } = await createPlayerData();
+  const session = createTestSession();
+  storage.entries.set(`endpin/session/${session.id}`, 'corrupt');
+
+  await repositories.backup.restoreBackup(backup);
+
+  expect(await repositories.sessions.getSession(session.id)).toEqual(session);
+});
+
+test('days practised on two phones in turn make one streak after a restore', async () => {
+  const phones = [createFakeStorage(), createFakeStorage()].map(createRepositories);
+  for (let day = 1; day <= 30; day++) {
+    const startedAt = new Date(Date.UTC(2026, 11, day)).toISOString();
+    await phones[day % 2].sessions.saveSessions([createTestSession({ startedAt })]);
+  }
+
+  await phones[0].backup.restoreBackup((await phones[1].backup.createBackup()).backup);
+
+  expect((await phones[0].sessions.getActivity()).practiceDateRanges).toEqual([
+    { firstDate: '2026-12-01', lastDate: '2026-12-30' },
+  ]);
 });
 
 test('a restore that fails at any write can be repeated to completion', async () => {
@@ -80,32 +115,38 @@ describe('parseBackup', () => {
   test('reports a file truncated anywhere after its header as damaged', async () => {
     const { json } = await createPlayerData();
 
-    fc.assert(
-      fc.property(fc.integer({ min: json.indexOf(','), max: json.length - 1 }), (length) => {
-        expect(parseBackup(json.slice(0, length)).status).toBe('damaged');
-      }),
+    await fc.assert(
+      fc.asyncProperty(
+        fc.integer({ min: json.indexOf(','), max: json.length - 1 }),
+        async (length) => {
+          expect((await parseBackup(json.slice(0, length))).status).toBe('damaged');
+        },
+      ),
       { seed: 1 },
     );
   });
 
-  test('reports one invalid record as damaged', async () => {
+  test.each([
+    ['"pitchAccuracy":1', '"pitchAccuracy":7'],
+    ['"localDate":"2027-01-08"', '"localDate":"2027-02-30"'],
+    ['"noteResults":"', '"noteResults":"!'],
+  ])('reports %s changed to %s as damaged', async (validText, invalidText) => {
     const { json } = await createPlayerData();
 
-    expect(parseBackup(json.replace('"pitchAccuracy":1', '"pitchAccuracy":7')).status).toBe(
-      'damaged',
-    );
+    expect((await parseBackup(json.replace(validText, invalidText))).status).toBe('damaged');
   });
 
   test('reports a newer version', async () => {
-    const { backup } = await createPlayerData();
+    const { json } = await createPlayerData();
+    const newerJson = JSON.stringify({ ...JSON.parse(json), version: 2 });
 
-    expect(parseBackup(JSON.stringify({ ...backup, version: 2 })).status).toBe('newerVersion');
+    expect((await parseBackup(newerJson)).status).toBe('newerVersion');
   });
 
   test.each(['{"version":1,"contacts":[]}', '%PDF-1.7', 'null', ''])(
     'reports "%s" as foreign',
-    (text) => {
-      expect(parseBackup(text).status).toBe('notBackup');
+    async (text) => {
+      expect((await parseBackup(text)).status).toBe('notBackup');
     },
   );
 });

@@ -34,6 +34,19 @@ export const ideaRecord: RecordType<IdeaWithScore> = {
   },
 };
 
+export type PackedIdea = Omit<IdeaWithScore, 'score'> & { score: unknown };
+
+/** Validates the same record, but leaves its score encoded for copying in bulk. */
+export const packedIdeaRecord: RecordType<PackedIdea> = {
+  ...ideaRecord,
+  encode: (idea) => idea,
+  decode(data) {
+    const idea = validateStrictly(ideaSchema, data);
+    decodeScore(idea.score);
+    return idea;
+  },
+};
+
 /** Reads the same record without decoding its notes. */
 const ideaSummaryDecoder: RecordDecoder<IdeaSummary> = {
   name: ideaRecord.name,
@@ -52,7 +65,7 @@ export function createIdeaRepository(records: RecordStore): IdeaRepository {
     deleteIdea: (scoreId) => records.remove(ideaRecord, scoreId),
 
     async listIdeas() {
-      const list = await records.readAll(ideaSummaryDecoder, (summary) => summary);
+      const list = await records.readAll(ideaSummaryDecoder);
       list.values.sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
       return list;
     },

@@ -1,7 +1,8 @@
-/** The subset of AsyncStorage that the app uses. Each single-key write is atomic. */
+/** The subset of AsyncStorage that the app uses. */
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
+  /** `entries` must not be empty. Each entry is written atomically, but on iOS the call is not. */
+  multiSet(entries: readonly (readonly [key: string, value: string])[]): Promise<void>;
   multiRemove(keys: readonly string[]): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
 }

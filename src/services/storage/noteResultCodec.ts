@@ -1,6 +1,6 @@
-import { decode, encode } from 'vlq';
-
 import type { SessionNoteResult } from '@/utils/assessment/types';
+
+import { decodeIntegers, encodeInteger } from './vlq';
 
 // The index of each value is its stored code, so these tables may only be appended to.
 const STRINGS = [null, 'C', 'G', 'D', 'A'] as const;
@@ -19,7 +19,7 @@ const DELTA_ORIGIN = { noteIndex: 0, barNumber: 0, midi: 0 };
 export function encodeNoteResults(results: readonly SessionNoteResult[]): string {
   const encodedResults = results.map((result, index) => {
     const previous = results[index - 1] ?? DELTA_ORIGIN;
-    return encode([
+    const codes = [
       result.noteIndex - previous.noteIndex,
       result.barNumber - previous.barNumber,
       result.midi - previous.midi,
@@ -30,13 +30,14 @@ export function encodeNoteResults(results: readonly SessionNoteResult[]): string
       encodeNullable(result.centsOff),
       encodeNullable(result.onsetErrorMs),
       encodeNullable(result.inTuneFraction === undefined ? null : 100 * result.inTuneFraction),
-    ]);
+    ];
+    return codes.map(encodeInteger).join('');
   });
   return encodedResults.join('');
 }
 
 export function decodeNoteResults(text: string): SessionNoteResult[] {
-  const codes = decode(text);
+  const codes = decodeIntegers(text);
   if (codes.length % FIELDS_PER_RESULT !== 0) {
     throw new RangeError(
       `text must hold a multiple of ${FIELDS_PER_RESULT} integers, got ${codes.length}`,

@@ -33,7 +33,8 @@ test('an invalid record does not block the others', async () => {
   const { records } = createStore({ 'endpin/tempo/a': 'corrupt' });
   await records.write(tempoRecord, 72, 'b');
 
-  expect(await records.readAll(tempoRecord, (tempo) => tempo)).toEqual({
+  expect(await records.readAll(tempoRecord)).toEqual({
+    failedIds: [],
     values: [72],
     unreadableCount: 1,
   });
@@ -46,6 +47,7 @@ test('a row that fails to load does not block the others', async () => {
   storage.shouldFailRead = (key) => key.endsWith('/a');
 
   expect(await records.readMany(tempoRecord, ['a', 'b'])).toEqual({
+    failedIds: ['a'],
     values: [72],
     unreadableCount: 1,
   });

@@ -20,7 +20,11 @@ export interface RecordType<Value> extends RecordDecoder<Value> {
 export interface RecordList<Value> {
   values: Value[];
   unreadableCount: number;
+  /** The unreadable records that the storage failed to load, so that a later read may succeed. */
+  failedIds: string[];
 }
+
+export type MergeValues<Value> = (storedValue: Value, newValue: Value) => Value;
 
 /** Versioned, validated records. `id` is omitted for a type that has a single record. */
 export interface RecordStore {
@@ -30,19 +34,28 @@ export interface RecordStore {
   readMany<Value>(type: RecordDecoder<Value>, ids: readonly string[]): Promise<RecordList<Value>>;
   /** Rejects a value that `read` would not accept. Keeps a copy of an invalid record that it replaces. */
   write<Value>(type: RecordType<Value>, value: Value, id?: string): Promise<void>;
+  /** Like `write`, but in one storage call and for values that `type.decode` has returned. */
+  writeValidated<Value extends { id: string }>(
+    type: RecordType<Value>,
+    values: readonly Value[],
+  ): Promise<void>;
+  /** Writes `value`, combined with the stored one if there is any. */
+  merge<Value>(
+    type: RecordType<Value>,
+    value: Value,
+    mergeValues: MergeValues<Value>,
+    id?: string,
+  ): Promise<void>;
   remove(type: RecordDecoder<unknown>, id?: string): Promise<void>;
-  /** Scans every key, so it must stay off the start-up path. Only what `select` returns is retained. */
-  readAll<Value, Selection>(
-    type: RecordDecoder<Value>,
-    select: (value: Value) => Selection,
-  ): Promise<RecordList<Selection>>;
+  /** Scans every key, so it must stay off the start-up path. */
+  readAll<Value>(type: RecordDecoder<Value>): Promise<RecordList<Value>>;
   removeAllExcept(retainedTypes: readonly RecordDecoder<unknown>[]): Promise<void>;
 }
 
 const KEY_PREFIX = 'endpin/';
 const QUARANTINE_PREFIX = `${KEY_PREFIX}unreadable/`;
 
-/** Bounds the memory that decoded records take while a whole collection is processed. */
+/** Bounds the storage calls in flight while a whole collection is processed. */
 const BATCH_SIZE = 100;
 
 export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
@@ -74,9 +87,49 @@ export function createRecordStore(storage: KeyValueStore): RecordStore {
     type: RecordDecoder<Value>,
     ids: readonly string[],
   ): Promise<RecordList<Value>> {
-    const results = await Promise.all(ids.map((id) => readRecord(type, id).catch(() => null)));
+    const results: (Value | null)[] = [];
+    const failedIds: string[] = [];
+    const readOrSkip = (id: string): Promise<Value | null> =>
+      readRecord(type, id).catch(() => {
+        failedIds.push(id);
+        return null;
+      });
+    for (const batch of splitIntoBatches(ids)) {
+      results.push(...(await Promise.all(batch.map(readOrSkip))));
+    }
     const values = results.filter((value) => value !== null);
-    return { values, unreadableCount: ids.length - values.length };
+    return { values, unreadableCount: ids.length - values.length, failedIds };
+  }
+
+  async function writeRecord<Value>(
+    type: RecordType<Value>,
+    value: Value,
+    id?: string,
+  ): Promise<void> {
+    const json = serializeRecord(type, value);
+    decodeEnvelope(type, JSON.parse(json));
+    await writeEntries(type, [[getKey(type, id), json]]);
+  }
+
+  async function writeEntries(
+    type: RecordDecoder<unknown>,
+    entries: [key: string, json: string][],
+  ): Promise<void> {
+    if (entries.length > 0) {
+      await Promise.all(entries.map(([key, json]) => quarantineReplacedRecord(type, key, json)));
+      await storage.multiSet(entries);
+    }
+  }
+
+  async function quarantineReplacedRecord(
+    type: RecordDecoder<unknown>,
+    key: string,
+    newJson: string,
+  ): Promise<void> {
+    const json = await storage.getItem(key);
+    if (json !== null && json !== newJson && parseRecord(type, json) === null) {
+      await storage.multiSet([[`${QUARANTINE_PREFIX}${Date.now()}/${key}`, json]]);
+    }
   }
 
   async function listKeys(prefix: string): Promise<string[]> {
@@ -88,28 +141,25 @@ export function createRecordStore(storage: KeyValueStore): RecordStore {
 
     readMany,
 
-    async write(type, value, id) {
-      const key = getKey(type, id);
-      const json = JSON.stringify(encodeEnvelope(type, value));
-      decodeEnvelope(type, JSON.parse(json));
+    write: writeRecord,
 
-      const previousJson = await storage.getItem(key);
-      if (previousJson !== null && parseRecord(type, previousJson) === null) {
-        await storage.setItem(`${QUARANTINE_PREFIX}${Date.now()}/${key}`, previousJson);
-      }
-      await storage.setItem(key, json);
+    writeValidated: (type, values) =>
+      writeEntries(
+        type,
+        values.map((value) => [getKey(type, value.id), serializeRecord(type, value)]),
+      ),
+
+    async merge(type, value, mergeValues, id) {
+      const storedValue = await readRecord(type, id);
+      await writeRecord(type, storedValue === null ? value : mergeValues(storedValue, value), id);
     },
 
     remove: (type, id) => storage.multiRemove([getKey(type, id)]),
 
-    async readAll(type, select) {
+    async readAll(type) {
       const prefix = getKey(type, '');
       const ids = (await listKeys(prefix)).map((key) => key.slice(prefix.length));
-      const values = [];
-      for (const batch of splitIntoBatches(ids)) {
-        values.push(...(await readMany(type, batch)).values.map((value) => select(value)));
-      }
-      return { values, unreadableCount: ids.length - values.length };
+      return readMany(type, ids);
     },
 
     async removeAllExcept(retainedTypes) {
@@ -122,6 +172,10 @@ export function createRecordStore(storage: KeyValueStore): RecordStore {
 
 function getKey(type: RecordDecoder<unknown>, id?: string): string {
   return id === undefined ? `${KEY_PREFIX}${type.name}` : `${KEY_PREFIX}${type.name}/${id}`;
+}
+
+function serializeRecord<Value>(type: RecordType<Value>, value: Value): string {
+  return JSON.stringify(encodeEnvelope(type, value));
 }
 
 function parseRecord<Value>(type: RecordDecoder<Value>, json: string): Value | null {

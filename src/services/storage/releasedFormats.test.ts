@@ -1,16 +1,14 @@
 import backupVersion1 from '../../../test/fixtures/backup-v1.json';
+import { parseValidBackup } from '../../../test/support/backups';
 import { createFakeStorage } from '../../../test/support/fakeStorage';
-import { parseBackup } from './backupFile';
 import { createRepositories } from './repositories';
 
 describe('version 1', () => {
   const repositories = createRepositories(createFakeStorage());
 
-  beforeAll(() => repositories.backup.restoreBackup(backupVersion1));
-
-  test('the backup file is valid', () => {
-    expect(parseBackup(JSON.stringify(backupVersion1)).status).toBe('valid');
-  });
+  beforeAll(async () =>
+    repositories.backup.restoreBackup(await parseValidBackup(JSON.stringify(backupVersion1))),
+  );
 
   test('prefs keep their values', async () => {
     expect(await repositories.prefs.load()).toMatchObject({ a4Hz: 442, onboardingDone: true });

@@ -7,7 +7,10 @@ import type { RecordType } from './recordStore';
 export const timestampField = string()
   .required()
   .test('timestamp', (value) => !Number.isNaN(Date.parse(value)));
-export const localDateField = timestampField.matches(/^\d{4}-\d{2}-\d{2}$/);
+/** The round trip rejects a day such as 2027-02-30, which `Date.parse` accepts. */
+export const localDateField = string()
+  .required()
+  .test('localDate', (value) => new Date(value).toJSON() === `${value}T00:00:00.000Z`);
 export const monthField = timestampField.matches(/^\d{4}-\d{2}$/);
 export const countField = number().integer().min(0).required();
 export const nullableFractionField = number().min(0).max(1).nullable().defined();

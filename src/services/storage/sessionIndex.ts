@@ -7,7 +7,13 @@ import {
 } from '@/utils/history/activity';
 
 import type { RecordStore } from './recordStore';
-import { activityRecord, monthIndexRecord, monthListRecord, sessionRecord } from './sessionRecords';
+import {
+  activityRecord,
+  monthIndexRecord,
+  monthListRecord,
+  packedSessionRecord,
+  unindexedIdsRecord,
+} from './sessionRecords';
 
 /** A derived record that should exist is missing or invalid, so `rebuildIndex` must run. */
 export class DamagedIndexError extends Error {}
@@ -48,20 +54,49 @@ export async function findSessionIds(
   return ids.slice(offset, offset + limit);
 }
 
+/** Runs `writeSessions` and indexes `sessions`, so that an interruption at any step loses none. */
+export async function writeAndIndex(
+  records: RecordStore,
+  sessions: readonly SessionSummary[],
+  writeSessions: () => Promise<void>,
+): Promise<void> {
+  const failedIds = await indexPendingSessions(records);
+  await writeUnindexedIds(records, [...failedIds, ...sessions.map((session) => session.id)]);
+  await writeSessions();
+  await addToIndex(records, sessions);
+  await writeUnindexedIds(records, failedIds);
+}
+
+/** Completes an interrupted `writeAndIndex`. Returns the ids that failed to load and stay pending. */
+export async function indexPendingSessions(records: RecordStore): Promise<string[]> {
+  const ids = await records.read(unindexedIdsRecord);
+  if (ids === null) {
+    return [];
+  }
+  const { values, failedIds } = await records.readMany(packedSessionRecord, ids);
+  await addToIndex(records, values);
+  await writeUnindexedIds(records, failedIds);
+  return failedIds;
+}
+
+export async function rebuildIndex(records: RecordStore): Promise<void> {
+  const { values, failedIds } = await records.readAll(packedSessionRecord);
+  await writeIndex(records, values, [], EMPTY_ACTIVITY);
+  await writeUnindexedIds(records, failedIds);
+}
+
+function writeUnindexedIds(records: RecordStore, ids: string[]): Promise<void> {
+  return ids.length > 0
+    ? records.write(unindexedIdsRecord, ids)
+    : records.remove(unindexedIdsRecord);
+}
+
 /** Idempotent, so that it can be repeated after an interrupted write. */
-export async function addToIndex(
+async function addToIndex(
   records: RecordStore,
   sessions: readonly SessionSummary[],
 ): Promise<void> {
   await writeIndex(records, sessions, await readMonths(records), await readActivity(records));
-}
-
-export async function rebuildIndex(records: RecordStore): Promise<void> {
-  const { values } = await records.readAll(sessionRecord, (session) => ({
-    ...session,
-    noteResults: [],
-  }));
-  await writeIndex(records, values, [], EMPTY_ACTIVITY);
 }
 
 async function writeIndex(
@@ -82,8 +117,11 @@ async function writeIndex(
     [...new Set([...indexedMonths, ...entriesByMonth.keys()])].sort(),
   );
 
-  const oldestFirst = [...sessions].sort(compareByStartTime);
-  await records.write(activityRecord, oldestFirst.reduce(addSessionToActivity, activity));
+  const now = new Date();
+  const updatedActivity = [...sessions]
+    .sort(compareByStartTime)
+    .reduce((current, session) => addSessionToActivity(current, session, now), activity);
+  await records.write(activityRecord, updatedActivity);
 }
 
 function groupEntriesByMonth(

@@ -1,6 +1,6 @@
 import { array, boolean, mixed, number, object, string } from 'yup';
 
-import type { PracticeSession } from '@/utils/assessment/types';
+import type { PracticeSession, SessionSummary } from '@/utils/assessment/types';
 import type { Activity } from '@/utils/history/activity';
 
 import { decodeNoteResults, encodeNoteResults } from './noteResultCodec';
@@ -46,6 +46,19 @@ export const sessionRecord: RecordType<PracticeSession> = {
   decode(data) {
     const session = validateStrictly(sessionSchema, data);
     return { ...session, noteResults: decodeNoteResults(session.noteResults) };
+  },
+};
+
+export type PackedSession = SessionSummary & { noteResults: string };
+
+/** Validates the same record, but leaves its note results encoded for copying in bulk. */
+export const packedSessionRecord: RecordType<PackedSession> = {
+  ...sessionRecord,
+  encode: (session) => session,
+  decode(data) {
+    const session = validateStrictly(sessionSchema, data);
+    decodeNoteResults(session.noteResults);
+    return session;
   },
 };
 

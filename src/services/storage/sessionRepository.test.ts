@@ -71,6 +71,17 @@ test.each(['activity', 'session-months', 'session-month/2026-12'])(
   },
 );
 
+test('a session that fails to load while the index is rebuilt is listed once it loads', async () => {
+  const storage = await createStorage();
+  storage.entries.delete('endpin/activity');
+  storage.shouldFailRead = (key) => key.endsWith(DECEMBER_SESSION.id);
+  await launchRepository(storage);
+
+  storage.shouldFailRead = () => false;
+
+  expect(await listStoredSessions(storage)).toHaveLength(2);
+});
+
 describe.each([0, 1, 2, 3, 4, 5])('when write %d of a save fails', (writeOffset) => {
   async function failSave() {
     const storage = await createStorage([DECEMBER_SESSION]);

@@ -1,17 +1,29 @@
 import type { PracticeSession } from '@/utils/assessment/types';
 import { createTaskQueue } from '@/utils/async/createTaskQueue';
-import { type Activity, EMPTY_ACTIVITY } from '@/utils/history/activity';
-
-import type { RecordStore } from './recordStore';
+import { shouldRestoreSession } from '@/utils/backup/mergeRecords';
 import {
-  addToIndex,
+  type Activity,
+  compareByStartTime,
+  EMPTY_ACTIVITY,
+  mayOmitRanges,
+} from '@/utils/history/activity';
+
+import { type RecordStore, splitIntoBatches } from './recordStore';
+import {
   DamagedIndexError,
   findSessionIds,
+  indexPendingSessions,
   readActivity,
   rebuildIndex,
   type SessionQuery,
+  writeAndIndex,
 } from './sessionIndex';
-import { activityRecord, sessionRecord, unindexedIdsRecord } from './sessionRecords';
+import {
+  activityRecord,
+  type PackedSession,
+  packedSessionRecord,
+  sessionRecord,
+} from './sessionRecords';
 
 export interface SessionPage {
   /** Newest first. */
@@ -24,6 +36,8 @@ export interface SessionPage {
 export interface SessionRepository {
   /** Inserts each session, or replaces the one with the same id. */
   saveSessions(sessions: readonly PracticeSession[]): Promise<void>;
+  /** Inserts each session, unless the stored copy is newer. */
+  restoreSessions(sessions: readonly PackedSession[]): Promise<void>;
   /** Resolves to null for a missing or unreadable session. */
   getSession(id: string): Promise<PracticeSession | null>;
   /** The cost depends on the query, not on the number of stored sessions. */
@@ -35,14 +49,6 @@ export interface SessionRepository {
 
 export function createSessionRepository(records: RecordStore): SessionRepository {
   const enqueue = createTaskQueue();
-
-  async function indexPendingSessions(): Promise<void> {
-    const ids = await records.read(unindexedIdsRecord);
-    if (ids !== null) {
-      await addToIndex(records, (await records.readMany(sessionRecord, ids)).values);
-      await records.remove(unindexedIdsRecord);
-    }
-  }
 
   /** Runs `task`, and once more after a rebuild if it finds the index damaged. */
   function runWithIndex<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -59,20 +65,45 @@ export function createSessionRepository(records: RecordStore): SessionRepository
     });
   }
 
+  function getActivity(): Promise<Activity> {
+    return runWithIndex(async () => {
+      await indexPendingSessions(records);
+      return readActivity(records);
+    });
+  }
+
+  async function restoreBatch(batch: readonly PackedSession[]): Promise<void> {
+    const localSessions = await Promise.all(
+      batch.map(({ id }) => records.read(packedSessionRecord, id)),
+    );
+    const sessions = batch.filter((session, index) =>
+      shouldRestoreSession(session, localSessions[index]),
+    );
+    await writeAndIndex(records, sessions, () =>
+      records.writeValidated(packedSessionRecord, sessions),
+    );
+  }
+
   return {
     saveSessions: (sessions) =>
-      runWithIndex(async () => {
-        await indexPendingSessions();
-        await records.write(
-          unindexedIdsRecord,
-          sessions.map((session) => session.id),
-        );
-        for (const session of sessions) {
-          await records.write(sessionRecord, session, session.id);
-        }
-        await addToIndex(records, sessions);
-        await records.remove(unindexedIdsRecord);
-      }),
+      runWithIndex(() =>
+        writeAndIndex(records, sessions, async () => {
+          for (const session of sessions) {
+            await records.write(sessionRecord, session, session.id);
+          }
+        }),
+      ),
+
+    async restoreSessions(sessions) {
+      // A restored day can join the current streak to a range that the activity has dropped.
+      const needsRebuild = mayOmitRanges(await getActivity());
+      for (const batch of splitIntoBatches([...sessions].sort(compareByStartTime))) {
+        await runWithIndex(() => restoreBatch(batch));
+      }
+      if (needsRebuild) {
+        await enqueue(() => rebuildIndex(records));
+      }
+    },
 
     getSession: (id) => records.read(sessionRecord, id),
 
@@ -90,11 +121,7 @@ export function createSessionRepository(records: RecordStore): SessionRepository
         };
       }),
 
-    getActivity: () =>
-      runWithIndex(async () => {
-        await indexPendingSessions();
-        return readActivity(records);
-      }),
+    getActivity,
 
     getStoredActivity: async () => (await records.read(activityRecord)) ?? EMPTY_ACTIVITY,
   };

@@ -1,6 +1,7 @@
 import { array, boolean, object, string } from 'yup';
 
 import type { LessonProgress } from '@/utils/course/types';
+import type { ImportCount } from '@/utils/entitlement/importCount';
 import type { Entitlement } from '@/utils/entitlement/types';
 import type { Score } from '@/utils/music/types';
 import { userPrefsSchema } from '@/utils/prefs/userPrefs';
@@ -14,12 +15,6 @@ import {
   timestampField,
 } from './schemaFields';
 import { decodeScore, encodeScore } from './scoreCodec';
-
-export interface ImportCount {
-  /** YYYY-MM. */
-  month: string;
-  count: number;
-}
 
 export const prefsRecord = defineRecord('prefs', userPrefsSchema);
 

@@ -2,7 +2,7 @@ import { createTestSession } from '../../../test/support/sessions';
 import { createLessonProgress, recordAttempt, startLesson } from '../course/lessonProgress';
 import type { IdeaWithScore } from '../ideas/types';
 import { DEFAULT_PREFS } from '../prefs/userPrefs';
-import { isNewerSession, mergeIdeas, mergeLessonProgress, mergePrefs } from './mergeRecords';
+import { mergeIdeas, mergeLessonProgress, mergePrefs, shouldRestoreSession } from './mergeRecords';
 
 const EARLIER = new Date('2027-01-01T00:00:00.000Z');
 const LATER = new Date('2027-01-08T00:00:00.000Z');
@@ -25,7 +25,10 @@ test('an idea renamed after the backup is kept', () => {
 
 test('a partial session does not replace its resumed copy', () => {
   expect(
-    isNewerSession(createTestSession({ durationSec: 20 }), createTestSession({ durationSec: 60 })),
+    shouldRestoreSession(
+      createTestSession({ durationSec: 20 }),
+      createTestSession({ durationSec: 60 }),
+    ),
   ).toBe(false);
 });
 

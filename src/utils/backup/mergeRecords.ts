@@ -1,6 +1,5 @@
-import type { PracticeSession } from '../assessment/types';
+import type { SessionSummary } from '../assessment/types';
 import type { LessonProgress } from '../course/types';
-import type { IdeaWithScore } from '../ideas/types';
 import type { Score } from '../music/types';
 import type { UserPrefs } from '../prefs/userPrefs';
 
@@ -9,7 +8,7 @@ export function mergePrefs(local: UserPrefs, restored: UserPrefs): UserPrefs {
   return (local.updatedAt ?? '') > (restored.updatedAt ?? '') ? local : restored;
 }
 
-export function mergeIdeas(local: IdeaWithScore, restored: IdeaWithScore): IdeaWithScore {
+export function mergeIdeas<Idea extends { updatedAt: string }>(local: Idea, restored: Idea): Idea {
   return restored.updatedAt > local.updatedAt ? restored : local;
 }
 
@@ -17,9 +16,15 @@ export function mergeDrills(local: Score, restored: Score): Score {
   return restored.createdAt > local.createdAt ? restored : local;
 }
 
-/** A session changes only by being resumed, so the longer copy is the newer one. */
-export function isNewerSession(restored: PracticeSession, local: PracticeSession | null): boolean {
-  return local === null || restored.durationSec > local.durationSec;
+/**
+ * A session changes only by being resumed, so the longer copy is the newer one. An equal copy is
+ * written again, because iOS can return a value from its memory cache that never reached the disk.
+ */
+export function shouldRestoreSession(
+  restored: SessionSummary,
+  local: SessionSummary | null,
+): boolean {
+  return local === null || restored.durationSec >= local.durationSec;
 }
 
 export function mergeLessonProgress(
@@ -39,7 +44,7 @@ export function mergeLessonProgress(
 
 /** Opening a lesson on a new phone must not undo having completed it on the old one. */
 function mergeLesson(local: LessonProgress, restored: LessonProgress): LessonProgress {
-  const newer = restored.updatedAt > local.updatedAt ? restored : local;
+  const newer = restored.updatedAt >= local.updatedAt ? restored : local;
   const isCompleted = local.status === 'completed' || restored.status === 'completed';
   const scores = [local.bestScore, restored.bestScore].filter((score) => score !== null);
   return {

@@ -9,7 +9,11 @@ let activity;
 function addSessions(...timestamps) {
   for (const startedAt of timestamps) {
     const localDate = formatLocalDate(new Date(startedAt));
-    activity = addSessionToActivity(activity, createTestSession({ startedAt, localDate }));
+    activity = addSessionToActivity(
+      activity,
+      createTestSession({ startedAt, localDate }),
+      new Date(),
+    );
   }
 }
 

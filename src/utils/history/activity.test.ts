@@ -2,10 +2,12 @@ import { createTestSession } from '../../../test/support/sessions';
 import type { PracticeSession } from '../assessment/types';
 import { addSessionToActivity, EMPTY_ACTIVITY } from './activity';
 
+const NOW = new Date('2027-01-09T00:00:00.000Z');
+
 function buildActivity(...sessions: Partial<PracticeSession>[]) {
   return sessions
     .map((overrides) => createTestSession(overrides))
-    .reduce(addSessionToActivity, EMPTY_ACTIVITY);
+    .reduce((activity, session) => addSessionToActivity(activity, session, NOW), EMPTY_ACTIVITY);
 }
 
 test('a missed day starts a new range', () => {
@@ -37,6 +39,15 @@ test('an older session does not replace the last song', () => {
   );
 
   expect(activity.lastSong?.scoreId).toBe('newer');
+});
+
+test('a song played while the clock was ahead does not stay the last song', () => {
+  const activity = buildActivity(
+    { scoreId: 'misdated', startedAt: '2030-01-01T00:00:00.000Z' },
+    { scoreId: 'current' },
+  );
+
+  expect(activity.lastSong?.scoreId).toBe('current');
 });
 
 test('a lower or missing score keeps the best one', () => {

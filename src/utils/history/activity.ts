@@ -1,6 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { SessionSummary } from '../assessment/types';
 import type { DateRange } from '../course/streak';
-import { shiftLocalDate } from '../time/localDate';
 
 export type LastSong = Pick<
   SessionSummary,
@@ -33,27 +34,33 @@ export function compareByStartTime(
  * Idempotent, so that a resumed session can be added again. Add a history oldest first: ranges
  * beyond `MAX_RANGE_COUNT` are dropped, and cannot be joined by a session that arrives later.
  */
-export function addSessionToActivity(activity: Activity, session: SessionSummary): Activity {
+export function addSessionToActivity(
+  activity: Activity,
+  session: SessionSummary,
+  now: Date,
+): Activity {
   const practiceDateRanges = addDate(activity.practiceDateRanges, session.localDate);
   if (session.scoreKind === 'exercise') {
     return { ...activity, practiceDateRanges };
   }
   return {
     practiceDateRanges,
-    lastSong: selectLastSong(activity.lastSong, session),
+    lastSong: selectLastSong(activity.lastSong, session, now),
     bestScores: addBestScore(activity.bestScores, session),
   };
+}
+
+export function mayOmitRanges({ practiceDateRanges }: Activity): boolean {
+  return practiceDateRanges.length >= MAX_RANGE_COUNT;
 }
 
 function addDate(ranges: DateRange[], date: string): DateRange[] {
   if (ranges.some((range) => range.firstDate <= date && date <= range.lastDate)) {
     return ranges;
   }
-  const previousDate = shiftLocalDate(date, -1);
-  const nextDate = shiftLocalDate(date, 1);
   const mergedRange = {
-    firstDate: ranges.find((range) => range.lastDate === previousDate)?.firstDate ?? date,
-    lastDate: ranges.find((range) => range.firstDate === nextDate)?.lastDate ?? date,
+    firstDate: ranges.find((range) => isNextDay(range.lastDate, date))?.firstDate ?? date,
+    lastDate: ranges.find((range) => isNextDay(date, range.firstDate))?.lastDate ?? date,
   };
   return [
     ...ranges.filter((range) => range.lastDate < mergedRange.firstDate),
@@ -62,8 +69,18 @@ function addDate(ranges: DateRange[], date: string): DateRange[] {
   ].slice(-MAX_RANGE_COUNT);
 }
 
-function selectLastSong(lastSong: LastSong | null, session: SessionSummary): LastSong {
-  if (lastSong && lastSong.startedAt > session.startedAt) {
+/** A date without a time parses as UTC, where every day has the same length. */
+function isNextDay(date: string, laterDate: string): boolean {
+  return Date.parse(laterDate) - Date.parse(date) === millisecondsInDay;
+}
+
+/** A song dated after `now` was played while the clock was ahead, so it gives way. */
+function selectLastSong(lastSong: LastSong | null, session: SessionSummary, now: Date): LastSong {
+  if (
+    lastSong &&
+    session.startedAt < lastSong.startedAt &&
+    lastSong.startedAt <= now.toISOString()
+  ) {
     return lastSong;
   }
   const { scoreId, scoreTitle, keySig, startedAt, pitchAccuracy, timingAccuracy } = session;
