@@ -35,9 +35,9 @@ steps:
       focus: 1
   - title: Read and count
     text: >-
-      Music is written on five lines, the staff. D sits on the middle line and A on the top one. A 0
-      means an open string. Each black note is a quarter note, or crotchet, and lasts one beat. The
-      zigzag is a rest, one silent beat. Upright lines group the beats into bars of four.
+      Music is written on five lines, the staff. D sits on the middle line and A on the top one. The
+      0 above means an open string. Each black note is a quarter note, or crotchet, and lasts one
+      beat. The zigzag is a rest, one silent beat. Upright lines group the beats into bars of four.
     teaches: [clef:bass, meter:4/4, beats:1, rest:1]
     example:
       abc: 'D, D, D, z | A, A, A, z |'

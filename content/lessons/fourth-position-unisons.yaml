@@ -43,4 +43,5 @@ exercise:
   score: twin-voices
   text: >-
     Your hand stays at the heel throughout. When an open string is followed by its fingered twin,
-    try to make them sound like one singer changing vowel.
+    try to make them sound like one singer changing vowel. Bars 5, 6 and 7 lie on the A, D and G
+    strings in turn.

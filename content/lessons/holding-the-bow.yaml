@@ -20,8 +20,8 @@ steps:
   - title: Rest it on the string
     text: >-
       Set the hair on the D string near the frog, halfway between the fingerboard and the bridge.
-      Let the string carry the bow. Now draw your hand out to your right and bring it back, keeping
-      the bow parallel to the bridge.
+      Let the string carry the bow. Draw your hand out to your right, a down-bow, and bring it back,
+      an up-bow. Keep the bow parallel to the bridge.
     bow: { string: D, direction: both, section: lowerHalf }
   - title: Your first bowed notes
     text: >-

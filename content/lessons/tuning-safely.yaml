@@ -35,8 +35,9 @@ steps:
         You may be tightening a different string. Turn the peg back and trace the string again.
   - title: Tune all four
     text: >-
-      Tune A, D, G and C, one string at a time with the others silent. Then check A again, because
-      each string pulls a little on the rest. Do this every time you take the cello out.
+      Tune A, D, G and C, one string at a time with the others silent. A pluck starts a little
+      sharp, so let it ring and watch the needle settle. Then check A again, because each string
+      pulls a little on the rest. Do this every time you take the cello out.
     hasTunerLink: true
     selfCheck:
       - Each peg holds when I let go.

@@ -83,23 +83,34 @@ describe('with the metronome', () => {
 });
 
 describe('stopping early', () => {
-  test.each([
+  describe.each([
     ['a pause', () => pressButton('Pause')],
     ['a call', (app) => act(async () => app.audio.interrupt())],
     ['leaving the app', () => appState.setStatus('background')],
     ['closing the screen', () => pressButton('Close')],
     ['a stalled microphone', (app) => Object.assign(app.audio.hardware, { isStalled: true })],
-  ])('%s saves a partial session and releases the microphone', async (_, stop) => {
-    const app = await renderPractice(SHORT_SCORE);
-    await (await startPerformance(app.audio, SHORT_SCORE)).advanceToBeat(3.2);
+  ])('%s', (_, stopRun) => {
+    async function stopAtBeat(beat) {
+      const app = await renderPractice(SHORT_SCORE);
+      await (await startPerformance(app.audio, SHORT_SCORE)).advanceToBeat(beat);
+      await stopRun(app);
+      await advanceTime(600);
+      return app;
+    }
 
-    await stop(app);
-    await advanceTime(600);
+    test('saves a partial session', async () => {
+      const app = await stopAtBeat(3.2);
 
-    expect(await listSessions(app)).toMatchObject([
-      { isPartial: true, noteResults: { length: 3 } },
-    ]);
-    expect(app.audio.getActiveMode()).toBeNull();
+      expect(await listSessions(app)).toMatchObject([
+        { isPartial: true, noteResults: { length: 3 } },
+      ]);
+    });
+
+    test('releases the microphone', async () => {
+      const { audio } = await stopAtBeat(-2);
+
+      expect(audio.getActiveMode()).toBeNull();
+    });
   });
 
   test('a call says what happened', async () => {
@@ -193,15 +204,28 @@ describe('without the microphone', () => {
     expect(screen.queryByText('The microphone is off')).toBeNull();
   });
 
-  test('reading reaches the end with no sound and no session', async () => {
-    const app = await renderWithHardware({ permission: 'denied' });
-    await pressButton('Read silently');
+  describe('reading', () => {
+    async function readToEnd() {
+      const app = await renderWithHardware({ permission: 'denied' });
+      await pressButton('Read silently');
+      await pressButton('Play');
+      await advanceTime(5000);
+      return app;
+    }
 
-    await pressButton('Play');
-    await advanceTime(5000);
+    test('reaches the end', async () => {
+      await readToEnd();
 
-    expect(screen.getByText('You reached the end')).toBeOnTheScreen();
-    expect([app.audio.sounds, await listSessions(app)]).toEqual([[], []]);
+      expect(screen.getByText('You reached the end')).toBeOnTheScreen();
+    });
+
+    test('makes no sound', async () => {
+      expect((await readToEnd()).audio.sounds).toEqual([]);
+    });
+
+    test('saves no session', async () => {
+      expect(await listSessions(await readToEnd())).toEqual([]);
+    });
   });
 
   test('silent reading uses no audio hardware, so it works during a call', async () => {

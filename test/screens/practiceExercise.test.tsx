@@ -74,3 +74,11 @@ test('reading from bar 2 is no read-through', async () => {
 
   expect(await loadProgress(app)).toBeNull();
 });
+
+test('the options repeat the lesson’s instructions', async () => {
+  await renderExercise();
+
+  await pressButton('Practice options');
+
+  expect(screen.getByText(/^You will hear four clicks/)).toBeOnTheScreen();
+});

@@ -5,57 +5,39 @@ import { Bow } from './Bow';
 import { CelloFront } from './CelloFront';
 import { Callout, Canvas, Label, Marker, Mirrored, Shape } from './primitives';
 
+const LEFT_COLUMN = { labelX: 90, lineX: 96, anchor: 'end' } as const;
+const RIGHT_COLUMN = { labelX: 230, lineX: 224, anchor: 'start' } as const;
+const CELLO_PARTS = [
+  { name: 'Scroll', x: 154, y: 23, column: LEFT_COLUMN },
+  { name: 'Pegs', x: 176, y: 47, column: RIGHT_COLUMN },
+  { name: 'Nut', x: 155, y: 61, column: LEFT_COLUMN },
+  { name: 'Neck', x: 153, y: 100, column: LEFT_COLUMN },
+  { name: 'Fingerboard', x: 165, y: 150, column: RIGHT_COLUMN },
+  { name: 'Bridge', x: 150, y: 213, column: LEFT_COLUMN },
+  { name: 'Fine tuners', x: 169, y: 242, column: RIGHT_COLUMN },
+  { name: 'Tailpiece', x: 158, y: 265, column: LEFT_COLUMN },
+  { name: 'Endpin', x: 162, y: 308, column: RIGHT_COLUMN },
+];
+
 export function CelloPartsIllustration(): ReactElement {
   return (
     <Canvas
       height={330}
-      accessibilityLabel="A cello. From the top: scroll, pegs, nut, fingerboard, bridge, fine tuners, tailpiece and endpin."
+      accessibilityLabel="A cello. From the top: scroll, pegs, nut, neck, fingerboard, bridge, fine tuners, tailpiece and endpin."
     >
       <G transform="translate(160 212) scale(2.2)">
         <CelloFront endpinLengthCm={12} />
       </G>
-      <Callout
-        text="Scroll"
-        position={[90, 27]}
-        anchor="end"
-        lineStart={[96, 23]}
-        target={[154, 23]}
-      />
-      <Callout text="Pegs" position={[230, 51]} lineStart={[224, 47]} target={[176, 47]} />
-      <Callout
-        text="Nut"
-        position={[90, 65]}
-        anchor="end"
-        lineStart={[96, 61]}
-        target={[155, 61]}
-      />
-      <Callout
-        text="Fingerboard"
-        position={[230, 104]}
-        lineStart={[224, 100]}
-        target={[165, 100]}
-      />
-      <Callout
-        text="Bridge"
-        position={[90, 217]}
-        anchor="end"
-        lineStart={[96, 213]}
-        target={[150, 213]}
-      />
-      <Callout
-        text="Fine tuners"
-        position={[230, 246]}
-        lineStart={[224, 242]}
-        target={[169, 242]}
-      />
-      <Callout
-        text="Tailpiece"
-        position={[90, 269]}
-        anchor="end"
-        lineStart={[96, 265]}
-        target={[158, 265]}
-      />
-      <Callout text="Endpin" position={[230, 312]} lineStart={[224, 308]} target={[162, 308]} />
+      {CELLO_PARTS.map(({ name, x, y, column }) => (
+        <Callout
+          key={name}
+          text={name}
+          position={[column.labelX, y + 4]}
+          anchor={column.anchor}
+          lineStart={[column.lineX, y]}
+          target={[x, y]}
+        />
+      ))}
     </Canvas>
   );
 }
@@ -89,6 +71,17 @@ export function EndpinIllustration(): ReactElement {
   );
 }
 
+const TOP_ROW = { labelY: 36, lineY: 42 };
+const BOTTOM_ROW = { labelY: 130, lineY: 116 };
+const BOW_PARTS = [
+  { name: 'Screw', labelX: 30, x: 20, y: 66, row: TOP_ROW },
+  { name: 'Stick', labelX: 136, x: 136, y: 72, row: TOP_ROW },
+  { name: 'Tip', labelX: 294, x: 294, y: 72, row: TOP_ROW },
+  { name: 'Frog', labelX: 40, x: 40, y: 90, row: BOTTOM_ROW },
+  { name: 'A pencil’s width', labelX: 182, x: 182, y: 83, row: BOTTOM_ROW },
+  { name: 'Hair', labelX: 268, x: 268, y: 89, row: BOTTOM_ROW },
+];
+
 export function BowPartsIllustration(): ReactElement {
   return (
     <Canvas
@@ -98,43 +91,16 @@ export function BowPartsIllustration(): ReactElement {
       <G transform="translate(68 88) scale(7)">
         <Bow hairLength={31.5} />
       </G>
-      <Callout text="Screw" position={[12, 36]} lineStart={[20, 42]} target={[20, 66]} />
-      <Callout
-        text="Stick"
-        position={[136, 36]}
-        anchor="middle"
-        lineStart={[136, 42]}
-        target={[136, 72]}
-      />
-      <Callout
-        text="Tip"
-        position={[294, 36]}
-        anchor="middle"
-        lineStart={[294, 42]}
-        target={[294, 72]}
-      />
-      <Callout
-        text="Frog"
-        position={[40, 130]}
-        anchor="middle"
-        lineStart={[40, 116]}
-        target={[40, 90]}
-      />
-      <Callout
-        text="A pencil’s width"
-        position={[182, 130]}
-        anchor="middle"
-        color="accent"
-        lineStart={[182, 116]}
-        target={[182, 83]}
-      />
-      <Callout
-        text="Hair"
-        position={[268, 130]}
-        anchor="middle"
-        lineStart={[268, 116]}
-        target={[268, 89]}
-      />
+      {BOW_PARTS.map(({ name, labelX, x, y, row }) => (
+        <Callout
+          key={name}
+          text={name}
+          position={[labelX, row.labelY]}
+          anchor="middle"
+          lineStart={[x, row.lineY]}
+          target={[x, y]}
+        />
+      ))}
     </Canvas>
   );
 }

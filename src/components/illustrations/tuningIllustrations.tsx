@@ -31,9 +31,9 @@ export function PegboxIllustration(): ReactElement {
 
 export function TailpieceIllustration(): ReactElement {
   return (
-    <View style={styles.screenBackground}>
+    <View>
       <DrawingFrame edge="top">
-        <Tailpiece isVisible activeString="A" hint="fineTunerUp" />
+        <Tailpiece isVisible activeString="A" hint="fineTunerUp" fadeColor="surface" />
       </DrawingFrame>
       <Canvas
         height={CANVAS_HEIGHT}
@@ -59,8 +59,6 @@ function DrawingFrame({ edge, children }: DrawingFrameProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   frame: { position: 'absolute', width: '100%', height: '93.5%' },
-  // The tailpiece drawing fades into this colour.
-  screenBackground: { backgroundColor: theme.colors.background },
-}));
+});

@@ -50,6 +50,7 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.spacing.md,
+    paddingVertical: theme.spacing.xs,
   },
   statement: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { memo, type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
@@ -13,7 +13,11 @@ const PULSE_SCALE = 1.18;
 const PULSE_MS = 180;
 
 /** A dot for each beat of the bar, with the current one enlarged and numbered. */
-export function BeatIndicator({ beat }: { beat: MetronomeBeat }): ReactElement {
+export const BeatIndicator = memo(function BeatIndicator({
+  beat,
+}: {
+  beat: MetronomeBeat;
+}): ReactElement {
   const { number, beatsPerBar } = beat;
   const beatNumbers =
     beatsPerBar > MAX_DOTTED_BEATS
@@ -31,7 +35,7 @@ export function BeatIndicator({ beat }: { beat: MetronomeBeat }): ReactElement {
       )}
     </View>
   );
-}
+});
 
 /** Pulses on each beat, which is the only sign of it in a bar that is counted in one. */
 function CurrentBeat({ beat }: { beat: MetronomeBeat }): ReactElement {

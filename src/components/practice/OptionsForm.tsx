@@ -8,6 +8,7 @@ import { OptionCard } from '@/components/ui/OptionCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { PracticeControls } from '@/hooks/usePracticeSession';
 import { usePrefs } from '@/hooks/usePrefs';
+import { findLessonByScoreId } from '@/services/catalog/lessonCatalog';
 import { formatKeyName } from '@/utils/music/keys';
 import type { Score } from '@/utils/music/types';
 import { getActiveRange } from '@/utils/practice/barRange';
@@ -59,9 +60,13 @@ export function OptionsForm({ state, dispatch }: PracticeControls): ReactElement
   );
 }
 
+/** An exercise names no key, because its key signature need not match its tonic. */
 function ScoreDetails({ score }: { score: Score }): ReactElement {
-  const facts = [score.composer, score.compositionDate, formatKeyName(score.keySig)];
-  const paragraphs = [score.description, score.editionNote].filter(Boolean);
+  const lesson = findLessonByScoreId(score.id);
+  const facts = lesson
+    ? ['Exercise', lesson.title]
+    : [score.composer, score.compositionDate, formatKeyName(score.keySig)];
+  const paragraphs = [lesson?.exerciseText, score.description, score.editionNote].filter(Boolean);
   return (
     <View style={styles.group}>
       <View>

@@ -2,6 +2,7 @@ import { type ReactElement, useId } from 'react';
 import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
+import type { ColorName } from '@/components/ui/theme';
 import { STRING_NAMES } from '@/utils/music/tuning';
 import type { StringName } from '@/utils/music/types';
 
@@ -19,8 +20,18 @@ const LOWER_BOUT_PATH =
 const TAILPIECE_PATH =
   'M-46 92 Q0 76 46 92 C52 124 20 150 11 200 Q0 209 -11 200 C-20 150 -52 124 -46 92 Z';
 
+interface TailpieceProps extends DrawingProps {
+  /** The colour behind the drawing. */
+  fadeColor?: ColorName;
+}
+
 /** The bridge and tailpiece from the front, with the fine tuner of `activeString` marked. */
-export function Tailpiece({ isVisible, activeString, hint }: DrawingProps): ReactElement {
+export function Tailpiece({
+  isVisible,
+  activeString,
+  hint,
+  fadeColor = 'background',
+}: TailpieceProps): ReactElement {
   const { colors } = useUnistyles().theme;
   const activeColor = colors[HINT_STYLES[hint].colorOnEbony];
 
@@ -52,7 +63,7 @@ export function Tailpiece({ isVisible, activeString, hint }: DrawingProps): Reac
           {activeString && (hint === 'fineTunerUp' || hint === 'fineTunerDown') && (
             <TurnArrow x={SCREW_X[activeString]} isClockwise={hint === 'fineTunerUp'} />
           )}
-          <TopFade />
+          <TopFade color={colors[fadeColor]} />
         </G>
       )}
     </DrawingLayer>
@@ -144,15 +155,14 @@ function TurnArrow({ x, isClockwise }: { x: number; isClockwise: boolean }): Rea
 }
 
 /** Fades the cut edge of the body into the screen. */
-function TopFade(): ReactElement {
-  const { colors } = useUnistyles().theme;
+function TopFade({ color }: { color: string }): ReactElement {
   const gradientId = useId();
   return (
     <>
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0.1" stopColor={colors.background} />
-          <Stop offset="1" stopColor={colors.background} stopOpacity={0} />
+          <Stop offset="0.1" stopColor={color} />
+          <Stop offset="1" stopColor={color} stopOpacity={0} />
         </LinearGradient>
       </Defs>
       <Rect x={-100} y={-2} width={200} height={30} fill={`url(#${gradientId})`} />

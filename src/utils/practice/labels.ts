@@ -1,6 +1,7 @@
 import { computeAccuracy } from '../assessment/accuracy';
 import { SAME_NOTE_CENTS } from '../assessment/targetPitch';
 import { PITCH_TOLERANCE_CENTS } from '../assessment/verdict';
+import { formatSignedInteger } from '../text/formatSignedInteger';
 import { getActiveRange, getFullRange } from './barRange';
 import type { PracticeAttempt } from './practiceAttempt';
 import type { PracticeState } from './practiceState';
@@ -87,10 +88,9 @@ export function describeReading(centsOff: number | null): StatusText {
   if (Math.abs(centsOff) >= SAME_NOTE_CENTS) {
     return centsOff > 0 ? { title: '↓', detail: 'Go lower' } : { title: '↑', detail: 'Go higher' };
   }
-  const sign = centsOff < 0 ? '−' : '+';
   const direction = centsOff < 0 ? 'Flat' : 'Sharp';
   return {
-    title: centsOff === 0 ? '0 ¢' : `${sign}${Math.abs(centsOff)} ¢`,
+    title: `${formatSignedInteger(centsOff)} ¢`,
     detail: Math.abs(centsOff) <= PITCH_TOLERANCE_CENTS ? 'In tune' : direction,
   };
 }
