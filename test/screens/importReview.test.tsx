@@ -9,7 +9,7 @@ import {
   formatScoreXml,
 } from '../support/musicXmlFiles';
 import { layOutNotation } from '../support/notation';
-import { pressButton, renderApp } from '../support/renderApp';
+import { advanceTime, pressButton, renderApp } from '../support/renderApp';
 import { listSavedScores, pressSave } from '../support/savedIdeas';
 
 const TUNE = createMusicXmlFile('C3 D3 E3 F3');
