@@ -38,11 +38,11 @@ function createTone(midi: number, durationSec: number): PerformedTone {
   return { hz: convertMidiToHz(midi, DEFAULT_TUNING.a4Hz), durationSec };
 }
 
-/** Places `tones` end to end and shortens each by `gapSec`. */
+/** Places `tones` end to end and silences the first `gapSec` of each, so a loop has that gap too. */
 function sequenceTones(tones: PerformedTone[], gapSec: number): PerformedNote[] {
   let endTimeSec = 0;
   return tones.map((tone) => {
-    const startTimeSec = endTimeSec;
+    const startTimeSec = endTimeSec + gapSec;
     endTimeSec += tone.durationSec;
     return { ...tone, startTimeSec, durationSec: tone.durationSec - gapSec };
   });

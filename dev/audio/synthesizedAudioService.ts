@@ -30,8 +30,10 @@ export function createSynthesizedAudioService(
     },
   });
 
-  function playNote(note: PerformedNote, delaySec: number): void {
-    driver.playInput(synthesizeTone(note, driver.hardware.sampleRateHz), delaySec);
+  function playNote(note: PerformedNote, outputTimeSec: number): void {
+    const samples = synthesizeTone(note, driver.hardware.sampleRateHz);
+    const delaySec = outputTimeSec - driver.getOutputTimeSec();
+    driver.playInput(samples, delaySec);
     speaker.playSound({ ...note, kind: 'tone', timbre: 'cello' }, delaySec);
   }
 
@@ -43,7 +45,8 @@ export function createSynthesizedAudioService(
         ...options,
         onTick(timeSec) {
           if (options.mode !== 'playback') {
-            takeDueNotes(timeSec).forEach((note) => playNote(note, note.startTimeSec - timeSec));
+            const originSec = driver.getOutputTimeSec() - timeSec;
+            takeDueNotes(timeSec).forEach((note) => playNote(note, originSec + note.startTimeSec));
           }
           options.onTick?.(timeSec);
           if (timeSec >= interruptionTimeSec) {
