@@ -46,7 +46,8 @@ function computeBarringCost(
     }
     return beatInBar + durationBeats > beatsPerBar + BEAT_EPSILON ? BARLINE_TIE_COST : 0;
   });
-  const barCount = Math.max(1, getEndBeat(notes[notes.length - 1]) / beatsPerBar);
+  const endBeat = getEndBeat(notes[notes.length - 1]);
+  const barCount = Math.max(1, Math.ceil((endBeat - firstDownbeat - BEAT_EPSILON) / beatsPerBar));
   const priorCost =
     (firstDownbeat > 0 ? PICKUP_COST : 0) + (beatsPerBar === 3 ? TRIPLE_METER_COST : 0);
   return computeSum(noteCosts) / barCount + priorCost;

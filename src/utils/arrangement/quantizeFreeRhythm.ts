@@ -15,6 +15,7 @@ export interface PerformedNote {
 /**
  * Finds a tempo, a meter and readable note values for a line played without a metronome. It keeps
  * every note. `performedNotes` must be sorted by onset and not empty. The key is left at C major.
+ * `baseDeviationSec` is the expected timing error of a short interval; the default suits a keyboard.
  */
 export function quantizeFreeRhythm(
   performedNotes: readonly PerformedNote[],
