@@ -15,6 +15,8 @@ interface MeterRowProps {
   onChange: (melody: Melody) => void;
 }
 
+const BEAT_COUNTS = [...BEATS_PER_BAR_CHOICES].sort((left, right) => left - right);
+
 export function MeterRow({ melody, onChange }: MeterRowProps): ReactElement {
   const selectedCount = getBarDurationBeats(melody.timeSig);
 
@@ -24,7 +26,7 @@ export function MeterRow({ melody, onChange }: MeterRowProps): ReactElement {
     }
   }
 
-  const chips = BEATS_PER_BAR_CHOICES.map((beatCount) => (
+  const chips = BEAT_COUNTS.map((beatCount) => (
     <Chip
       key={beatCount}
       label={String(beatCount)}

@@ -54,7 +54,11 @@ function PianoRollContent({ width, height }: Size): ReactElement {
   // Distance of time 0 from the left edge of a viewport that ends at the playhead.
   const targetOriginX = viewportWidth - elapsedSec * pointsPerSec;
   const originX = useSharedValue(targetOriginX);
-  useEffect(() => originX.set(withTiming(targetOriginX, SCROLL_TIMING)), [originX, targetOriginX]);
+  useEffect(() => {
+    // Starting one update behind the target stops dropped frames from adding up to a delay.
+    originX.set(targetOriginX + HUM_UPDATE_INTERVAL_SEC * pointsPerSec);
+    originX.set(withTiming(targetOriginX, SCROLL_TIMING));
+  }, [originX, targetOriginX, pointsPerSec]);
   const viewportStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: -Math.max(0, originX.get()) }],
   }));

@@ -1,5 +1,5 @@
-import { convertHzToMidi } from '../music/tuning';
 import { groupAdjacent } from '../math/groupAdjacent';
+import { convertHzToMidi } from '../music/tuning';
 import { FRAME_HOP_SEC } from '../pitch/createPitchTracker';
 import type { PitchFrame } from '../pitch/types';
 import { removeOctaveErrors } from './removeOctaveErrors';
