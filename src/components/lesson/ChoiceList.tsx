@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type DimensionValue, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
@@ -16,14 +16,12 @@ interface ChoiceListProps {
   onSelect: (choice: string) => void;
 }
 
-/** Choices of up to this many characters, such as note names, sit side by side. */
-const MAX_INLINE_CHOICE_LENGTH = 9;
+/** Choices of up to this many characters, such as "F sharp", fit two to a row. */
+const MAX_PAIRED_CHOICE_LENGTH = 9;
 
 export function ChoiceList({ question, selectedChoice, onSelect }: ChoiceListProps): ReactElement {
   const { choices, answer } = question;
-  const isInline =
-    choices.length % 2 === 0 &&
-    choices.every((choice) => choice.length <= MAX_INLINE_CHOICE_LENGTH);
+  const choiceWidth = getMinChoiceWidth(choices);
 
   return (
     <View role="radiogroup" style={styles.list}>
@@ -37,7 +35,7 @@ export function ChoiceList({ question, selectedChoice, onSelect }: ChoiceListPro
             accessibilityLabel={choice}
             aria-checked={isSelected}
             onPress={() => onSelect(choice)}
-            style={styles.choice(isSelected ? verdictColor : 'border', isInline)}
+            style={styles.choice(isSelected ? verdictColor : 'border', choiceWidth)}
           >
             {isSelected && (
               <Icon icon={choice === answer ? Check : X} size={18} color={verdictColor} />
@@ -57,11 +55,20 @@ export function ChoiceList({ question, selectedChoice, onSelect }: ChoiceListPro
   );
 }
 
+/** Single letters share one row, which keeps them clear of the feedback on a small phone. */
+function getMinChoiceWidth(choices: readonly string[]): DimensionValue {
+  const maxLength = Math.max(...choices.map((choice) => choice.length));
+  if (maxLength === 1) {
+    return '20%';
+  }
+  return choices.length % 2 === 0 && maxLength <= MAX_PAIRED_CHOICE_LENGTH ? '40%' : '100%';
+}
+
 const styles = StyleSheet.create((theme) => ({
   list: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },
-  choice: (borderColor: ColorName, isInline: boolean) => ({
+  choice: (borderColor: ColorName, flexBasis: DimensionValue) => ({
     flexGrow: 1,
-    flexBasis: isInline ? '40%' : '100%',
+    flexBasis,
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
