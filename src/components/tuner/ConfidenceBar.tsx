@@ -7,9 +7,12 @@ import { useStore } from 'zustand';
 import type { TunerStore } from '@/context/tunerStore';
 
 import { AppText } from '../ui/AppText';
+import { scaleWithText } from '../ui/theme/typography';
 
 /** Critically damped, and slow enough to average the confidence of a noisy room. */
 const FILL_SPRING = { mass: 1, stiffness: 100, damping: 20 };
+/** Of the label and the shortest track, at the default text size. */
+const MIN_WIDTH = 130;
 
 export function ConfidenceBar({ store }: { store: TunerStore }): ReactElement {
   const isLow = useStore(store, (state) => state.tuner.reading.hint === 'lowConfidence');
@@ -42,8 +45,15 @@ export function ConfidenceBar({ store }: { store: TunerStore }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
+const styles = StyleSheet.create((theme, runtime) => ({
+  row: {
+    flexGrow: 1,
+    // Without a basis, Yoga measures a row with a growing child as wide as its whole line.
+    flexBasis: scaleWithText(MIN_WIDTH, runtime.fontScale),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+  },
   track: {
     flexGrow: 1,
     minWidth: 48,

@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ColorName, TextVariant } from './theme';
+import { MAX_FONT_SCALE } from './theme/typography';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -11,8 +12,6 @@ export interface AppTextProps extends TextProps {
   /** Gives digits equal widths, for numbers that change. */
   isTabular?: boolean;
 }
-
-export const MAX_FONT_SCALE = 2;
 
 /** Large variants scale less, so that a single word still fits a 320-point screen. */
 const VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {

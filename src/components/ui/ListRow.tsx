@@ -3,8 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText, MAX_FONT_SCALE } from './AppText';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { scaleWithText } from './theme/typography';
 import { Touchable } from './Touchable';
 
 interface RowContentProps {
@@ -73,5 +74,5 @@ const styles = StyleSheet.create((theme, runtime) => ({
     gap: theme.spacing.md,
     paddingVertical: theme.spacing.md,
   },
-  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH * Math.min(runtime.fontScale, MAX_FONT_SCALE) },
+  text: { flexGrow: 1, flexBasis: scaleWithText(MIN_TEXT_WIDTH, runtime.fontScale) },
 }));

@@ -7,9 +7,10 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { AppText, MAX_FONT_SCALE } from './AppText';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextLink } from './TextLink';
+import { scaleWithText } from './theme/typography';
 
 export interface NoticeProps {
   message: string;
@@ -59,7 +60,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
   }),
   message: {
     flexGrow: 1,
-    flexBasis: MIN_MESSAGE_WIDTH * Math.min(runtime.fontScale, MAX_FONT_SCALE),
+    flexBasis: scaleWithText(MIN_MESSAGE_WIDTH, runtime.fontScale),
     paddingVertical: theme.spacing.md,
   },
 }));

@@ -4,7 +4,8 @@ import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { AppText, MAX_FONT_SCALE } from './AppText';
+import { AppText } from './AppText';
+import { MAX_FONT_SCALE } from './theme/typography';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;

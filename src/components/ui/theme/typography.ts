@@ -37,3 +37,10 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const MAX_FONT_SCALE = 2;
+
+/** Enlarges a length given at the default text size by as much as body text is enlarged. */
+export function scaleWithText(length: number, fontScale: number): number {
+  return length * Math.min(fontScale, MAX_FONT_SCALE);
+}
