@@ -58,6 +58,10 @@ export const SCENARIOS = {
     getFingerCents: (note) => (note.midi === target.midi ? sign * BIAS_CENTS : 0),
     getOtherCents: (note) => (note.string === target.string ? -sign * MISTUNING_CENTS : 0),
   }),
+  'one location biased along with its mistuned string': (target, sign) => ({
+    getFingerCents: (note) => (note.midi === target.midi ? sign * BIAS_CENTS : 0),
+    getOtherCents: (note) => (note.string === target.string ? sign * MISTUNING_CENTS : 0),
+  }),
   'one bad practice session': (_target, sign) => ({
     getOtherCents: (note, index) => (index === 0 && note.finger !== 0 ? sign * 30 : 0),
   }),

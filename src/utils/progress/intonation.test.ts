@@ -96,6 +96,13 @@ test('a flat note is found beside the only other note of its string', () => {
   expect(listBiasedMidis(sessions)).toEqual([54]);
 });
 
+test('a flat finger on a flat string is not taken for a wrong note', () => {
+  const tunedNotes = [OPEN_D, E, G].map((note) => ({ ...note, centsOff: -35 }));
+  const sessions = createSessions(5, [...tunedNotes, { ...F_SHARP, centsOff: -55 }]);
+
+  expect(listBiasedMidis(sessions)).toEqual([54]);
+});
+
 describe('200 simulated players with 12 cents of scatter and ten practice sessions', () => {
   const score = createFirstPositionScore(2);
 

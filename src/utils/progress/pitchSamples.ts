@@ -1,5 +1,6 @@
 import { SAME_NOTE_CENTS } from '../assessment/targetPitch';
 import type { SessionNoteResult } from '../assessment/types';
+import { computeMedian } from '../math/statistics';
 import { OPEN_STRING_MIDI } from '../music/tuning';
 import type { StringName } from '../music/types';
 
@@ -32,22 +33,35 @@ export function isSameLocation(left: Location, right: Location): boolean {
   return left.string === right.string && left.midi === right.midi;
 }
 
-/** Excludes unsure, missed and wrong notes, and harmonics, which hide a misplaced finger. */
-function isClearResult(result: LocatedResult): result is ClearResult {
+/** Excludes unsure and missed notes, and harmonics, which hide a misplaced finger. */
+function isClearResult(result: LocatedResult, string: StringName): result is ClearResult {
   return (
+    result.string === string &&
     result.verdict !== 'unsure' &&
     result.verdict !== 'missed' &&
     result.centsOff !== null &&
-    Math.abs(result.centsOff) <= SAME_NOTE_CENTS &&
-    result.string !== null &&
     !result.isHarmonic
   );
 }
 
+function isSameNote(result: ClearResult, referenceCents = 0): boolean {
+  return Math.abs(result.centsOff - referenceCents) <= SAME_NOTE_CENTS;
+}
+
+function measureOpenCents(results: readonly ClearResult[]): number {
+  const errors = results
+    .filter((result) => getLocationOffset(result) === 0 && isSameNote(result))
+    .map((result) => result.centsOff);
+  return errors.length > 0 ? computeMedian(errors) : 0;
+}
+
+/** Leaves out wrong notes: those that are far off even after allowing for the string's tuning. */
 export function collectStringSamples(session: SessionResults, string: StringName): StringSamples {
+  const clearResults = session.noteResults.filter((result) => isClearResult(result, string));
+  const openCents = measureOpenCents(clearResults);
   const samples: StringSamples = new Map();
-  for (const result of session.noteResults) {
-    if (result.string === string && isClearResult(result)) {
+  for (const result of clearResults) {
+    if (isSameNote(result) || isSameNote(result, openCents)) {
       const offset = getLocationOffset(result);
       const results = samples.get(offset) ?? [];
       results.push(result);

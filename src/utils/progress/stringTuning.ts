@@ -1,4 +1,4 @@
-import { clampValue, computeMean, computeMedian } from '../math/statistics';
+import { clampValue, computeMean } from '../math/statistics';
 import type { StringSamples } from './pitchSamples';
 
 interface OpenStringError {
@@ -44,7 +44,7 @@ function estimateTuningError(sessionSamples: readonly StringSamples[]): number {
   const openCents = openError.meanCents;
   const typicalError = computeNearestMedian(stoppedErrors, openCents);
   if (isSharedError(stoppedErrors) && !differsFrom(openError, typicalError)) {
-    return computeNearestMedian([...stoppedErrors, openCents], openCents);
+    return typicalError;
   }
   if (!differsFrom(openError, 0)) {
     return 0;
@@ -90,11 +90,11 @@ function isSharedError(stoppedErrors: readonly number[]): boolean {
   );
 }
 
-/** Returns the median error of each stopped location, so that no location outweighs another. */
+/** Returns the mean error of each stopped location, so that no location outweighs another. */
 function listStoppedErrors(sessionSamples: readonly StringSamples[]): number[] {
   const offsets = new Set(sessionSamples.flatMap((samples) => [...samples.keys()]));
   offsets.delete(0);
-  return [...offsets].map((offset) => computeMedian(listErrors(sessionSamples, offset)));
+  return [...offsets].map((offset) => computeMean(listErrors(sessionSamples, offset)));
 }
 
 function listErrors(sessionSamples: readonly StringSamples[], offset: number): number[] {
