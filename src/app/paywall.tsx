@@ -14,11 +14,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { TextLink } from '@/components/ui/TextLink';
 import { useIsPro } from '@/hooks/useAccess';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useStoreActions } from '@/hooks/useStoreActions';
 
 /** `next` can come from a deep link, so it must not be able to name an external URL. */
 const APP_PATH_PATTERN = /^\/\w/;
+
+const PRO_TITLE = 'You have Endpin Pro';
 
 export default function PaywallScreen(): ReactElement {
   const { next } = useLocalSearchParams();
@@ -27,6 +30,7 @@ export default function PaywallScreen(): ReactElement {
   const isPro = useIsPro();
   const actions = useStoreActions();
   const isBusy = actions.runningAction !== null;
+  useAnnouncement(isPro ? PRO_TITLE : null);
 
   if (isPro && typeof next === 'string' && APP_PATH_PATTERN.test(next)) {
     return <Redirect href={next} />;
@@ -43,12 +47,10 @@ export default function PaywallScreen(): ReactElement {
         {isPro ? (
           <StateMessage
             icon={BadgeCheck}
-            title="You have Endpin Pro"
-            message="Everything is unlocked on this phone."
+            title={PRO_TITLE}
+            message="Thank you. Everything is unlocked."
           >
-            <StoreOutcomeNotice
-              outcome={actions.outcome === 'pending' ? 'purchased' : actions.outcome}
-            />
+            <StoreOutcomeNotice outcome={actions.outcome} />
             <Button label="Done" onPress={goBack} />
           </StateMessage>
         ) : (
@@ -70,7 +72,7 @@ export default function PaywallScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  offer: { gap: theme.spacing.md },
+  offer: { flexGrow: 2, justifyContent: 'flex-end', gap: theme.spacing.md },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

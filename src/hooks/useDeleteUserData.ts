@@ -11,7 +11,7 @@ interface DeleteUserData {
 }
 
 export function useDeleteUserData(): DeleteUserData {
-  const { repositories, stores } = useServices();
+  const { files, repositories, stores } = useServices();
   const { runningAction, outcome, runAction } = useExclusiveAction<
     'delete',
     'deleted' | 'failed'
@@ -19,6 +19,7 @@ export function useDeleteUserData(): DeleteUserData {
 
   async function deleteAndReload(): Promise<'deleted'> {
     await stores.failedSaves.getState().discardFailedSaves();
+    await files.deleteSharedFiles();
     await repositories.deleteUserData();
     await loadUserData(stores);
     return 'deleted';

@@ -6,7 +6,6 @@ import { useExclusiveAction } from './useExclusiveAction';
 type StoreActionName = 'purchase' | 'restore' | 'manage';
 
 export type StoreOutcome =
-  | 'purchased'
   | 'pending'
   | 'cancelled'
   | 'purchaseFailed'
@@ -23,16 +22,29 @@ export interface StoreActions {
   openManage(): void;
 }
 
+/** These no longer hold once Pro is active, as after the approval of a pending purchase. */
+const FREE_TIER_OUTCOMES: readonly (StoreOutcome | null)[] = [
+  'pending',
+  'cancelled',
+  'purchaseFailed',
+  'nothingToRestore',
+];
+
 export function useStoreActions(): StoreActions {
   const { entitlement } = useServices();
-  const { purchasePlan, restorePurchases } = useAppStore('entitlement', (state) => state);
+  const { isPro, purchasePlan, restorePurchases } = useAppStore('entitlement', (state) => state);
   const { runningAction, outcome, runAction } = useExclusiveAction<StoreActionName, StoreOutcome>();
 
   return {
     runningAction,
-    outcome,
+    outcome: isPro && FREE_TIER_OUTCOMES.includes(outcome) ? null : outcome,
     purchasePlan: (planId) =>
-      runAction('purchase', () => purchasePlan(planId).catch(() => 'purchaseFailed')),
+      runAction('purchase', () =>
+        purchasePlan(planId).then(
+          (status) => (status === 'purchased' ? null : status),
+          () => 'purchaseFailed',
+        ),
+      ),
     restorePurchases: () =>
       runAction('restore', () =>
         restorePurchases().then(

@@ -94,6 +94,16 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('the pending notice goes when the purchase is approved', async () => {
+  const app = await renderWithStore({ purchase: 'pending' });
+  await pressButton(/^Subscribe/);
+
+  app.entitlement.configure({ subscription: 'pro' });
+  await advanceTime(0);
+
+  expect(screen.queryByText(/waiting for approval/)).toBeNull();
+});
+
 test('a slow store shows the loading state', async () => {
   await renderWithStore({ store: 'slow' });
 

@@ -73,6 +73,14 @@ test('deleting all data returns to Onboarding', async () => {
   expect(app.getPathname()).toBe('/onboarding');
 });
 
+test('deleting all data deletes the cached copy of an exported backup', async () => {
+  const app = await renderSettings();
+
+  await deleteAllData();
+
+  expect(app.files.deleteSharedFiles).toHaveBeenCalled();
+});
+
 test('cancelling the confirmation deletes nothing', async () => {
   const app = await renderSettings();
 

@@ -3,9 +3,10 @@ import Ear from 'lucide-react-native/icons/ear';
 import Gauge from 'lucide-react-native/icons/gauge';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement } from 'react';
-import { Image, View } from 'react-native';
+import { Image } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { ArtworkFrame } from '@/components/onboarding/ArtworkFrame';
 import { FeatureList } from '@/components/onboarding/FeatureList';
 import { BackupOutcomeNotice } from '@/components/settings/BackupOutcomeNotice';
 import { Button } from '@/components/ui/Button';
@@ -18,50 +19,55 @@ const FEATURES = [
   {
     icon: Gauge,
     title: 'A tuner made for the cello',
-    subtitle: 'It hears your low C, and tells you whether to use the peg or the fine tuner.',
+    subtitle: 'It hears your low C, and says when to use the peg or the fine tuner.',
   },
   {
     icon: GraduationCap,
     title: 'Lessons in your clef',
-    subtitle: 'From open strings and bow hold to shifts and tenor clef, one step at a time.',
+    subtitle: 'From open strings and bow hold to shifts and tenor clef.',
   },
   {
     icon: Ear,
     title: 'Honest feedback',
-    subtitle: 'When it isn’t sure what it heard, it says so and never marks the note wrong.',
+    subtitle: 'When it isn’t sure of a note, it says so and never marks it wrong.',
   },
 ];
 
 export default function WelcomeScreen(): ReactElement {
   const router = useRouter();
   const { runningAction, outcome, restoreBackup } = useBackup();
+  const isRestoring = runningAction !== null;
   return (
     <HeroScreen
       overline="Welcome to Endpin"
       title={'Tune, learn and\npractise the cello'}
       artwork={
-        <View aria-hidden style={styles.artwork}>
+        <ArtworkFrame>
           <Image source={CELLO_IMAGE} resizeMode="contain" style={styles.image} />
-        </View>
+        </ArtworkFrame>
+      }
+      footer={
+        <>
+          <BackupOutcomeNotice outcome={outcome} />
+          <Button
+            label="Get started"
+            isDisabled={isRestoring}
+            onPress={() => router.navigate('/onboarding/pitch')}
+          />
+          <Button
+            label="Restore from backup"
+            variant="text"
+            isLoading={isRestoring}
+            onPress={restoreBackup}
+          />
+        </>
       }
     >
       <FeatureList features={FEATURES} />
-      <View style={styles.actions}>
-        <BackupOutcomeNotice outcome={outcome} />
-        <Button label="Get started" onPress={() => router.navigate('/onboarding/pitch')} />
-        <Button
-          label="Restore from backup"
-          variant="text"
-          isLoading={runningAction !== null}
-          onPress={restoreBackup}
-        />
-      </View>
     </HeroScreen>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  artwork: { flexGrow: 1, minHeight: 96, marginTop: theme.spacing.md },
-  image: { position: 'absolute', width: '100%', height: '100%' },
-  actions: { gap: theme.spacing.sm },
-}));
+const styles = StyleSheet.create({
+  image: { width: '100%', height: '100%' },
+});

@@ -4,6 +4,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, useState } from 'react';
 
 import { FeatureList } from '@/components/onboarding/FeatureList';
+import { ListeningIllustration } from '@/components/onboarding/setupIllustrations';
 import { SetupStep } from '@/components/onboarding/SetupStep';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/context/ServicesProvider';
@@ -45,8 +46,9 @@ export default function MicrophoneScreen(): ReactElement {
   return (
     <SetupStep
       stepNumber={3}
+      illustration={<ListeningIllustration />}
       title="Let Endpin hear your cello"
-      description="It needs the microphone to tune your strings and follow your playing. Your phone will ask next."
+      description="It needs the microphone to tune and to follow you. Your phone will ask next."
       footer={<Button label="Continue" isLoading={isRequesting} onPress={requestPermission} />}
     >
       <FeatureList features={PRIVACY_FEATURES} />

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { TuningForkIllustration } from '@/components/onboarding/setupIllustrations';
 import { SetupStep } from '@/components/onboarding/SetupStep';
 import { ReferencePitchField } from '@/components/settings/ReferencePitchField';
 import { Button } from '@/components/ui/Button';
@@ -20,6 +21,7 @@ export default function ReferencePitchScreen(): ReactElement {
   return (
     <SetupStep
       stepNumber={1}
+      illustration={<TuningForkIllustration />}
       title="Choose your A"
       description="Every note is tuned from this reference pitch. If you aren’t sure, keep 440."
       footer={<Button label="Continue" onPress={savePitch} />}

@@ -25,7 +25,7 @@ export function PostureIllustration(): ReactElement {
 }
 
 /** In centimetres, with the origin on the floor below the player. */
-function PlayerFront(): ReactElement {
+export function PlayerFront(): ReactElement {
   return (
     <G>
       {/* Chair. */}

@@ -6,9 +6,11 @@ import { AppText } from '../ui/AppText';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { StepIndicator } from '../ui/StepIndicator';
+import { ArtworkFrame } from './ArtworkFrame';
 
 interface SetupStepProps {
   stepNumber: number;
+  illustration: ReactNode;
   title: string;
   description: string;
   footer: ReactNode;
@@ -19,6 +21,7 @@ const STEP_COUNT = 3;
 
 export function SetupStep({
   stepNumber,
+  illustration,
   title,
   description,
   footer,
@@ -30,16 +33,19 @@ export function SetupStep({
     </ScreenHeader>
   );
   return (
-    <Screen header={header} footer={footer}>
-      <AppText variant="title" role="heading">
-        {title}
-      </AppText>
-      <AppText color="textSecondary">{description}</AppText>
-      <View style={styles.content}>{children}</View>
+    <Screen header={header} footer={footer} contentStyle={{ gap: 0 }}>
+      <ArtworkFrame>{illustration}</ArtworkFrame>
+      <View style={styles.introduction}>
+        <AppText variant="title" role="heading">
+          {title}
+        </AppText>
+        <AppText color="textSecondary">{description}</AppText>
+      </View>
+      {children}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  content: { paddingTop: theme.spacing.md },
+  introduction: { gap: theme.spacing.sm, paddingBottom: theme.spacing.lg },
 }));

@@ -10,10 +10,10 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
 const BENEFITS = [
-  { icon: GraduationCap, label: 'All 8 units, through shifts and tenor clef' },
+  { icon: GraduationCap, label: 'All 8 units, up to tenor clef' },
   { icon: Library, label: 'The complete songbook' },
   { icon: InfinityIcon, label: 'Unlimited imports and hums' },
-  { icon: Sparkles, label: 'A daily drill built from your playing' },
+  { icon: Sparkles, label: 'A daily drill for your fingers' },
 ];
 
 export function BenefitList(): ReactElement {
@@ -30,7 +30,12 @@ export function BenefitList(): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  list: { gap: theme.spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
+  list: { flexGrow: 1, justifyContent: 'space-evenly' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    paddingVertical: theme.spacing.xs,
+  },
   label: { flex: 1 },
 }));

@@ -26,8 +26,8 @@ export function PurchaseSection({ actions }: { actions: StoreActions }): ReactEl
           title="Store unavailable"
           message={
             plans.error instanceof TimeoutError
-              ? 'The store took too long to answer. Your free lessons and pieces still work.'
-              : 'Check your connection. Your free lessons and pieces still work offline.'
+              ? 'The store took too long to answer. Everything free still works.'
+              : 'Check your connection. Everything free still works offline.'
           }
         >
           <Button label="Try again" onPress={plans.retry} />

@@ -7,7 +7,6 @@ import type { StoreOutcome } from '@/hooks/useStoreActions';
 import { Notice, type NoticeProps } from '../ui/Notice';
 
 const NOTICES: Record<StoreOutcome, NoticeProps> = {
-  purchased: { tone: 'status', icon: CircleCheck, message: 'Thank you for subscribing.' },
   pending: {
     tone: 'status',
     icon: Hourglass,

@@ -21,9 +21,10 @@ export function DataSection(): ReactElement {
     <SettingsSection title="Your data" notice={<BackupOutcomeNotice outcome={outcome} />}>
       <ActionRow
         title="Export backup"
-        subtitle="Save your progress, history and ideas as one file."
+        subtitle="Your progress and ideas in one file."
         icon={Share}
         isRunning={runningAction === 'export'}
+        isDisabled={runningAction === 'restore'}
         onPress={exportBackup}
       />
       <Divider />
@@ -32,6 +33,7 @@ export function DataSection(): ReactElement {
         subtitle="Adds to what is on this phone."
         icon={ArchiveRestore}
         isRunning={runningAction === 'restore'}
+        isDisabled={runningAction === 'export'}
         onPress={restoreBackup}
       />
       <Divider />

@@ -30,7 +30,7 @@ export function SubscriptionSection(): ReactElement {
       ) : (
         <ListRow
           title="Get Endpin Pro"
-          subtitle="The full course, songbook and unlimited imports."
+          subtitle="Every lesson and piece, and more."
           onPress={() => router.navigate('/paywall')}
         />
       )}

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -13,10 +13,14 @@ interface HeroScreenProps {
   title: string;
   /** A button in the top corner. */
   leading?: ReactNode;
-  /** Takes the place of `leading`, and makes the header fill the spare height. */
+  /** Makes the header fill the spare height. */
   artwork?: ReactNode;
+  /** Stays below the content: the primary action. */
+  footer?: ReactNode;
   children: ReactNode;
 }
+
+const COMPACT_WINDOW_HEIGHT = 660;
 
 /** A scrolling screen whose branded header extends behind the status bar. */
 export function HeroScreen({
@@ -24,12 +28,15 @@ export function HeroScreen({
   title,
   leading,
   artwork,
+  footer,
   children,
 }: HeroScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [isScrolled, setIsScrolled] = useState(false);
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const hasArtwork = artwork !== undefined;
+  const sideInset = Math.max(insets.left, insets.right);
 
   return (
     <View style={styles.screen}>
@@ -42,18 +49,34 @@ export function HeroScreen({
       >
         <View style={styles.hero(insets.top, hasArtwork)}>
           <HeroBackground />
-          <View style={[styles.column, styles.heroContent]}>
-            {artwork ?? <View style={styles.leading}>{leading}</View>}
-            <AppText variant="overline" color="onHeroSecondary">
-              {overline}
-            </AppText>
+          <View style={[styles.column(sideInset), styles.heroContent(isCompact)]}>
+            {artwork}
+            <View style={styles.overlineGroup(isCompact)}>
+              {leading}
+              <AppText variant="overline" color="onHeroSecondary">
+                {overline}
+              </AppText>
+            </View>
             <AppText variant="title" color="onHero" role="heading">
               {title}
             </AppText>
           </View>
         </View>
-        <View style={[styles.column, styles.content(insets.bottom, hasArtwork)]}>{children}</View>
+        <View
+          style={[
+            styles.column(sideInset),
+            styles.content(hasArtwork, isCompact),
+            !footer && styles.bottomEdge(insets.bottom),
+          ]}
+        >
+          {children}
+        </View>
       </ScrollView>
+      {footer && (
+        <View style={[styles.column(sideInset), styles.footer, styles.bottomEdge(insets.bottom)]}>
+          {footer}
+        </View>
+      )}
       {isScrolled && <View style={styles.statusBarCover(insets.top)} />}
     </View>
   );
@@ -66,30 +89,32 @@ const styles = StyleSheet.create((theme) => ({
     paddingTop: topInset,
     backgroundColor: theme.colors.heroEnd,
   }),
-  column: {
+  column: (sideInset: number) => ({
     width: '100%',
-    maxWidth: theme.sizes.maxContentWidth,
+    maxWidth: theme.sizes.maxContentWidth + 2 * sideInset,
     alignSelf: 'center',
-    paddingHorizontal: theme.sizes.screenMargin,
-  },
-  heroContent: {
+    paddingHorizontal: theme.sizes.screenMargin + sideInset,
+  }),
+  heroContent: (isCompact: boolean) => ({
     flexGrow: 1,
     gap: theme.spacing.sm,
     paddingTop: theme.spacing.md,
-    paddingBottom: theme.spacing.xl,
-  },
-  leading: {
-    minHeight: theme.sizes.touchTarget,
-    alignItems: 'flex-start',
-    marginBottom: theme.spacing.md,
-  },
-  content: (bottomInset: number, hasArtwork: boolean) => ({
+    paddingBottom: isCompact ? theme.spacing.md : theme.spacing.xl,
+  }),
+  overlineGroup: (isCompact: boolean) => ({
+    flexDirection: isCompact ? 'row' : 'column',
+    alignItems: isCompact ? 'center' : 'flex-start',
+    rowGap: theme.spacing.xl,
+    columnGap: theme.spacing.md,
+  }),
+  content: (hasArtwork: boolean, isCompact: boolean) => ({
     flexGrow: hasArtwork ? 0 : 1,
     justifyContent: 'space-between',
-    gap: theme.spacing.xl,
-    paddingTop: theme.spacing.xl,
-    paddingBottom: bottomInset + theme.spacing.sm,
+    gap: theme.spacing.sm,
+    paddingTop: isCompact ? theme.spacing.sm : theme.spacing.md,
   }),
+  footer: { gap: theme.spacing.xs, paddingTop: theme.spacing.sm },
+  bottomEdge: (bottomInset: number) => ({ paddingBottom: bottomInset + theme.spacing.sm }),
   statusBarCover: (height: number) => ({
     position: 'absolute',
     top: 0,

@@ -1,5 +1,7 @@
 import { expect, test } from '@playwright/test';
 
+import { createFakeEntitlement } from '../../../dev/fakeEntitlement';
+import { PRO_SONG_PATH } from '../../support/proContent';
 import { captureScreen } from '../support/captureScreen';
 import { clickButton, openApp } from '../support/openApp';
 
@@ -41,3 +43,12 @@ for (const { name, query, button, expectedText } of STATES) {
     await captureScreen(page, `paywall-${name}`);
   });
 }
+
+test('expiry on an open piece', async ({ page }) => {
+  const cachedPro = await createFakeEntitlement({ subscription: 'pro' }).getEntitlement();
+  await openApp(page, `${PRO_SONG_PATH}?subscription=expired&store=slow`, {
+    seedStorage: ({ entitlement }) => entitlement.save(cachedPro),
+  });
+  await expect(page.getByText('Pro is no longer active')).toBeVisible();
+  await captureScreen(page, 'pro-ended');
+});
