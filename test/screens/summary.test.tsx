@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { listSongbookEntries, loadBundledScore } from '@/services/catalog/scoreCatalog';
 
 import { getDrawnVerdict, layOutNotation } from '../support/notation';
+import { renderPractice, startPerformance } from '../support/practice';
 import { advanceTime, pressButton, renderApp } from '../support/renderApp';
 import { createIdeaScore, createPlayedSession, saveAsIdea, SESSION_ID } from '../support/summary';
 
@@ -159,4 +160,17 @@ test('a failed read can be retried', async () => {
   await pressButton('Try again');
 
   expect(screen.getByText('Flat twice')).toBeOnTheScreen();
+});
+
+test('a session that could not be saved is still shown, and a retry saves it', async () => {
+  const score = createIdeaScore('D3 E3', { timeSig: '2/4', tempo: 120 });
+  const { audio, storage, repositories } = await renderPractice(score);
+  storage.shouldFailWrite = () => true;
+  await (await startPerformance(audio, score)).advanceToEnd();
+  expect(screen.getByText('2 of 2 in tune')).toBeOnTheScreen();
+  storage.shouldFailWrite = () => false;
+
+  await pressButton('Retry');
+
+  expect((await repositories.sessions.listSessions({ limit: 2 })).sessions).toHaveLength(1);
 });

@@ -7,7 +7,7 @@ import {
   synthesizeMelody,
 } from '../../../test/support/assessment';
 import { parseNotes } from '../../../test/support/scores';
-import { splitSignal } from '../../../test/support/signals';
+import { concatenateSignals, splitSignal } from '../../../test/support/signals';
 import { createNoteMatcher } from './noteMatcher';
 
 function matchSignal(melody, samples, options = {}) {
@@ -62,6 +62,12 @@ describe('repeated notes', () => {
 
   test('an inaudible bow change does not stall', () => {
     expect(matchSignal('D3 D3', generateOpenD(2)).isComplete).toBe(true);
+  });
+
+  test('each pluck matches one, although it decays', () => {
+    const pluck = applyDecay(generateOpenD(1), 0, 20).slice(-SAMPLE_RATE_HZ);
+    const samples = concatenateSignals(pluck, pluck, pluck);
+    expect(listVerdicts(matchSignal('D3 D3 D3 D3', samples))).toBe('inTune inTune inTune');
   });
 
   test('a string left ringing does not match the second', () => {

@@ -2,7 +2,7 @@ import { createPitchTracker, FRAME_HOP_SEC } from '../pitch/createPitchTracker';
 import type { PitchFrame } from '../pitch/types';
 import { roundToInteger } from './assessNotes';
 import type { Assessor, AssessorOptions } from './assessor';
-import { createOnsetDetector, type Onset } from './detectOnsets';
+import { createOnsetDetector, isClearAttack, type Onset } from './detectOnsets';
 import { MIN_UNCONFIRMED_FLUX_DB } from './noteOnset';
 import { computeCentreCents } from './sustainedPitch';
 import { computeCentsOff, isSameNote } from './targetPitch';
@@ -53,9 +53,16 @@ export function createNoteMatcher(options: NoteMatcherOptions): Assessor {
   /** Set while the tone that made the last match could also match the awaited note. */
   let previousTone: { matchSec: number; endSec: number } | null = null;
 
-  function processOnset({ timeSec, strengthDb }: Onset): void {
-    if (previousTone && timeSec > previousTone.matchSec && strengthDb >= MIN_UNCONFIRMED_FLUX_DB) {
-      previousTone.endSec = Math.min(previousTone.endSec, timeSec);
+  function processOnset(onset: Onset): void {
+    if (!previousTone || onset.timeSec <= previousTone.matchSec) {
+      return;
+    }
+    if (isClearAttack(onset)) {
+      // The new tone may decay, as a plucked one does.
+      previousTone = null;
+      toneFrames = [];
+    } else if (onset.strengthDb >= MIN_UNCONFIRMED_FLUX_DB) {
+      previousTone.endSec = Math.min(previousTone.endSec, onset.timeSec);
     }
   }
 
