@@ -83,7 +83,8 @@ test('saves the chosen tempo', async () => {
   const app = await renderReview();
 
   await pressButton(/^Tempo:/);
-  fireEvent(screen.getByLabelText('tempo'), 'valueChange', 60);
+  const slider = screen.getByTestId('native-slider', { includeHiddenElements: true });
+  fireEvent(slider, 'valueChange', 60);
   await pressButton('Done');
 
   expect(await saveScore(app)).toMatchObject({ tempo: 60, beatUnit: 1 });
