@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
 import { HistoryList } from '@/components/progress/HistoryList';
 import { ProgressOverview } from '@/components/progress/ProgressOverview';
+import { ErrorScreen } from '@/components/shell/ErrorScreen';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -35,15 +35,12 @@ export default function ProgressScreen(): ReactElement {
 
   if (recentSessions.status === 'failed' || (!hasHistory && history.status === 'failed')) {
     return (
-      <Screen header={header}>
-        <StateMessage
-          icon={CircleAlert}
-          title="Couldn’t load your progress"
-          message="Your phone’s storage didn’t respond. Nothing has been changed or deleted."
-        >
-          <Button label="Try again" onPress={retryLoading} />
-        </StateMessage>
-      </Screen>
+      <ErrorScreen
+        header={header}
+        title="Couldn’t load your progress"
+        message="Your phone’s storage didn’t respond. Nothing has been changed or deleted."
+        onRetry={retryLoading}
+      />
     );
   }
 

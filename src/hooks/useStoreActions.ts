@@ -48,7 +48,7 @@ export function useStoreActions(): StoreActions {
     restorePurchases: () =>
       runAction('restore', () =>
         restorePurchases().then(
-          (isPro) => (isPro ? 'restored' : 'nothingToRestore'),
+          (hasSubscription) => (hasSubscription ? 'restored' : 'nothingToRestore'),
           () => 'restoreFailed',
         ),
       ),
