@@ -6,8 +6,8 @@ import {
   FIRST_BEAT_TIME_SEC,
   SAMPLE_RATE_HZ,
   synthesizeMelody,
-} from '../../test/support/assessment';
-import { parseNotes } from '../../test/support/scores';
+} from '../../test/support/audio/assessment';
+import { parseNotes } from '../../test/support/music/scores';
 import { writeWav } from '../support/wav';
 import { analyzeFile } from './practice';
 

@@ -7,7 +7,7 @@ import { computeAccuracy } from '@/utils/assessment/accuracy';
 import { getSecondsPerQuarter } from '@/utils/music/bars';
 import { createNote } from '@/utils/music/score';
 
-import { assessRecording } from '../../test/support/assessRecording';
+import { assessRecording } from '../../test/support/audio/assessRecording';
 import { readWav } from '../support/wav';
 
 const performanceSchema = object({

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { generateTone } from '../../test/support/signals';
+import { generateTone } from '../../test/support/audio/signals';
 import { writeWav } from '../support/wav';
 import { analyzeFile } from './tuner';
 

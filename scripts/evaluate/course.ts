@@ -8,8 +8,8 @@ import { getEndBeat, getSecondsPerQuarter } from '@/utils/music/bars';
 import type { Note, Score } from '@/utils/music/types';
 
 import { mixSamples } from '../../dev/audio/synthesizePerformance';
-import { assessRecording } from '../../test/support/assessRecording';
-import { generateSilence, splitSignal } from '../../test/support/signals';
+import { assessRecording } from '../../test/support/audio/assessRecording';
+import { generateSilence, splitSignal } from '../../test/support/audio/signals';
 import { listRecordings } from '../support/recordings';
 import { formatPercent, printTable, type TableRow } from '../support/table';
 import { loadCellos, type SourceNote } from './practice/sourceNotes';

@@ -11,7 +11,7 @@ import {
   synthesizeHum,
   trackPitch,
   type Voice,
-} from '../../test/support/hums';
+} from '../../test/support/audio/hums';
 import { applyCondition, CONDITIONS } from '../support/conditions';
 import { listRecordings, readAnnotations, type Recording } from '../support/recordings';
 import { decodeAudio } from '../support/sox';

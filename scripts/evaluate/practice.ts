@@ -5,7 +5,7 @@ import { isInTune } from '@/utils/assessment/verdict';
 import { computeMedian } from '@/utils/math/statistics';
 import { createNote } from '@/utils/music/score';
 
-import { assessRecording } from '../../test/support/assessRecording';
+import { assessRecording } from '../../test/support/audio/assessRecording';
 import { listRecordings, readAnnotations, type Recording } from '../support/recordings';
 import { decodeAudio } from '../support/sox';
 import { formatPercent, printTable, type TableRow } from '../support/table';

@@ -3,7 +3,7 @@ import {
   PLAYER_COUNT,
   runScenario,
   SCENARIOS,
-} from '../../test/support/simulatedPlayers';
+} from '../../test/support/records/simulatedPlayers';
 import { formatPercent, printTable } from '../support/table';
 
 /** Notes per location in each practice session. */

@@ -1,6 +1,6 @@
 import { measureLevelDbfs } from '@/utils/pitch/level';
 
-import { mixSignals, scaleToLevel } from '../../test/support/signals';
+import { mixSignals, scaleToLevel } from '../../test/support/audio/signals';
 import { applyEffects, generatePinkNoise } from './sox';
 import type { MonoAudio } from './wav';
 

@@ -2,7 +2,7 @@ import { listSongbookEntries, loadBundledScore } from '@/services/catalog/scoreC
 import { createRepositories } from '@/services/storage/repositories';
 
 import { simulateSessions } from '../../dev/history/simulateSessions';
-import { createFakeStorage } from '../../test/support/fakeStorage';
+import { createFakeStorage } from '../../test/support/fakes/fakeStorage';
 
 export type StorageEntries = [key: string, value: string][];
 

@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppNavigator } from '@/components/shell/AppNavigator';
 import { ErrorScreen } from '@/components/shell/ErrorScreen';
 import { fontAssets } from '@/components/ui/theme/typography';
-import { useStartup } from '@/hooks/useStartup';
+import { useStartup } from '@/hooks/shell/useStartup';
 
 export { RenderErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen';
 

@@ -10,8 +10,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { LoadingState, StateMessage } from '@/components/ui/StateMessage';
-import { useImportQuota } from '@/hooks/useAccess';
-import { useIdeas } from '@/hooks/useIdeas';
+import { useImportQuota } from '@/hooks/entitlement/useImportQuota';
+import { useIdeas } from '@/hooks/ideas/useIdeas';
 import { formatImportQuota } from '@/utils/ideas/ideaText';
 import { formatCount } from '@/utils/text/formatCount';
 

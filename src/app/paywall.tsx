@@ -13,10 +13,10 @@ import { HeroScreen } from '@/components/ui/HeroScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { TextLink } from '@/components/ui/TextLink';
-import { useIsPro } from '@/hooks/useAccess';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useStoreActions } from '@/hooks/useStoreActions';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
+import { useIsPro } from '@/hooks/entitlement/useIsPro';
+import { useSubscriptionActions } from '@/hooks/entitlement/useSubscriptionActions';
+import { useGoBack } from '@/hooks/shell/useGoBack';
 
 /** `next` can come from a deep link, so it must not be able to name an external URL. */
 const APP_PATH_PATTERN = /^\/\w/;
@@ -28,7 +28,7 @@ export default function PaywallScreen(): ReactElement {
   const router = useRouter();
   const goBack = useGoBack();
   const isPro = useIsPro();
-  const actions = useStoreActions();
+  const actions = useSubscriptionActions();
   const isBusy = actions.runningAction !== null;
   useAnnouncement(isPro ? PRO_TITLE : null);
 

@@ -10,10 +10,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { LoadingState, StateMessage } from '@/components/ui/StateMessage';
-import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useRecentSessions } from '@/hooks/useRecentSessions';
-import { useSessionHistory } from '@/hooks/useSessionHistory';
-import { useStoredDrill } from '@/hooks/useStoredDrill';
+import { useRecentSessions } from '@/hooks/progress/useRecentSessions';
+import { useSessionHistory } from '@/hooks/progress/useSessionHistory';
+import { useStoredDrill } from '@/hooks/progress/useStoredDrill';
+import { useCurrentDate } from '@/hooks/shell/useCurrentDate';
 import { PROGRESS_DAY_COUNT } from '@/utils/progress/progressReport';
 import { formatLocalDate } from '@/utils/time/localDate';
 

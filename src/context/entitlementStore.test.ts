@@ -1,8 +1,8 @@
 import { createRepositories } from '@/services/storage/repositories';
 
 import { createFakeEntitlement, type FakeStoreConfig } from '../../dev/fakeEntitlement';
-import { createFakeNetwork } from '../../test/support/fakeServices';
-import { createFakeStorage } from '../../test/support/fakeStorage';
+import { createFakeNetwork } from '../../test/support/fakes/fakeServices';
+import { createFakeStorage } from '../../test/support/fakes/fakeStorage';
 import { createEntitlementStore, STORE_TIMEOUT_MS } from './entitlementStore';
 
 const LAST_CHECKED_AT = '2027-01-01T12:00:00.000Z';

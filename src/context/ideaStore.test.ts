@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { createRepositories } from '@/services/storage/repositories';
 
-import { createFakeStorage } from '../../test/support/fakeStorage';
-import { createTestScore } from '../../test/support/scores';
+import { createFakeStorage } from '../../test/support/fakes/fakeStorage';
+import { createTestScore } from '../../test/support/music/scores';
 import { createIdeaStore, type IdeaDraft } from './ideaStore';
 
 const DRAFT: IdeaDraft = {

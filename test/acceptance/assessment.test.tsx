@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getDrawnVerdict } from '../support/notation';
-import { renderPractice, startPerformance } from '../support/practice';
-import { generateNoise } from '../support/signals';
-import { createIdeaScore } from '../support/summary';
+import { generateNoise } from '../support/audio/signals';
+import { createIdeaScore } from '../support/records/summary';
+import { getDrawnVerdict } from '../support/screens/notation';
+import { renderPractice, startPerformance } from '../support/screens/practiceScreen';
 
 const SCORE = createIdeaScore('D3 E3 F#3 G3:2', { timeSig: '2/4', tempo: 120 });
 

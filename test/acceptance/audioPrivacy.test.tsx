@@ -1,5 +1,5 @@
-import { renderPractice, startPerformance } from '../support/practice';
-import { createTestScore } from '../support/scores';
+import { createTestScore } from '../support/music/scores';
+import { renderPractice, startPerformance } from '../support/screens/practiceScreen';
 
 const SCORE = createTestScore('D3 A3 D3 G2', { id: 'idea-1', kind: 'idea', tempo: 120 });
 

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { findLesson, loadExerciseScore } from '@/services/catalog/lessonCatalog';
 
-import { completeFirstLessons } from '../support/lessons';
-import { layOutNotation } from '../support/notation';
-import { startPerformance } from '../support/practice';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
+import { completeFirstLessons } from '../support/records/lessons';
+import { layOutNotation } from '../support/screens/notation';
+import { startPerformance } from '../support/screens/practiceScreen';
+import { advanceTime, pressButton, renderApp } from '../support/screens/renderApp';
 
 /** The first lesson of the First position unit. Its exercise has 20 notes. */
 const lesson = findLesson('first-finger');

@@ -1,8 +1,8 @@
-import { HUM_SAMPLE_RATE_HZ } from '../support/hums';
-import { humMelody, renderHum } from '../support/humScreen';
-import { formatMelody } from '../support/importParts';
-import { pressButton } from '../support/renderApp';
-import { listSavedScores, pressSave } from '../support/savedIdeas';
+import { HUM_SAMPLE_RATE_HZ } from '../support/audio/hums';
+import { formatMelody } from '../support/import/importParts';
+import { humMelody, renderHum } from '../support/screens/humScreen';
+import { pressButton } from '../support/screens/renderApp';
+import { listSavedScores, pressSave } from '../support/screens/savedIdeas';
 
 /** Ten seconds at 100 BPM, reaching above the cello's A5. */
 const SOPRANO_MELODY = 'D5 D5 A5 A5 B5 B5 A5:2 G5 G5 F#5 F#5 E5 E5 D5:2';

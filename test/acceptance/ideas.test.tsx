@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveTestIdeas } from '../support/ideas';
-import { createMusicXmlFile } from '../support/musicXmlFiles';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
+import { createMusicXmlFile } from '../support/import/musicXmlFiles';
+import { saveTestIdeas } from '../support/records/ideas';
+import { advanceTime, pressButton, renderApp } from '../support/screens/renderApp';
 
 test('check 6: a fourth import in one month opens the Paywall and creates no idea', async () => {
   const titles = ['One', 'Two', 'Three'].map((title) => ({ title }));

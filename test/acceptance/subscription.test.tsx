@@ -1,5 +1,5 @@
-import { PRO_SONG_PATH } from '../support/proContent';
-import { pressButton, renderApp } from '../support/renderApp';
+import { PRO_SONG_PATH } from '../support/screens/proContent';
+import { pressButton, renderApp } from '../support/screens/renderApp';
 
 const DAY_MS = 24 * 3600 * 1000;
 

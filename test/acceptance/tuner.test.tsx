@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { createFakeAudio } from '../support/fakeAudio';
-import { pressButton } from '../support/renderApp';
-import { shiftByCents } from '../support/signals';
-import { renderTuner } from '../support/tunerScreen';
+import { shiftByCents } from '../support/audio/signals';
+import { createFakeAudio } from '../support/fakes/fakeAudio';
+import { pressButton } from '../support/screens/renderApp';
+import { renderTuner } from '../support/screens/tunerScreen';
 
 test('check 1: 98.0 Hz with the G string selected reads 0 ±2 cents and "In tune" within 1.5 s', async () => {
   const app = await renderTuner();

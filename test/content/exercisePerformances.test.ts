@@ -6,7 +6,7 @@ import {
   DEFAULT_SAMPLE_RATE_HZ,
   synthesizePerformance,
 } from '../../dev/audio/synthesizePerformance';
-import { assessRecording } from '../support/assessRecording';
+import { assessRecording } from '../support/audio/assessRecording';
 
 const FIRST_BEAT_TIME_SEC = 0.5;
 

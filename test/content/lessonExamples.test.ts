@@ -5,7 +5,7 @@ import { getSecondsPerQuarter } from '@/utils/music/bars';
 import { DEFAULT_TUNING } from '@/utils/music/tuning';
 
 import { synthesizePerformance } from '../../dev/audio/synthesizePerformance';
-import { splitSignal } from '../support/signals';
+import { splitSignal } from '../support/audio/signals';
 
 const SAMPLE_RATE_HZ = 16_000;
 const BUFFER_SIZE = 768;

@@ -7,7 +7,7 @@ import {
 import { loadBundledScore } from '@/services/catalog/scoreCatalog';
 import { listBars } from '@/utils/music/bars';
 
-import { listFingeringConcepts, listNotationConcepts } from '../support/scoreConcepts';
+import { listFingeringConcepts, listNotationConcepts } from '../support/music/scoreConcepts';
 
 const lessons = listLessons().map(loadLesson);
 

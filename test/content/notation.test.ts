@@ -2,7 +2,7 @@ import { listLessons, loadLesson } from '@/services/catalog/lessonCatalog';
 import { listSongbookEntries, loadBundledScore } from '@/services/catalog/scoreCatalog';
 import { engraveScore } from '@/utils/notation/createEngraver';
 
-import { listEngravingFaults } from '../support/engravingFaults';
+import { listEngravingFaults } from '../support/music/engravingFaults';
 
 /** The screen margins and card padding on both sides of a score. */
 const HORIZONTAL_INSET = 40;

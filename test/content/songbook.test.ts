@@ -6,7 +6,7 @@ import { MIN_RELIABLE_DURATION_SEC } from '@/utils/assessment/measureNote';
 import { getSecondsPerQuarter } from '@/utils/music/bars';
 import { validateScore } from '@/utils/music/validateScore';
 
-import { listFingeringConcepts } from '../support/scoreConcepts';
+import { listFingeringConcepts } from '../support/music/scoreConcepts';
 
 const entries = listSongbookEntries();
 const scores = entries.map(({ id }) => loadBundledScore(id));

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { completeFirstLessons, createCompletedProgress } from '../support/lessons';
-import { pressButton, renderApp } from '../support/renderApp';
+import { completeFirstLessons, createCompletedProgress } from '../support/records/lessons';
+import { pressButton, renderApp } from '../support/screens/renderApp';
 
 function renderCourse(progressRecords) {
   return renderApp('/course', {

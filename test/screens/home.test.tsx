@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { installFakeAppState } from '../support/appState';
-import { saveTestIdeas } from '../support/ideas';
-import { completeFirstLessons, createSongSessions } from '../support/lessons';
-import { pressButton, renderApp } from '../support/renderApp';
-import { createTestSession } from '../support/sessions';
+import { installFakeAppState } from '../support/fakes/fakeAppState';
+import { saveTestIdeas } from '../support/records/ideas';
+import { completeFirstLessons, createSongSessions } from '../support/records/lessons';
+import { createTestSession } from '../support/records/sessions';
+import { pressButton, renderApp } from '../support/screens/renderApp';
 
 function renderWithCompletedLessons(lessonCount) {
   return renderApp('/', {

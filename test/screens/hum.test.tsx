@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { installFakeAppState } from '../support/appState';
-import { humMelody, renderHum } from '../support/humScreen';
-import { saveTestIdeas } from '../support/ideas';
-import { layOutNotation } from '../support/notation';
-import { advanceTime, pressButton } from '../support/renderApp';
+import { installFakeAppState } from '../support/fakes/fakeAppState';
+import { saveTestIdeas } from '../support/records/ideas';
+import { humMelody, renderHum } from '../support/screens/humScreen';
+import { layOutNotation } from '../support/screens/notation';
+import { advanceTime, pressButton } from '../support/screens/renderApp';
 
 const TOO_FEW_NOTES_TITLE = 'Try humming louder or longer';
 

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { humMelody, renderHum } from '../support/humScreen';
-import { formatMelody } from '../support/importParts';
-import { layOutNotation } from '../support/notation';
-import { advanceTime, pressButton } from '../support/renderApp';
-import { listSavedScores, pressSave } from '../support/savedIdeas';
+import { formatMelody } from '../support/import/importParts';
+import { humMelody, renderHum } from '../support/screens/humScreen';
+import { layOutNotation } from '../support/screens/notation';
+import { advanceTime, pressButton } from '../support/screens/renderApp';
+import { listSavedScores, pressSave } from '../support/screens/savedIdeas';
 
 async function renderReview() {
   const app = await renderHum({}, '/ideas');

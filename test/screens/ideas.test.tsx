@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { saveTestIdeas } from '../support/ideas';
-import { pressButton, renderApp } from '../support/renderApp';
+import { saveTestIdeas } from '../support/records/ideas';
+import { pressButton, renderApp } from '../support/screens/renderApp';
 
 const FOUR_TITLES = ['One', 'Two', 'Three', 'Four'];
 

@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { saveTestIdeas } from '../support/ideas';
-import { formatMelody } from '../support/importParts';
+import { formatMelody } from '../support/import/importParts';
 import {
   createMusicXmlFile,
   encodeUtf8,
   formatNotesXml,
   formatScoreXml,
-} from '../support/musicXmlFiles';
-import { layOutNotation } from '../support/notation';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
-import { listSavedScores, pressSave } from '../support/savedIdeas';
+} from '../support/import/musicXmlFiles';
+import { saveTestIdeas } from '../support/records/ideas';
+import { layOutNotation } from '../support/screens/notation';
+import { advanceTime, pressButton, renderApp } from '../support/screens/renderApp';
+import { listSavedScores, pressSave } from '../support/screens/savedIdeas';
 
 const TUNE = createMusicXmlFile('C3 D3 E3 F3');
 const DUET = encodeUtf8(

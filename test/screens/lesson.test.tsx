@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeAudio } from '../support/fakeAudio';
-import { createTestProgress } from '../support/lessons';
-import { getDrawnVerdict, layOutNotation } from '../support/notation';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
+import { createFakeAudio } from '../support/fakes/fakeAudio';
+import { createTestProgress } from '../support/records/lessons';
+import { getDrawnVerdict, layOutNotation } from '../support/screens/notation';
+import { advanceTime, pressButton, renderApp } from '../support/screens/renderApp';
 
 const D3_HZ = 146.83;
 const E3_HZ = 164.81;

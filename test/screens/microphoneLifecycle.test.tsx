@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 
 import { createSeededRandom } from '@/utils/math/random';
 
-import { installFakeAppState } from '../support/appState';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { installFakeAppState } from '../support/fakes/fakeAppState';
+import { advanceTime, renderApp } from '../support/screens/renderApp';
 
 const mockWakeLocks = new Set();
 jest.mock('expo-keep-awake', () => ({

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createFakeAudio } from '../support/fakeAudio';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
+import { createFakeAudio } from '../support/fakes/fakeAudio';
+import { advanceTime, pressButton, renderApp } from '../support/screens/renderApp';
 
 async function typeReferencePitch(text: string) {
   fireEvent.changeText(screen.getByLabelText('Reference pitch in hertz'), text);

@@ -4,10 +4,10 @@ import { router } from 'expo-router';
 import { STORE_TIMEOUT_MS } from '@/context/entitlementStore';
 
 import { createFakeEntitlement, type FakeStoreConfig } from '../../dev/fakeEntitlement';
-import { createFakeNetwork } from '../support/fakeServices';
-import { PRO_EXERCISE_PATH, PRO_LESSON_PATH, PRO_SONG_PATH } from '../support/proContent';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
-import { createTestSession } from '../support/sessions';
+import { createFakeNetwork } from '../support/fakes/fakeServices';
+import { createTestSession } from '../support/records/sessions';
+import { PRO_EXERCISE_PATH, PRO_LESSON_PATH, PRO_SONG_PATH } from '../support/screens/proContent';
+import { advanceTime, pressButton, renderApp } from '../support/screens/renderApp';
 
 function renderWithStore(config: Partial<FakeStoreConfig>, url = '/paywall') {
   return renderApp(url, { services: { entitlement: createFakeEntitlement(config) } });

@@ -3,12 +3,17 @@ import { Linking } from 'react-native';
 
 import { loadBundledScore } from '@/services/catalog/scoreCatalog';
 
-import { installFakeAppState } from '../support/appState';
-import { createFakeAudio } from '../support/fakeAudio';
-import { getDrawnVerdict } from '../support/notation';
-import { listSessions, renderPractice, SHORT_SCORE, startPerformance } from '../support/practice';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
-import { createTestScore } from '../support/scores';
+import { installFakeAppState } from '../support/fakes/fakeAppState';
+import { createFakeAudio } from '../support/fakes/fakeAudio';
+import { createTestScore } from '../support/music/scores';
+import { getDrawnVerdict } from '../support/screens/notation';
+import {
+  listSessions,
+  renderPractice,
+  SHORT_SCORE,
+  startPerformance,
+} from '../support/screens/practiceScreen';
+import { advanceTime, pressButton, renderApp } from '../support/screens/renderApp';
 
 let appState;
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { loadBundledScore } from '@/services/catalog/scoreCatalog';
 
-import { layOutNotation } from '../support/notation';
-import { selectMode, startPerformance } from '../support/practice';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
+import { layOutNotation } from '../support/screens/notation';
+import { selectMode, startPerformance } from '../support/screens/practiceScreen';
+import { advanceTime, pressButton, renderApp } from '../support/screens/renderApp';
 
 /** Eight bars of 1.5 s each. */
 const EXERCISE = { ...loadBundledScore('first-steps'), tempo: 160 };

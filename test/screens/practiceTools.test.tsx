@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { getDrawnVerdict } from '../support/notation';
+import { getDrawnVerdict } from '../support/screens/notation';
 import {
   listSessions,
   renderPractice,
   selectMode,
   SHORT_SCORE,
   startPerformance,
-} from '../support/practice';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
+} from '../support/screens/practiceScreen';
+import { advanceTime, pressButton, renderApp } from '../support/screens/renderApp';
 
 describe('Listen', () => {
   async function startListening() {

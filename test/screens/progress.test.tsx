@@ -8,9 +8,9 @@ import { getDrillId } from '@/utils/progress/generateDrill';
 import { formatLocalDate } from '@/utils/time/localDate';
 
 import { simulateSessions } from '../../dev/history/simulateSessions';
-import { pressButton, renderApp } from '../support/renderApp';
-import { createTestSession } from '../support/sessions';
-import { createFirstPositionScore } from '../support/simulatedPlayers';
+import { createTestSession } from '../support/records/sessions';
+import { createFirstPositionScore } from '../support/records/simulatedPlayers';
+import { pressButton, renderApp } from '../support/screens/renderApp';
 
 const score = createFirstPositionScore(4);
 

@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import { listLessons } from '@/services/catalog/lessonCatalog';
 
 import backupVersion1 from '../fixtures/backup-v1.json';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
-import { createTestSession } from '../support/sessions';
+import { createTestSession } from '../support/records/sessions';
+import { advanceTime, pressButton, renderApp } from '../support/screens/renderApp';
 
 const SESSION = createTestSession();
 

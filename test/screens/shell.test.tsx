@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/screens/renderApp';
 
 let mockShouldThrow = false;
 

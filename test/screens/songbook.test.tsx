@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
-import { createTestSession } from '../support/sessions';
+import { createTestSession } from '../support/records/sessions';
+import { advanceTime, pressButton, renderApp } from '../support/screens/renderApp';
 
 async function typeQuery(query: string) {
   fireEvent.changeText(screen.getByLabelText('Search the songbook'), query);

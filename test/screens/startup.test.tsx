@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../support/renderApp';
+import { renderApp } from '../support/screens/renderApp';
 
 const mockEvaluatedPackages = [];
 

@@ -2,10 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { listSongbookEntries, loadBundledScore } from '@/services/catalog/scoreCatalog';
 
-import { getDrawnVerdict, layOutNotation } from '../support/notation';
-import { renderPractice, startPerformance } from '../support/practice';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
-import { createIdeaScore, createPlayedSession, saveAsIdea, SESSION_ID } from '../support/summary';
+import {
+  createIdeaScore,
+  createPlayedSession,
+  saveAsIdea,
+  SESSION_ID,
+} from '../support/records/summary';
+import { getDrawnVerdict, layOutNotation } from '../support/screens/notation';
+import { renderPractice, startPerformance } from '../support/screens/practiceScreen';
+import { advanceTime, pressButton, renderApp } from '../support/screens/renderApp';
 
 const SUMMARY_URL = `/summary/${SESSION_ID}`;
 const SCORE = createIdeaScore('D3 D3 E3 E3 F#3 F#3 G3 G3 A3 B3');

@@ -2,13 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
-import * as tunerHooks from '@/hooks/useTuner';
+import * as tunerHooks from '@/hooks/tuner/useTuner';
 
-import { installFakeAppState } from '../support/appState';
-import { createFakeAudio } from '../support/fakeAudio';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
-import { generateNoise } from '../support/signals';
-import { renderTuner } from '../support/tunerScreen';
+import { generateNoise } from '../support/audio/signals';
+import { installFakeAppState } from '../support/fakes/fakeAppState';
+import { createFakeAudio } from '../support/fakes/fakeAudio';
+import { advanceTime, pressButton, renderApp } from '../support/screens/renderApp';
+import { renderTuner } from '../support/screens/tunerScreen';
 
 test('the screen says that the microphone is starting', async () => {
   await renderApp('/tuner');

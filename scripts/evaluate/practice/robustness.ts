@@ -5,14 +5,14 @@ import { createNote } from '@/utils/music/score';
 import { OPEN_STRING_MIDI } from '@/utils/music/tuning';
 import { convertDbToGain } from '@/utils/pitch/level';
 
-import { generateClicks } from '../../../test/support/assessment';
-import { assessRecording } from '../../../test/support/assessRecording';
+import { generateClicks } from '../../../test/support/audio/assessment';
+import { assessRecording } from '../../../test/support/audio/assessRecording';
 import {
   concatenateSignals,
   generateSilence,
   mixSignals,
   scaleToLevel,
-} from '../../../test/support/signals';
+} from '../../../test/support/audio/signals';
 import { applyCondition, CONDITIONS } from '../../support/conditions';
 import { formatPercent, type TableRow } from '../../support/table';
 import type { Cello } from './sourceNotes';

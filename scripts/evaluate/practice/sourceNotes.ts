@@ -4,7 +4,7 @@ import { computeMedian } from '@/utils/math/statistics';
 import { computeCents, convertMidiToHz, DEFAULT_TUNING } from '@/utils/music/tuning';
 import { measureLevelDbfs } from '@/utils/pitch/level';
 
-import { splitSignal } from '../../../test/support/signals';
+import { splitSignal } from '../../../test/support/audio/signals';
 import type { Recording } from '../../support/recordings';
 import { decodeAudio } from '../../support/sox';
 import type { MonoAudio } from '../../support/wav';

@@ -5,7 +5,7 @@ import { isInCelloRange } from '@/utils/music/limits';
 import { createNote } from '@/utils/music/score';
 import type { Note } from '@/utils/music/types';
 
-import { generateSilence, scaleToLevel } from '../../../test/support/signals';
+import { generateSilence, scaleToLevel } from '../../../test/support/audio/signals';
 import { measureMedianCents, type SourceNote } from './sourceNotes';
 
 export const SPLICE_SAMPLE_RATE_HZ = 44_100;

@@ -1,7 +1,7 @@
 import type { NoteResult } from '@/utils/assessment/types';
 import { getSecondsPerQuarter } from '@/utils/music/bars';
 
-import { assessRecording } from '../../../test/support/assessRecording';
+import { assessRecording } from '../../../test/support/audio/assessRecording';
 import { applyCondition, type Condition, CONDITIONS } from '../../support/conditions';
 import type { Cello } from './sourceNotes';
 import {

@@ -1,4 +1,4 @@
-import { parseNotes } from '../../../test/support/scores';
+import { parseNotes } from '../../../test/support/music/scores';
 import { compareMelodies } from './compareMelodies';
 
 const REFERENCE = parseNotes('C3 D3 E3:2 r F3 G3');

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { useCourse } from '@/hooks/useCourse';
+import { useCourse } from '@/hooks/course/useCourse';
 import { getUnit, listUnits } from '@/services/catalog/lessonCatalog';
 import { countCompletedLessons } from '@/utils/course/lessonStatus';
 import { findNextLesson } from '@/utils/course/nextLesson';

@@ -9,7 +9,7 @@ import { StreakCard } from '@/components/home/StreakCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { useCurrentDate } from '@/hooks/shell/useCurrentDate';
 import { getGreeting } from '@/utils/course/greeting';
 import { formatLocalDate } from '@/utils/time/localDate';
 

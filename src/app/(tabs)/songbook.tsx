@@ -8,7 +8,7 @@ import { SongbookList } from '@/components/songbook/SongbookList';
 import { Chip } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { useSongbookIndex } from '@/hooks/useSongbookIndex';
+import { useSongbookIndex } from '@/hooks/scores/useSongbookIndex';
 import { EMPTY_FILTER, filterEntries } from '@/utils/songbook/filterEntries';
 
 export default function SongbookScreen(): ReactElement {

@@ -11,7 +11,7 @@ import { FeatureList } from '@/components/onboarding/FeatureList';
 import { BackupOutcomeNotice } from '@/components/settings/BackupOutcomeNotice';
 import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
-import { useBackup } from '@/hooks/useBackup';
+import { useBackup } from '@/hooks/settings/useBackup';
 
 const CELLO_IMAGE: number = require('../../../assets/images/splash-dark.png');
 

@@ -5,7 +5,7 @@ import { CellistIllustration } from '@/components/onboarding/setupIllustrations'
 import { SetupStep } from '@/components/onboarding/SetupStep';
 import { LevelOptions } from '@/components/settings/LevelOptions';
 import { Button } from '@/components/ui/Button';
-import { usePrefs } from '@/hooks/usePrefs';
+import { usePrefs } from '@/hooks/settings/usePrefs';
 
 export default function LevelScreen(): ReactElement {
   const router = useRouter();

@@ -8,7 +8,7 @@ import { ListeningIllustration } from '@/components/onboarding/setupIllustration
 import { SetupStep } from '@/components/onboarding/SetupStep';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/context/ServicesProvider';
-import { usePrefs } from '@/hooks/usePrefs';
+import { usePrefs } from '@/hooks/settings/usePrefs';
 
 const PRIVACY_FEATURES = [
   {

@@ -6,8 +6,8 @@ import { SetupStep } from '@/components/onboarding/SetupStep';
 import { ReferencePitchField } from '@/components/settings/ReferencePitchField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { usePrefs } from '@/hooks/usePrefs';
-import { useReferencePitchForm } from '@/hooks/useReferencePitchForm';
+import { usePrefs } from '@/hooks/settings/usePrefs';
+import { useReferencePitchForm } from '@/hooks/settings/useReferencePitchForm';
 
 export default function ReferencePitchScreen(): ReactElement {
   const router = useRouter();

@@ -5,7 +5,7 @@ import { ProGate } from '@/components/access/ProGate';
 import { LessonOrderGate } from '@/components/course/LessonOrderGate';
 import { PracticeView } from '@/components/practice/PracticeView';
 import { ScoreUnavailable } from '@/components/practice/ScoreUnavailable';
-import { useScore } from '@/hooks/useScore';
+import { useScore } from '@/hooks/scores/useScore';
 import { findLessonByScoreId } from '@/services/catalog/lessonCatalog';
 import { parsePracticeOptions, type PracticeParameters } from '@/utils/practice/practiceOptions';
 

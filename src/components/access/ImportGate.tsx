@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { useImportQuota } from '@/hooks/useAccess';
+import { useImportQuota } from '@/hooks/entitlement/useImportQuota';
 
 import { PaywallRedirect } from './PaywallRedirect';
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { useIsPro } from '@/hooks/useAccess';
+import { useIsPro } from '@/hooks/entitlement/useIsPro';
 import { canOpenTier } from '@/utils/entitlement/accessPolicy';
 import type { Tier } from '@/utils/music/types';
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useCourse } from '@/hooks/useCourse';
+import { useCourse } from '@/hooks/course/useCourse';
 import { findPrerequisiteLesson } from '@/utils/course/lessonStatus';
 import type { LessonEntry } from '@/utils/course/types';
 

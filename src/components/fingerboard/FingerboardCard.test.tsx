@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { assignFingering } from '@/utils/fingering/assignFingering';
 
-import { parseNotes } from '../../../test/support/scores';
+import { parseNotes } from '../../../test/support/music/scores';
 import { FingerboardCard } from './FingerboardCard';
 
 const [gSharp, , e4] = assignFingering(parseNotes('G#3 A3 E4 F#4 G4'));

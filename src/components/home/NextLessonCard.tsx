@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
-import { useCourse } from '@/hooks/useCourse';
+import { useCourse } from '@/hooks/course/useCourse';
 import { getUnit, listUnitLessons } from '@/services/catalog/lessonCatalog';
 import { getLessonStatus } from '@/utils/course/lessonStatus';
 import { findNextLesson, hasStartedCourse } from '@/utils/course/nextLesson';

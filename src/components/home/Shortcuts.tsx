@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { useImportQuota } from '@/hooks/useAccess';
+import { useImportQuota } from '@/hooks/entitlement/useImportQuota';
 import { formatImportQuota } from '@/utils/ideas/ideaText';
 import { STRING_NAMES } from '@/utils/music/tuning';
 

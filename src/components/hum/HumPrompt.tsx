@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { HumPhase } from '@/hooks/useHumRecorder';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
+import type { HumPhase } from '@/hooks/hum/useHumRecorder';
 import { MIN_HUM_NOTE_COUNT } from '@/utils/hum/limits';
 
 import { AppText } from '../ui/AppText';

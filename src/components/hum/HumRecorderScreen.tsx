@@ -4,8 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useLiveHumStore } from '@/context/liveHumStore';
-import { useImportQuota } from '@/hooks/useAccess';
-import { type RecordedHum, useHumRecorder } from '@/hooks/useHumRecorder';
+import { useImportQuota } from '@/hooks/entitlement/useImportQuota';
+import { type RecordedHum, useHumRecorder } from '@/hooks/hum/useHumRecorder';
 import { MIN_HUM_NOTE_COUNT } from '@/utils/hum/limits';
 import { formatImportQuota } from '@/utils/ideas/ideaText';
 

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useCurrentDate } from '@/hooks/useCurrentDate';
-import type { RecordedHum } from '@/hooks/useHumRecorder';
-import { useMelodyEditor } from '@/hooks/useMelodyEditor';
-import { useNotePlayback } from '@/hooks/useNotePlayback';
-import { usePrefs } from '@/hooks/usePrefs';
-import { useSaveIdea } from '@/hooks/useSaveIdea';
-import { useTitleForm } from '@/hooks/useTitleForm';
+import { useNotePlayback } from '@/hooks/audio/useNotePlayback';
+import type { RecordedHum } from '@/hooks/hum/useHumRecorder';
+import { useMelodyEditor } from '@/hooks/hum/useMelodyEditor';
+import { useSaveIdea } from '@/hooks/ideas/useSaveIdea';
+import { useTitleForm } from '@/hooks/ideas/useTitleForm';
+import { usePrefs } from '@/hooks/settings/usePrefs';
+import { useCurrentDate } from '@/hooks/shell/useCurrentDate';
 import { createDraftScore } from '@/utils/arrangement/createIdeaScore';
 import { suggestHumTitle } from '@/utils/hum/humText';
 

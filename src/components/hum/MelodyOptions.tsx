@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { MelodyEditor } from '@/hooks/useMelodyEditor';
+import type { MelodyEditor } from '@/hooks/hum/useMelodyEditor';
 import { formatKeyName } from '@/utils/music/keys';
 
 import { TempoControl } from '../practice/TempoControl';

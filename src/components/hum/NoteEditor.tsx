@@ -10,8 +10,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { MelodyEditor } from '@/hooks/useMelodyEditor';
-import { useThrottledAnnouncement } from '@/hooks/useThrottledAnnouncement';
+import { useThrottledAnnouncement } from '@/hooks/accessibility/useThrottledAnnouncement';
+import type { MelodyEditor } from '@/hooks/hum/useMelodyEditor';
 import { NOTE_EDITS, type NoteEdit } from '@/utils/hum/editNote';
 import { formatNoteName, formatSpokenName, spellMidi } from '@/utils/music/spelling';
 

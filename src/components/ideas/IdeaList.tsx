@@ -3,8 +3,8 @@ import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { useIsPro } from '@/hooks/useAccess';
-import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { useIsPro } from '@/hooks/entitlement/useIsPro';
+import { useCurrentDate } from '@/hooks/shell/useCurrentDate';
 import { canEditIdea } from '@/utils/entitlement/accessPolicy';
 import { describeIdea } from '@/utils/ideas/ideaText';
 import type { IdeaSummary } from '@/utils/ideas/types';

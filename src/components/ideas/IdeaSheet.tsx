@@ -5,9 +5,9 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useAppStore } from '@/context/ServicesProvider';
-import { useIsPro } from '@/hooks/useAccess';
-import { useMutation } from '@/hooks/useMutation';
-import { type TitleForm, useTitleForm } from '@/hooks/useTitleForm';
+import { useMutation } from '@/hooks/async/useMutation';
+import { useIsPro } from '@/hooks/entitlement/useIsPro';
+import { type TitleForm, useTitleForm } from '@/hooks/ideas/useTitleForm';
 import { FREE_MONTHLY_IMPORT_LIMIT } from '@/utils/entitlement/accessPolicy';
 import type { IdeaSummary } from '@/utils/ideas/types';
 

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { usePickScoreFile } from '@/hooks/usePickScoreFile';
+import { usePickScoreFile } from '@/hooks/import/usePickScoreFile';
 
 import { Button } from '../ui/Button';
 

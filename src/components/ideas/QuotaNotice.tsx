@@ -4,7 +4,7 @@ import { useRouter } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
-import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { useCurrentDate } from '@/hooks/shell/useCurrentDate';
 
 import { Notice } from '../ui/Notice';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
-import type { TitleForm } from '@/hooks/useTitleForm';
+import type { TitleForm } from '@/hooks/ideas/useTitleForm';
 
 import { TextField } from '../ui/TextField';
 

@@ -2,7 +2,7 @@ import FileMusic from 'lucide-react-native/icons/file-music';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 
-import { usePickScoreFile } from '@/hooks/usePickScoreFile';
+import { usePickScoreFile } from '@/hooks/import/usePickScoreFile';
 import { describeImportProblem, type ImportProblem } from '@/services/import/importProblem';
 
 import { AppText } from '../ui/AppText';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useGoBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/shell/useGoBack';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useEffect } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
-import type { PartPreview } from '@/hooks/usePartReview';
+import type { PartPreview } from '@/hooks/import/usePartReview';
 import {
   describeChanges,
   describeDraft,

@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback } from 'react';
 
 import type { PickedFile } from '@/context/pickedFileStore';
-import { useImportStep } from '@/hooks/useImportStep';
+import { useImportStep } from '@/hooks/import/useImportStep';
 import { openScoreFile } from '@/services/import/scoreFile';
 import type { ScoreFile } from '@/services/import/types';
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { PartReview } from '@/hooks/usePartReview';
+import type { PartReview } from '@/hooks/import/usePartReview';
 import type { PlayablePart } from '@/services/import/parts';
 import { describeOctaveShift } from '@/utils/arrangement/arrangementText';
 import type { ClefChoice } from '@/utils/arrangement/createIdeaScore';

@@ -3,9 +3,9 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { usePartReview } from '@/hooks/usePartReview';
-import { type IdeaSaver, useSaveIdea } from '@/hooks/useSaveIdea';
-import { useTitleForm } from '@/hooks/useTitleForm';
+import { type IdeaSaver, useSaveIdea } from '@/hooks/ideas/useSaveIdea';
+import { useTitleForm } from '@/hooks/ideas/useTitleForm';
+import { usePartReview } from '@/hooks/import/usePartReview';
 import { describeImportProblem } from '@/services/import/importProblem';
 import { listPlayableParts } from '@/services/import/parts';
 import type { ScoreFile } from '@/services/import/types';

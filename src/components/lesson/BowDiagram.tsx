@@ -9,7 +9,7 @@ import { BowStrokeIllustration } from '@/components/illustrations/BowStrokeIllus
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { useBowPose } from '@/hooks/useBowPose';
+import { useBowPose } from '@/hooks/course/useBowPose';
 import type { BowPose } from '@/utils/course/bowPose';
 import type { BowStroke } from '@/utils/course/types';
 import { formatBowLabel } from '@/utils/fingering/labels';

@@ -1,5 +1,5 @@
-import Mic from 'lucide-react-native/icons/mic';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -7,8 +7,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { MicrophoneProblemCard } from '@/components/audio/MicrophoneProblemCard';
 import { MelodyFingerboardCard } from '@/components/fingerboard/MelodyFingerboardCard';
 import { Button } from '@/components/ui/Button';
-import { usePrefs } from '@/hooks/usePrefs';
-import { useStepExample } from '@/hooks/useStepExample';
+import { useStepExample } from '@/hooks/course/useStepExample';
+import { usePrefs } from '@/hooks/settings/usePrefs';
 import type { LessonStep, StepExample } from '@/utils/course/types';
 
 import { FeedbackCard } from './FeedbackCard';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { LessonProgressCard } from '@/components/course/LessonProgressCard';
 import { Button } from '@/components/ui/Button';
-import { useNotePlayback } from '@/hooks/useNotePlayback';
+import { useNotePlayback } from '@/hooks/audio/useNotePlayback';
 import { loadExerciseScore } from '@/services/catalog/lessonCatalog';
 import type { LessonEntry } from '@/utils/course/types';
 

@@ -11,7 +11,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
 import type { ColorName } from '@/components/ui/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import type { StepFeedback } from '@/utils/course/stepFeedback';
 
 interface FeedbackCardProps {

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { useCourse } from '@/hooks/useCourse';
-import { useUpdateLessonProgress } from '@/hooks/useUpdateLessonProgress';
-import { useWakeLock } from '@/hooks/useWakeLock';
+import { useWakeLock } from '@/hooks/audio/useWakeLock';
+import { useCourse } from '@/hooks/course/useCourse';
+import { useUpdateLessonProgress } from '@/hooks/course/useUpdateLessonProgress';
 import { hasUnfinishedExercise, startLesson } from '@/utils/course/lessonProgress';
 import type { Lesson, LessonStep } from '@/utils/course/types';
 

@@ -5,8 +5,8 @@ import { G } from 'react-native-svg';
 
 import * as systemDrawing from '@/utils/notation/drawing/drawSystem';
 
-import { getDrawnVerdict, layOutNotation } from '../../../test/support/notation';
-import { createTestScore } from '../../../test/support/scores';
+import { createTestScore } from '../../../test/support/music/scores';
+import { getDrawnVerdict, layOutNotation } from '../../../test/support/screens/notation';
 import { ScoreView } from './ScoreView';
 
 const SCORE = createTestScore('D3 E3 F#3 G3 A3:4', { keySig: 'D' });

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useSystemList } from '@/hooks/useSystemList';
+import { useSystemList } from '@/hooks/scores/useSystemList';
 import type { Score } from '@/utils/music/types';
 import { createEngraver, DEFAULT_NOTATION_OPTIONS } from '@/utils/notation/createEngraver';
 

@@ -3,8 +3,8 @@ import { Text } from 'react-native-svg';
 
 import { addFingeringAndBowing } from '@/utils/fingering/addFingeringAndBowing';
 
-import { layOutNotation } from '../../../test/support/notation';
-import { createTestScore } from '../../../test/support/scores';
+import { createTestScore } from '../../../test/support/music/scores';
+import { layOutNotation } from '../../../test/support/screens/notation';
 import { StaffExcerpt } from './StaffExcerpt';
 
 const SCORE = addFingeringAndBowing(createTestScore('D3 E3 F#3 G3'));

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { StoreActions } from '@/hooks/useStoreActions';
+import type { SubscriptionActions } from '@/hooks/entitlement/useSubscriptionActions';
 import { computeYearlySavingPercent } from '@/utils/entitlement/plans';
 import type { Plan, PlanId } from '@/utils/entitlement/types';
 
@@ -11,7 +11,7 @@ import { StoreOutcomeNotice } from './StoreOutcomeNotice';
 
 interface PlanPickerProps {
   plans: Plan[];
-  actions: StoreActions;
+  actions: SubscriptionActions;
 }
 
 const PLAN_LABELS: Record<PlanId, { title: string; period: string }> = {

@@ -1,8 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
-import { usePlans } from '@/hooks/usePlans';
-import type { StoreActions } from '@/hooks/useStoreActions';
+import { usePlans } from '@/hooks/entitlement/usePlans';
+import type { SubscriptionActions } from '@/hooks/entitlement/useSubscriptionActions';
 import { TimeoutError } from '@/utils/async/withTimeout';
 
 import { Button } from '../ui/Button';
@@ -10,7 +10,7 @@ import { LoadingState, StateMessage } from '../ui/StateMessage';
 import { PlanPicker } from './PlanPicker';
 import { StoreOutcomeNotice } from './StoreOutcomeNotice';
 
-export function PurchaseSection({ actions }: { actions: StoreActions }): ReactElement {
+export function PurchaseSection({ actions }: { actions: SubscriptionActions }): ReactElement {
   const plans = usePlans();
 
   if (plans.status === 'loaded') {

@@ -2,11 +2,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 
-import type { StoreOutcome } from '@/hooks/useStoreActions';
+import type { SubscriptionOutcome } from '@/hooks/entitlement/useSubscriptionActions';
 
 import { Notice, type NoticeProps } from '../ui/Notice';
 
-const NOTICES: Record<StoreOutcome, NoticeProps> = {
+const NOTICES: Record<SubscriptionOutcome, NoticeProps> = {
   pending: {
     tone: 'status',
     icon: Hourglass,
@@ -40,7 +40,7 @@ const NOTICES: Record<StoreOutcome, NoticeProps> = {
 export function StoreOutcomeNotice({
   outcome,
 }: {
-  outcome: StoreOutcome | null;
+  outcome: SubscriptionOutcome | null;
 }): ReactElement | null {
   return outcome && <Notice {...NOTICES[outcome]} />;
 }

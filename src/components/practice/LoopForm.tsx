@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import type { PracticeControls } from '@/hooks/usePracticeSession';
+import type { PracticeControls } from '@/hooks/practice/usePracticeSession';
 import { clampBarRange, getFullRange, selectPassage } from '@/utils/practice/barRange';
 import { formatBarRange } from '@/utils/practice/labels';
 import type { PracticeState } from '@/utils/practice/practiceState';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { MelodyFingerboardCard } from '@/components/fingerboard/MelodyFingerboardCard';
-import { useCursorNoteIndex } from '@/hooks/useCursorNoteIndex';
+import { useCursorNoteIndex } from '@/hooks/practice/useCursorNoteIndex';
 import { formatPitchClass, getNoteSpelling } from '@/utils/music/spelling';
 import type { PracticeState } from '@/utils/practice/practiceState';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useCursorNoteIndex } from '@/hooks/useCursorNoteIndex';
+import { useCursorNoteIndex } from '@/hooks/practice/useCursorNoteIndex';
 import { getNoteBarNumber } from '@/utils/practice/barRange';
 import { formatBarPosition } from '@/utils/practice/labels';
 import type { PracticeState } from '@/utils/practice/practiceState';

@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { ScoreView } from '@/components/notation/ScoreView';
 import type { VerdictLookup } from '@/components/notation/types';
 import { useLivePassStore } from '@/context/livePassStore';
-import type { PracticeControls } from '@/hooks/usePracticeSession';
+import type { PracticeControls } from '@/hooks/practice/usePracticeSession';
 import { findFirstNoteIndex } from '@/utils/practice/barRange';
 import type { PracticeAttempt } from '@/utils/practice/practiceAttempt';
 

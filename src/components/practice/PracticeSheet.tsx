@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/ui/Sheet';
-import type { PracticeControls } from '@/hooks/usePracticeSession';
+import type { PracticeControls } from '@/hooks/practice/usePracticeSession';
 
 import { LoopForm } from './LoopForm';
 import { OptionsForm } from './OptionsForm';

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { LoadingState, StateMessage } from '@/components/ui/StateMessage';
-import type { AsyncState } from '@/hooks/useAsyncValue';
-import { useGoBack } from '@/hooks/useGoBack';
+import type { AsyncState } from '@/hooks/async/useAsyncValue';
+import { useGoBack } from '@/hooks/shell/useGoBack';
 
 interface ScoreUnavailableProps {
   /** "loaded" means that no score has the requested id. */

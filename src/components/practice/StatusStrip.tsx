@@ -8,8 +8,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLivePassStore } from '@/context/livePassStore';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { PracticeControls } from '@/hooks/usePracticeSession';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
+import type { PracticeControls } from '@/hooks/practice/usePracticeSession';
 import { describePause, formatAttempt, MODE_TEXTS } from '@/utils/practice/labels';
 
 import { BeatIndicator } from './BeatIndicator';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import type { PracticeControls } from '@/hooks/usePracticeSession';
+import type { PracticeControls } from '@/hooks/practice/usePracticeSession';
 import { MIN_TEMPO_BPM } from '@/utils/music/limits';
 
 import { TempoControl } from './TempoControl';

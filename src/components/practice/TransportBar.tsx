@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/ui/IconButton';
-import type { PracticeControls } from '@/hooks/usePracticeSession';
+import type { PracticeControls } from '@/hooks/practice/usePracticeSession';
 import type { PracticeState } from '@/utils/practice/practiceState';
 
 import { useIsCompactLayout } from './PracticeLayout';

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Notice } from '@/components/ui/Notice';
-import { useIsPro } from '@/hooks/useAccess';
-import { useStartDrill } from '@/hooks/useStartDrill';
+import { useIsPro } from '@/hooks/entitlement/useIsPro';
+import { useStartDrill } from '@/hooks/progress/useStartDrill';
 import type { Score } from '@/utils/music/types';
 import type { Finding } from '@/utils/progress/findingText';
 

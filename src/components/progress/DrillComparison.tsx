@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
-import { useRecentSessions } from '@/hooks/useRecentSessions';
+import { useRecentSessions } from '@/hooks/progress/useRecentSessions';
 import type { PracticeSession } from '@/utils/assessment/types';
 import { compareDrill, selectBaselineSessions } from '@/utils/progress/drillComparison';
 import { isDrillId } from '@/utils/progress/generateDrill';

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { Notice } from '@/components/ui/Notice';
-import type { SessionHistory } from '@/hooks/useSessionHistory';
+import type { SessionHistory } from '@/hooks/progress/useSessionHistory';
 import { formatCount } from '@/utils/text/formatCount';
 
 import { SessionRow } from './SessionRow';

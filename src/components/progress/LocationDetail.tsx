@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import { formatFingerLabel } from '@/utils/fingering/labels';
-import { hasEnoughNotes, type LocationStatistics } from '@/utils/progress/intonation';
 import { describeLocation, describeSpread, formatLocationName } from '@/utils/progress/findingText';
+import { hasEnoughNotes, type LocationStatistics } from '@/utils/progress/intonation';
 import { formatCount } from '@/utils/text/formatCount';
 
 import { SpreadBar, SpreadScale } from './SpreadBar';

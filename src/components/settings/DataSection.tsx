@@ -3,8 +3,8 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
-import { useBackup } from '@/hooks/useBackup';
-import { useDeleteUserData } from '@/hooks/useDeleteUserData';
+import { useBackup } from '@/hooks/settings/useBackup';
+import { useDeleteUserData } from '@/hooks/settings/useDeleteUserData';
 
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Divider } from '../ui/Divider';

@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { ReferencePitchForm } from '@/hooks/useReferencePitchForm';
+import type { ReferencePitchForm } from '@/hooks/settings/useReferencePitchForm';
 import { clampValue } from '@/utils/math/statistics';
 import { MAX_A4_HZ, MIN_A4_HZ } from '@/utils/music/limits';
 import { DEFAULT_TUNING } from '@/utils/music/tuning';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { usePrefs } from '@/hooks/usePrefs';
-import { useReferencePitchForm } from '@/hooks/useReferencePitchForm';
+import { usePrefs } from '@/hooks/settings/usePrefs';
+import { useReferencePitchForm } from '@/hooks/settings/useReferencePitchForm';
 
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';

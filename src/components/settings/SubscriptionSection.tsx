@@ -3,8 +3,8 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 
-import { useIsPro } from '@/hooks/useAccess';
-import { useStoreActions } from '@/hooks/useStoreActions';
+import { useIsPro } from '@/hooks/entitlement/useIsPro';
+import { useSubscriptionActions } from '@/hooks/entitlement/useSubscriptionActions';
 
 import { StoreOutcomeNotice } from '../paywall/StoreOutcomeNotice';
 import { Divider } from '../ui/Divider';
@@ -15,7 +15,7 @@ import { SettingsSection } from './SettingsSection';
 export function SubscriptionSection(): ReactElement {
   const router = useRouter();
   const isPro = useIsPro();
-  const { runningAction, outcome, restorePurchases, openManage } = useStoreActions();
+  const { runningAction, outcome, restorePurchases, openManage } = useSubscriptionActions();
 
   return (
     <SettingsSection title="Subscription" notice={<StoreOutcomeNotice outcome={outcome} />}>

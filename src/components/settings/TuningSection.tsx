@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { usePrefs } from '@/hooks/usePrefs';
+import { usePrefs } from '@/hooks/settings/usePrefs';
 
 import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';

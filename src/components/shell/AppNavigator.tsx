@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { useAppStore } from '@/context/ServicesProvider';
-import { useEntitlementRefresh } from '@/hooks/useEntitlementRefresh';
+import { useEntitlementRefresh } from '@/hooks/entitlement/useEntitlementRefresh';
 
 import { FailedSaveBanner } from './FailedSaveBanner';
 

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { SaveTask } from '@/context/failedSaveStore';
 import { useAppStore } from '@/context/ServicesProvider';
-import { useForegroundEffect } from '@/hooks/useForegroundEffect';
+import { useForegroundEffect } from '@/hooks/shell/useForegroundEffect';
 
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';

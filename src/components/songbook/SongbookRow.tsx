@@ -8,7 +8,7 @@ import { KeyTile } from '@/components/ui/KeyTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProBadge } from '@/components/ui/ProBadge';
 import { useAppStore } from '@/context/ServicesProvider';
-import { useIsPro } from '@/hooks/useAccess';
+import { useIsPro } from '@/hooks/entitlement/useIsPro';
 import { convertScoreToPercent } from '@/utils/course/lessonProgress';
 import { canOpenTier } from '@/utils/entitlement/accessPolicy';
 import { formatKeyName } from '@/utils/music/keys';

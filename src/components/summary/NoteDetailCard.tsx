@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import { formatNoteName, formatSpokenName } from '@/utils/music/spelling';
 import { formatBarName } from '@/utils/practice/labels';
 import { getResultSpelling } from '@/utils/summary/faultGroups';

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { usePrefs } from '@/hooks/usePrefs';
+import { usePrefs } from '@/hooks/settings/usePrefs';
 import type { Score } from '@/utils/music/types';
 import type { SessionReview } from '@/utils/summary/sessionReview';
 

@@ -1,8 +1,8 @@
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import type { ReactElement } from 'react';
 
-import { useGoBack } from '@/hooks/useGoBack';
-import { useSessionReview } from '@/hooks/useSessionReview';
+import { useSessionReview } from '@/hooks/progress/useSessionReview';
+import { useGoBack } from '@/hooks/shell/useGoBack';
 import type { SessionReview } from '@/utils/summary/sessionReview';
 
 import { Button } from '../ui/Button';

@@ -4,7 +4,7 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { useCurrentDate } from '@/hooks/shell/useCurrentDate';
 import { type FaultGroup, listFaultGroups } from '@/utils/summary/faultGroups';
 import { composeHeadline } from '@/utils/summary/headline';
 import { type PracticeLoop, selectPracticeLoop } from '@/utils/summary/practiceLoop';

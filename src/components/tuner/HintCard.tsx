@@ -9,7 +9,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { TunerStore } from '@/context/tunerStore';
-import { useThrottledAnnouncement } from '@/hooks/useThrottledAnnouncement';
+import { useThrottledAnnouncement } from '@/hooks/accessibility/useThrottledAnnouncement';
 import { describeReading, type TunerMessage } from '@/utils/tuner/messages';
 import { isMeasured } from '@/utils/tuner/updateTunerState';
 

@@ -3,8 +3,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
-import { isMicrophoneProblem } from '@/hooks/useMicrophone';
-import { useTuner } from '@/hooks/useTuner';
+import { isMicrophoneProblem } from '@/hooks/audio/useMicrophone';
+import { useTuner } from '@/hooks/tuner/useTuner';
 
 import { MicrophoneProblemCard } from '../audio/MicrophoneProblemCard';
 import { TensionNotice } from '../settings/ReferencePitchField';

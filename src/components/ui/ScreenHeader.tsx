@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useGoBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/shell/useGoBack';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

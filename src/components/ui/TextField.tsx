@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 
 import { AppText } from './AppText';
 import { MAX_FONT_SCALE } from './theme/typography';

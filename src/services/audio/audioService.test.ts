@@ -1,5 +1,5 @@
-import { installFakeAppState } from '../../../test/support/appState';
-import { createFakeAudio } from '../../../test/support/fakeAudio';
+import { installFakeAppState } from '../../../test/support/fakes/fakeAppState';
+import { createFakeAudio } from '../../../test/support/fakes/fakeAudio';
 
 let appState;
 let audio;

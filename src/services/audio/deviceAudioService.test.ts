@@ -5,10 +5,12 @@ import {
   nativeAudio,
   OUTPUT_CLOCK_ORIGIN_SEC,
   resetNativeAudio,
-} from '../../../test/support/mockAudioApi';
+} from '../../../test/support/fakes/mockAudioApi';
 import { createDeviceAudioService } from './deviceAudioService';
 
-jest.mock('react-native-audio-api', () => jest.requireActual('../../../test/support/mockAudioApi'));
+jest.mock('react-native-audio-api', () =>
+  jest.requireActual('../../../test/support/fakes/mockAudioApi'),
+);
 
 const SAMPLE_RATE_HZ = 48_000;
 const BUFFER_SEC = 0.02;

@@ -1,7 +1,7 @@
 import { Linking, Platform } from 'react-native';
 
 import { createFakeEntitlement, type FakeStoreConfig } from '../../../dev/fakeEntitlement';
-import { createMockStoreBilling } from '../../../test/support/mockStoreBilling';
+import { createMockStoreBilling } from '../../../test/support/fakes/mockStoreBilling';
 import { createDeviceEntitlementService } from './deviceEntitlementService';
 
 function createDeviceFixture(config: Partial<FakeStoreConfig> = {}) {

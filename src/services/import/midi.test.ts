@@ -3,15 +3,15 @@ import {
   formatMelody,
   openValidFile,
   readPartNotes,
-} from '../../../test/support/importParts';
+} from '../../../test/support/import/importParts';
 import {
   createMidiFile,
   createTempoEvent,
   createTrackNameEvent,
   encodeChunk,
   listNoteEvents,
-} from '../../../test/support/midiFiles';
-import { parseNotes } from '../../../test/support/scores';
+} from '../../../test/support/import/midiFiles';
+import { parseNotes } from '../../../test/support/music/scores';
 import { findDefaultPartIndex, listPlayableParts } from './parts';
 
 const createTrack = (melody, channel = 0) => listNoteEvents(parseNotes(melody), channel);

@@ -6,8 +6,12 @@ import { MAX_NOTE_COUNT } from '@/utils/music/limits';
 import { validateScore } from '@/utils/music/validateScore';
 import { createEngraver } from '@/utils/notation/createEngraver';
 
-import { importDefaultPart } from '../../../test/support/importParts';
-import { createMidiFile, createTempoEvent, listNoteEvents } from '../../../test/support/midiFiles';
+import { importDefaultPart } from '../../../test/support/import/importParts';
+import {
+  createMidiFile,
+  createTempoEvent,
+  listNoteEvents,
+} from '../../../test/support/import/midiFiles';
 import {
   createMusicXmlFile,
   createMxlFile,
@@ -16,8 +20,8 @@ import {
   formatNotesXml,
   formatNoteXml,
   formatScoreXml,
-} from '../../../test/support/musicXmlFiles';
-import { parseNotes } from '../../../test/support/scores';
+} from '../../../test/support/import/musicXmlFiles';
+import { parseNotes } from '../../../test/support/music/scores';
 import { describeImportProblem } from './importProblem';
 import { createImportTask } from './importTask';
 import { MAX_DECOMPRESSED_BYTES, MAX_FILE_BYTES } from './limits';

@@ -4,10 +4,10 @@ import { createLessonProgress, recordAttempt } from '@/utils/course/lessonProgre
 import { DEFAULT_PREFS } from '@/utils/prefs/userPrefs';
 
 import { createFakeEntitlement } from '../../../dev/fakeEntitlement';
-import { parseValidBackup } from '../../../test/support/backups';
-import { createFakeStorage } from '../../../test/support/fakeStorage';
-import { createTestScore } from '../../../test/support/scores';
-import { createTestSession } from '../../../test/support/sessions';
+import { createFakeStorage } from '../../../test/support/fakes/fakeStorage';
+import { createTestScore } from '../../../test/support/music/scores';
+import { parseValidBackup } from '../../../test/support/records/backups';
+import { createTestSession } from '../../../test/support/records/sessions';
 import { parseBackup, serializeBackup } from './backupFile';
 import { createRepositories } from './repositories';
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createTestNoteResult } from '../../../test/support/sessions';
+import { createTestNoteResult } from '../../../test/support/records/sessions';
 import { decodeNoteResults, encodeNoteResults } from './noteResultCodec';
 
 const resultArbitrary = fc.record({

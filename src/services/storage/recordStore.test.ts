@@ -1,6 +1,6 @@
 import { number } from 'yup';
 
-import { createFakeStorage } from '../../../test/support/fakeStorage';
+import { createFakeStorage } from '../../../test/support/fakes/fakeStorage';
 import { createRecordStore } from './recordStore';
 import { defineRecord } from './schemaFields';
 

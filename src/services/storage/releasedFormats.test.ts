@@ -1,6 +1,6 @@
 import backupVersion1 from '../../../test/fixtures/backup-v1.json';
-import { parseValidBackup } from '../../../test/support/backups';
-import { createFakeStorage } from '../../../test/support/fakeStorage';
+import { createFakeStorage } from '../../../test/support/fakes/fakeStorage';
+import { parseValidBackup } from '../../../test/support/records/backups';
 import { createRepositories } from './repositories';
 
 describe('version 1', () => {

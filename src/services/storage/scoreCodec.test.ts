@@ -1,6 +1,6 @@
 import { createNote } from '@/utils/music/score';
 
-import { createTestScore } from '../../../test/support/scores';
+import { createTestScore } from '../../../test/support/music/scores';
 import { decodeNote } from './noteCodec';
 import { decodeScore, encodeScore } from './scoreCodec';
 

@@ -1,5 +1,5 @@
-import { createFakeStorage, type FakeStorage } from '../../../test/support/fakeStorage';
-import { createTestSession } from '../../../test/support/sessions';
+import { createFakeStorage, type FakeStorage } from '../../../test/support/fakes/fakeStorage';
+import { createTestSession } from '../../../test/support/records/sessions';
 import { createRepositories } from './repositories';
 
 const DECEMBER_SESSION = createTestSession({ startedAt: '2026-12-31T12:00:00.000Z' });

@@ -1,5 +1,13 @@
-import { arrangeMeasures, arrangeXml, formatMelody } from '../../../test/support/importParts';
-import { formatNotesXml, formatNoteXml, formatScoreXml } from '../../../test/support/musicXmlFiles';
+import {
+  arrangeMeasures,
+  arrangeXml,
+  formatMelody,
+} from '../../../test/support/import/importParts';
+import {
+  formatNotesXml,
+  formatNoteXml,
+  formatScoreXml,
+} from '../../../test/support/import/musicXmlFiles';
 import { listBars } from '../music/bars';
 import { describeChanges } from './arrangementText';
 

@@ -1,6 +1,6 @@
-import { arrangeFile, formatMelody } from '../../../test/support/importParts';
-import { createMidiFile, listNoteEvents } from '../../../test/support/midiFiles';
-import { parseNotes } from '../../../test/support/scores';
+import { arrangeFile, formatMelody } from '../../../test/support/import/importParts';
+import { createMidiFile, listNoteEvents } from '../../../test/support/import/midiFiles';
+import { parseNotes } from '../../../test/support/music/scores';
 import { createSeededRandom } from '../math/random';
 
 const TUNE =

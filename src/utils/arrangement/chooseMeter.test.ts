@@ -1,4 +1,4 @@
-import { parseNotes } from '../../../test/support/scores';
+import { parseNotes } from '../../../test/support/music/scores';
 import { chooseMeter } from './chooseMeter';
 
 test.each([4, 5, 6, 7])('%i equal notes are in 4/4 with no pickup', (noteCount) => {

@@ -1,4 +1,4 @@
-import { parseNotes } from '../../../test/support/scores';
+import { parseNotes } from '../../../test/support/music/scores';
 import { validateScore } from '../music/validateScore';
 import { createDraftScore, createIdeaScore } from './createIdeaScore';
 import { createMelody } from './melody';

@@ -1,5 +1,5 @@
-import { arrangeMeasures, formatMelody } from '../../../test/support/importParts';
-import { formatNotesXml, formatNoteXml } from '../../../test/support/musicXmlFiles';
+import { arrangeMeasures, formatMelody } from '../../../test/support/import/importParts';
+import { formatNotesXml, formatNoteXml } from '../../../test/support/import/musicXmlFiles';
 
 const BACKUP_TO_BAR_START = '<backup><duration>48</duration></backup>';
 const BAR_REST = formatNoteXml('r', 4);

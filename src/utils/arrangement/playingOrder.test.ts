@@ -1,5 +1,5 @@
-import { arrangeMeasures } from '../../../test/support/importParts';
-import { formatNoteXml } from '../../../test/support/musicXmlFiles';
+import { arrangeMeasures } from '../../../test/support/import/importParts';
+import { formatNoteXml } from '../../../test/support/import/musicXmlFiles';
 
 const REPEAT_END = '<barline><repeat direction="backward"/></barline>';
 const FINAL_BARLINE = '<barline><bar-style>light-heavy</bar-style></barline>';

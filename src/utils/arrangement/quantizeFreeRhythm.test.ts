@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { parseNotes } from '../../../test/support/scores';
+import { parseNotes } from '../../../test/support/music/scores';
 import { getEndBeat } from '../music/bars';
 import { quantizeFreeRhythm } from './quantizeFreeRhythm';
 

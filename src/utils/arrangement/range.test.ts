@@ -1,5 +1,5 @@
-import { formatMelody } from '../../../test/support/importParts';
-import { parseNotes } from '../../../test/support/scores';
+import { formatMelody } from '../../../test/support/import/importParts';
+import { parseNotes } from '../../../test/support/music/scores';
 import { createMelody } from './melody';
 import { applyRangeFix, canApplyRangeFix, listOutOfRangeIndices } from './range';
 

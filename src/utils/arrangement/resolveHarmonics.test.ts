@@ -1,5 +1,9 @@
-import { arrangeMeasures, arrangeXml, formatMelody } from '../../../test/support/importParts';
-import { formatNoteXml, formatScoreXml } from '../../../test/support/musicXmlFiles';
+import {
+  arrangeMeasures,
+  arrangeXml,
+  formatMelody,
+} from '../../../test/support/import/importParts';
+import { formatNoteXml, formatScoreXml } from '../../../test/support/import/musicXmlFiles';
 import { createDraftScore, createIdeaScore } from './createIdeaScore';
 
 const DIAMOND = '<notehead filled="no">diamond</notehead>';

@@ -5,8 +5,8 @@ import {
   listVerdicts,
   SAMPLE_RATE_HZ,
   synthesizeMelody,
-} from '../../../test/support/assessment';
-import { generateNoise, mixSignals, splitSignal } from '../../../test/support/signals';
+} from '../../../test/support/audio/assessment';
+import { generateNoise, mixSignals, splitSignal } from '../../../test/support/audio/signals';
 import { estimateLatencySec } from './latency';
 import { createPracticeAssessor } from './practiceAssessor';
 

@@ -9,9 +9,9 @@ import {
   listVerdicts,
   SAMPLE_RATE_HZ,
   synthesizeMelody,
-} from '../../../test/support/assessment';
-import { parseNotes } from '../../../test/support/scores';
-import { generateNoise, mixSignals, SINE_HARMONICS } from '../../../test/support/signals';
+} from '../../../test/support/audio/assessment';
+import { generateNoise, mixSignals, SINE_HARMONICS } from '../../../test/support/audio/signals';
+import { parseNotes } from '../../../test/support/music/scores';
 
 describe('pitch', () => {
   test.each([

@@ -5,9 +5,9 @@ import {
   listVerdicts,
   SAMPLE_RATE_HZ,
   synthesizeMelody,
-} from '../../../test/support/assessment';
-import { parseNotes } from '../../../test/support/scores';
-import { concatenateSignals, splitSignal } from '../../../test/support/signals';
+} from '../../../test/support/audio/assessment';
+import { concatenateSignals, splitSignal } from '../../../test/support/audio/signals';
+import { parseNotes } from '../../../test/support/music/scores';
 import { createNoteMatcher } from './noteMatcher';
 
 function matchSignal(melody, samples, options = {}) {

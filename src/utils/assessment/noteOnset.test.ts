@@ -6,8 +6,8 @@ import {
   getNoteHz,
   listVerdicts,
   SAMPLE_RATE_HZ,
-} from '../../../test/support/assessment';
-import { mixSignals, shiftByCents } from '../../../test/support/signals';
+} from '../../../test/support/audio/assessment';
+import { mixSignals, shiftByCents } from '../../../test/support/audio/signals';
 
 /** Onsets are dated to about one hop of 23 ms. */
 const ONSET_PRECISION_MS = 40;

@@ -8,9 +8,9 @@ import {
   listVerdicts,
   SAMPLE_RATE_HZ,
   synthesizeMelody,
-} from '../../../test/support/assessment';
-import { assessRecording } from '../../../test/support/assessRecording';
-import { parseNotes } from '../../../test/support/scores';
+} from '../../../test/support/audio/assessment';
+import { assessRecording } from '../../../test/support/audio/assessRecording';
+import { parseNotes } from '../../../test/support/music/scores';
 import { MAX_CELLO_MIDI, MIN_CELLO_MIDI } from '../music/limits';
 import { spellMidi } from '../music/spelling';
 import { createPracticeAssessor } from './practiceAssessor';

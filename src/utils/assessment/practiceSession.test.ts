@@ -1,4 +1,4 @@
-import { createTestScore } from '../../../test/support/scores';
+import { createTestScore } from '../../../test/support/music/scores';
 import { addFingeringAndBowing } from '../fingering/addFingeringAndBowing';
 import { createPracticeSession, mergeNoteResults } from './practiceSession';
 

@@ -1,5 +1,5 @@
-import { assessSignal, generateToneAt, getNoteHz } from '../../../test/support/assessment';
-import { shiftByCents } from '../../../test/support/signals';
+import { assessSignal, generateToneAt, getNoteHz } from '../../../test/support/audio/assessment';
+import { shiftByCents } from '../../../test/support/audio/signals';
 import { hasWavered } from './verdict';
 
 function assessContour(getCents, { durationSec = 3, isSustained = true } = {}) {

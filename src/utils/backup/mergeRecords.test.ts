@@ -1,4 +1,4 @@
-import { createTestSession } from '../../../test/support/sessions';
+import { createTestSession } from '../../../test/support/records/sessions';
 import { createLessonProgress, recordAttempt, startLesson } from '../course/lessonProgress';
 import type { IdeaWithScore } from '../ideas/types';
 import { DEFAULT_PREFS } from '../prefs/userPrefs';

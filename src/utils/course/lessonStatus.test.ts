@@ -3,7 +3,7 @@ import {
   createTestCourse,
   createTestProgress,
   getTestLesson,
-} from '../../../test/support/lessons';
+} from '../../../test/support/records/lessons';
 import { findPrerequisiteLesson, getLessonStatus } from './lessonStatus';
 
 function listLessonIds(course, status) {

@@ -2,7 +2,7 @@ import {
   createCompletedProgress,
   createTestCourse,
   createTestProgress,
-} from '../../../test/support/lessons';
+} from '../../../test/support/records/lessons';
 import { findNextLesson } from './nextLesson';
 
 const FREE_LESSON_IDS = ['1.1', '1.2', '1.3', '2.1', '2.2', '2.3'];

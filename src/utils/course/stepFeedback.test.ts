@@ -1,6 +1,6 @@
 import { Note } from 'tonal';
 
-import { createTestScore } from '../../../test/support/scores';
+import { createTestScore } from '../../../test/support/music/scores';
 import { addFingeringAndBowing } from '../fingering/addFingeringAndBowing';
 import { convertMidiToHz, DEFAULT_TUNING } from '../music/tuning';
 import { EMPTY_ATTEMPT } from './exampleListener';

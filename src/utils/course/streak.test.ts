@@ -1,5 +1,5 @@
-import { createTestSession } from '../../../test/support/sessions';
-import { restoreTimeZone, setTimeZone } from '../../../test/support/timeZone';
+import { restoreTimeZone, setTimeZone } from '../../../test/support/fakes/timeZone';
+import { createTestSession } from '../../../test/support/records/sessions';
 import { addSessionToActivity, EMPTY_ACTIVITY } from '../history/activity';
 import { formatLocalDate } from '../time/localDate';
 import { countStreakDays, listWeekDays } from './streak';

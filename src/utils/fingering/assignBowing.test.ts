@@ -1,4 +1,4 @@
-import { createTestScore } from '../../../test/support/scores';
+import { createTestScore } from '../../../test/support/music/scores';
 import type { Note, Score } from '../music/types';
 import { assignBowing } from './assignBowing';
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createTestScore, parseNotes } from '../../../test/support/scores';
+import { createTestScore, parseNotes } from '../../../test/support/music/scores';
 import { MAX_CELLO_MIDI, MIN_CELLO_MIDI } from '../music/limits';
 import { createNote } from '../music/score';
 import { STRING_NAMES } from '../music/tuning';

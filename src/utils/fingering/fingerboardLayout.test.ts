@@ -1,4 +1,4 @@
-import { parseNotes } from '../../../test/support/scores';
+import { parseNotes } from '../../../test/support/music/scores';
 import { MAX_CELLO_MIDI, MIN_CELLO_MIDI } from '../music/limits';
 import { createNote } from '../music/score';
 import type { Note } from '../music/types';

@@ -1,4 +1,4 @@
-import { parseNotes } from '../../../test/support/scores';
+import { parseNotes } from '../../../test/support/music/scores';
 import { getPositionLabel, getStringLengthFraction, HAND_SHAPES } from './handShapes';
 import { isPlayable, listPlacements } from './placements';
 

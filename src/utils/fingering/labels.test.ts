@@ -1,4 +1,4 @@
-import { parseNotes } from '../../../test/support/scores';
+import { parseNotes } from '../../../test/support/music/scores';
 import { assignFingering } from './assignFingering';
 import {
   formatFingerName,

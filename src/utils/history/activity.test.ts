@@ -1,4 +1,4 @@
-import { createTestSession } from '../../../test/support/sessions';
+import { createTestSession } from '../../../test/support/records/sessions';
 import type { PracticeSession } from '../assessment/types';
 import { addSessionToActivity, EMPTY_ACTIVITY } from './activity';
 

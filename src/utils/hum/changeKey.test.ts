@@ -1,5 +1,5 @@
-import { parseMelody } from '../../../test/support/hums';
-import { formatMelody } from '../../../test/support/importParts';
+import { parseMelody } from '../../../test/support/audio/hums';
+import { formatMelody } from '../../../test/support/import/importParts';
 import { KEY_SIGS } from '../music/keys';
 import { listKeyChoices, transposeToKey } from './changeKey';
 

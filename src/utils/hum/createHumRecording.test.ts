@@ -3,8 +3,8 @@ import {
   HUM_SAMPLE_RATE_HZ,
   synthesizeHum,
   TWINKLE,
-} from '../../../test/support/hums';
-import { splitSignal } from '../../../test/support/signals';
+} from '../../../test/support/audio/hums';
+import { splitSignal } from '../../../test/support/audio/signals';
 import { createHumRecording } from './createHumRecording';
 
 const NOTES = createHumNotes(TWINKLE);

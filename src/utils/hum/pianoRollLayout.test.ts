@@ -1,4 +1,4 @@
-import { createHumNotes } from '../../../test/support/hums';
+import { createHumNotes } from '../../../test/support/audio/hums';
 import { layOutPianoRoll } from './pianoRollLayout';
 
 const listLabels = (melody, height) =>

@@ -1,4 +1,4 @@
-import { createTestScore } from '../../../test/support/scores';
+import { createTestScore } from '../../../test/support/music/scores';
 import { findBarIndex, getSecondsPerQuarter, listBars, parseTimeSig } from './bars';
 
 test('a pickup is bar 0', () => {

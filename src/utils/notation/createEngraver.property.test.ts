@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { listEngravingFaults } from '../../../test/support/engravingFaults';
-import { createTestScore } from '../../../test/support/scores';
-import { writeBars } from '../../../test/support/writeBars';
+import { listEngravingFaults } from '../../../test/support/music/engravingFaults';
+import { createTestScore } from '../../../test/support/music/scores';
+import { writeBars } from '../../../test/support/music/writeBars';
 import { computeSum } from '../math/statistics';
 import { KEY_SIGS } from '../music/keys';
 import { createNote } from '../music/score';

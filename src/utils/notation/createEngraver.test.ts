@@ -1,4 +1,4 @@
-import { createTestScore } from '../../../test/support/scores';
+import { createTestScore } from '../../../test/support/music/scores';
 import { computeScrollInset } from './computeScrollInset';
 import { createEngraver, DEFAULT_NOTATION_OPTIONS, engraveScore } from './createEngraver';
 import { getSignDrawing } from './drawing/drawSign';

@@ -13,7 +13,7 @@ import {
   splitSignal,
   TEST_SAMPLE_RATE_HZ,
   WEAK_ODD_HARMONICS,
-} from '../../../test/support/signals';
+} from '../../../test/support/audio/signals';
 import { computeMean } from '../math/statistics';
 import { computeCents, convertMidiToHz } from '../music/tuning';
 import { createPitchTracker, FRAME_DURATION_SEC, FRAME_HOP_SEC } from './createPitchTracker';

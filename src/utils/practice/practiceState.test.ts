@@ -1,4 +1,4 @@
-import { createTestScore } from '../../../test/support/scores';
+import { createTestScore } from '../../../test/support/music/scores';
 import { createPracticeState, reducePracticeState } from './practiceState';
 
 /** Four bars of two notes. */

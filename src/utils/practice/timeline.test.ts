@@ -1,4 +1,4 @@
-import { createTestScore } from '../../../test/support/scores';
+import { createTestScore } from '../../../test/support/music/scores';
 import { listBars } from '../music/bars';
 import { getFullRange, selectPassage } from './barRange';
 import { createTimeline } from './timeline';

@@ -1,6 +1,6 @@
 import { synthesizeTone } from '../../../dev/audio/synthesizePerformance';
-import { createTestScore } from '../../../test/support/scores';
-import { generateSilence } from '../../../test/support/signals';
+import { generateSilence } from '../../../test/support/audio/signals';
+import { createTestScore } from '../../../test/support/music/scores';
 import { listBars } from '../music/bars';
 import { DEFAULT_TUNING, getOpenStringHz } from '../music/tuning';
 import { selectPassage } from './barRange';

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { simulateSessions } from '../../../dev/history/simulateSessions';
-import { createTestScore } from '../../../test/support/scores';
-import { createFirstPositionScore } from '../../../test/support/simulatedPlayers';
+import { createTestScore } from '../../../test/support/music/scores';
+import { createFirstPositionScore } from '../../../test/support/records/simulatedPlayers';
 import { addFingeringAndBowing } from '../fingering/addFingeringAndBowing';
 import { computeSum } from '../math/statistics';
 import { getEndBeat, getSecondsPerQuarter } from '../music/bars';

@@ -1,10 +1,10 @@
-import { createTestNoteResult } from '../../../test/support/sessions';
+import { createTestNoteResult } from '../../../test/support/records/sessions';
 import {
   createFirstPositionScore,
   PLAYER_COUNT,
   runScenario,
   SCENARIOS,
-} from '../../../test/support/simulatedPlayers';
+} from '../../../test/support/records/simulatedPlayers';
 import type { SessionNoteResult } from '../assessment/types';
 import { analyzeIntonation, listPitchBiases } from './intonation';
 import { listMistunedStrings } from './openStrings';

@@ -1,6 +1,6 @@
 import { simulateSessions, type SimulatedPlayer } from '../../../dev/history/simulateSessions';
-import { createTestNoteResult, createTestSession } from '../../../test/support/sessions';
-import { createFirstPositionScore } from '../../../test/support/simulatedPlayers';
+import { createTestNoteResult, createTestSession } from '../../../test/support/records/sessions';
+import { createFirstPositionScore } from '../../../test/support/records/simulatedPlayers';
 import type { Note } from '../music/types';
 import { averageTrendEnds, listDailyTotals } from './dailyTotals';
 import { compareDrill, selectBaselineSessions } from './drillComparison';

@@ -1,4 +1,4 @@
-import { createTestReview } from '../../../test/support/summary';
+import { createTestReview } from '../../../test/support/records/summary';
 import { listFaultGroups } from './faultGroups';
 import { describeFaultGroup } from './faultText';
 

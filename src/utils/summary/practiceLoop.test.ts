@@ -1,4 +1,4 @@
-import { createTestNoteResult } from '../../../test/support/sessions';
+import { createTestNoteResult } from '../../../test/support/records/sessions';
 import { selectPracticeLoop } from './practiceLoop';
 
 function selectLoop(barNumbers, tempoBpm = 80) {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { generateHumNotes, synthesizeHum, trackPitch } from '../../../test/support/hums';
+import { generateHumNotes, synthesizeHum, trackPitch } from '../../../test/support/audio/hums';
 import { FRAME_HOP_SEC } from '../pitch/createPitchTracker';
 import { transcribeMelody } from './transcribeMelody';
 

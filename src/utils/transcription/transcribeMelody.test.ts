@@ -4,13 +4,13 @@ import {
   synthesizeHum,
   trackPitch,
   TWINKLE,
-} from '../../../test/support/hums';
+} from '../../../test/support/audio/hums';
 import {
   generateNoise,
   generateSilence,
   generateTone,
   mixSignals,
-} from '../../../test/support/signals';
+} from '../../../test/support/audio/signals';
 import { transcribeMelody } from './transcribeMelody';
 
 const SCALE = 'C3 D3 E3 F3 G3 A3 B3 C4';

@@ -1,10 +1,10 @@
-import { WEAK_ODD_HARMONICS } from '../../../test/support/signals';
+import { WEAK_ODD_HARMONICS } from '../../../test/support/audio/signals';
 import {
   createTestTuner,
   generatePause,
   generateSound,
   generateStroke,
-} from '../../../test/support/tuner';
+} from '../../../test/support/audio/tuner';
 
 let tuner;
 

@@ -5,13 +5,13 @@ import {
   mixSignals,
   shiftByCents,
   SINE_HARMONICS,
-} from '../../../test/support/signals';
+} from '../../../test/support/audio/signals';
 import {
   createTestTuner,
   generatePause,
   generateSound,
   generateStroke,
-} from '../../../test/support/tuner';
+} from '../../../test/support/audio/tuner';
 
 const BOW_CHANGE = generatePause(0.4);
 

@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { encodeUtf8, formatNotesXml, formatScoreXml } from '../../support/musicXmlFiles';
+import { encodeUtf8, formatNotesXml, formatScoreXml } from '../../support/import/musicXmlFiles';
 import { chooseFile } from '../support/chooseFile';
 import { clickButton } from '../support/openApp';
 
@@ -93,7 +93,10 @@ async function relaunchWithoutStore(page: Page) {
   await expect(page.getByRole('button', { name: 'Play', exact: true })).toBeVisible();
 }
 
-test('the first day runs without a console error or an external request', async ({ page, baseURL }) => {
+test('the first day runs without a console error or an external request', async ({
+  page,
+  baseURL,
+}) => {
   test.slow();
   const errors: string[] = [];
   const requestOrigins = new Set<string>();
@@ -101,7 +104,16 @@ test('the first day runs without a console error or an external request', async 
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
   page.on('request', (request) => requestOrigins.add(new URL(request.url()).origin));
 
-  const steps = [completeOnboarding, tuneString, completeLesson, playSong, importFile, recordHum, purchasePro, relaunchWithoutStore];
+  const steps = [
+    completeOnboarding,
+    tuneString,
+    completeLesson,
+    playSong,
+    importFile,
+    recordHum,
+    purchasePro,
+    relaunchWithoutStore,
+  ];
   for (const runStep of steps) {
     await test.step(runStep.name, () => runStep(page));
   }

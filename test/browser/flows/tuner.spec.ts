@@ -11,7 +11,7 @@ import {
   generateTone,
   shiftByCents,
   TEST_SAMPLE_RATE_HZ,
-} from '../../support/signals';
+} from '../../support/audio/signals';
 import { openApp } from '../support/openApp';
 
 const WAV_PATH = path.join(tmpdir(), `endpin-tuner-${process.pid}.wav`);

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { completeFirstLessons, createTestProgress } from '../../support/lessons';
+import { completeFirstLessons, createTestProgress } from '../../support/records/lessons';
 import { captureScreen } from '../support/captureScreen';
 import { clickButton, openApp } from '../support/openApp';
 

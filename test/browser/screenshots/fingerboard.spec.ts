@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { addFingeringAndBowing } from '@/utils/fingering/addFingeringAndBowing';
 
-import { createTestScore } from '../../support/scores';
+import { createTestScore } from '../../support/music/scores';
 import { captureScreen, LANDSCAPE_PHONE, PHONE, SMALL_PHONE } from '../support/captureScreen';
 import { clickButton, openApp } from '../support/openApp';
 

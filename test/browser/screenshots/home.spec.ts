@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { completeFirstLessons, createSongSessions } from '../../support/lessons';
+import { completeFirstLessons, createSongSessions } from '../../support/records/lessons';
 import { captureScreen } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
 

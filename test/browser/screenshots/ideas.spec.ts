@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { saveTestIdeas } from '../../support/ideas';
+import { saveTestIdeas } from '../../support/records/ideas';
 import { captureScreen } from '../support/captureScreen';
 import { clickButton, failStorageWrites, openApp } from '../support/openApp';
 

@@ -5,7 +5,7 @@ import {
   encodeUtf8,
   formatNotesXml,
   formatScoreXml,
-} from '../../support/musicXmlFiles';
+} from '../../support/import/musicXmlFiles';
 import { captureScreen } from '../support/captureScreen';
 import { chooseFile } from '../support/chooseFile';
 import { clickButton, failStorageWrites, openApp } from '../support/openApp';

@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { createTestProgress } from '../../support/lessons';
+import { createTestProgress } from '../../support/records/lessons';
 import { captureScreen } from '../support/captureScreen';
 import { clickButton, openApp } from '../support/openApp';
 

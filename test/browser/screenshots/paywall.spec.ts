@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createFakeEntitlement } from '../../../dev/fakeEntitlement';
-import { PRO_SONG_PATH } from '../../support/proContent';
+import { PRO_SONG_PATH } from '../../support/screens/proContent';
 import { captureScreen } from '../support/captureScreen';
 import { clickButton, openApp } from '../support/openApp';
 

@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { MAX_TITLE_LENGTH } from '@/utils/music/limits';
 
-import { saveTestIdeas } from '../../support/ideas';
+import { saveTestIdeas } from '../../support/records/ideas';
 import {
   captureScreen,
   LANDSCAPE_PHONE,

@@ -9,7 +9,7 @@ import { formatLocalDate } from '@/utils/time/localDate';
 
 import { createSampleSessions, saveSampleHistory } from '../../../dev/history/sampleHistory';
 import { simulateSessions } from '../../../dev/history/simulateSessions';
-import { createTestSession } from '../../support/sessions';
+import { createTestSession } from '../../support/records/sessions';
 import { captureScreen } from '../support/captureScreen';
 import { clickButton, failStorageWrites, openApp } from '../support/openApp';
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { createTestSession } from '../../support/sessions';
+import { createTestSession } from '../../support/records/sessions';
 import { captureScreen, LANDSCAPE_PHONE, PHONE, SMALL_PHONE } from '../support/captureScreen';
 import { clickButton, openApp } from '../support/openApp';
 

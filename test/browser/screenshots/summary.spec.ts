@@ -9,7 +9,7 @@ import {
   type Outcomes,
   SESSION_ID,
   type SessionFields,
-} from '../../support/summary';
+} from '../../support/records/summary';
 import { captureScreen, LANDSCAPE_PHONE, PHONE, SMALL_PHONE } from '../support/captureScreen';
 import { clickButton, openApp } from '../support/openApp';
 

@@ -4,7 +4,7 @@ import { createRepositories, type Repositories } from '@/services/storage/reposi
 import { DEFAULT_PREFS, type UserPrefs } from '@/utils/prefs/userPrefs';
 
 import { createFakeEntitlement } from '../../../dev/fakeEntitlement';
-import { createFakeStorage } from '../../support/fakeStorage';
+import { createFakeStorage } from '../../support/fakes/fakeStorage';
 
 interface OpenAppOptions {
   prefs?: Partial<UserPrefs>;

@@ -1,4 +1,8 @@
-import { formatMelody, openValidFile, readPartNotes } from '../../../../test/support/importParts';
+import {
+  formatMelody,
+  openValidFile,
+  readPartNotes,
+} from '../../../../test/support/import/importParts';
 import {
   createMxlFile,
   createZipFile,
@@ -6,7 +10,7 @@ import {
   formatNotesXml,
   formatNoteXml,
   formatScoreXml,
-} from '../../../../test/support/musicXmlFiles';
+} from '../../../../test/support/import/musicXmlFiles';
 import { findDefaultPartIndex } from '../parts';
 
 const TIE_START = '<tie type="start"/>';

@@ -1,5 +1,5 @@
-import { createTestScore } from '../../../../test/support/scores';
-import { writeBars } from '../../../../test/support/writeBars';
+import { createTestScore } from '../../../../test/support/music/scores';
+import { writeBars } from '../../../../test/support/music/writeBars';
 import { groupAdjacent } from '../../math/groupAdjacent';
 import { shareBeam } from './eventLinks';
 

@@ -1,0 +1,5 @@
+import { useAppStore } from '@/context/ServicesProvider';
+
+export function useIsPro(): boolean {
+  return useAppStore('entitlement', (state) => state.isPro);
+}
