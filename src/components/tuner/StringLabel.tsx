@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Note } from 'tonal';
+import * as Note from '@tonaljs/note';
 
 import { OPEN_STRING_MIDI } from '@/utils/music/tuning';
 import type { StringName } from '@/utils/music/types';

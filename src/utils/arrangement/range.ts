@@ -1,4 +1,4 @@
-import { Note as TonalNote } from 'tonal';
+import * as TonalNote from '@tonaljs/note';
 
 import { clearFingering } from '../fingering/assignFingering';
 import { findMinimum } from '../math/findMinimum';

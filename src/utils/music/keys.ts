@@ -1,4 +1,4 @@
-import { Note as TonalNote } from 'tonal';
+import * as TonalNote from '@tonaljs/note';
 
 import { findPartitionIndex } from '../math/search';
 import { BEAT_EPSILON } from './limits';

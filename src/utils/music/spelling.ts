@@ -1,4 +1,4 @@
-import { Note as TonalNote } from 'tonal';
+import * as TonalNote from '@tonaljs/note';
 
 import { convertKeySigToFifths, formatAccidentals, getKeySigAtBeat, parseKeySig } from './keys';
 import type { KeyMode } from './keys';
