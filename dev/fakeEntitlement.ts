@@ -8,7 +8,7 @@ export const SUBSCRIPTION_STATES = ['free', 'pro', 'expired'] as const;
 export const STORE_STATES = ['available', 'unavailable', 'slow', 'unresponsive'] as const;
 export const PURCHASE_OUTCOMES = ['succeed', 'cancel', 'fail', 'pending'] as const;
 
-export const SLOW_RESPONSE_MS = 4000;
+const SLOW_RESPONSE_MS = 4000;
 
 export interface FakeStoreConfig {
   subscription: (typeof SUBSCRIPTION_STATES)[number];
@@ -25,6 +25,8 @@ const PLANS: Plan[] = [
   { id: 'yearly', displayPrice: '£39.99', price: 39.99 },
   { id: 'monthly', displayPrice: '£5.99', price: 5.99 },
 ];
+
+const PLAN_MONTH_COUNTS: Record<PlanId, number> = { yearly: 12, monthly: 1 };
 
 /** An in-memory app store, for the preview and the tests. */
 export function createFakeEntitlement(overrides: Partial<FakeStoreConfig> = {}): FakeEntitlement {
@@ -52,14 +54,11 @@ export function createFakeEntitlement(overrides: Partial<FakeStoreConfig> = {}):
   function createEntitlement(): Entitlement {
     const now = new Date();
     const isPro = config.subscription === 'pro';
-    const monthsUntilExpiry = { free: null, expired: -1, pro: activePlanId === 'yearly' ? 12 : 1 }[
-      config.subscription
-    ];
+    const expiryDate = addMonths(now, isPro ? PLAN_MONTH_COUNTS[activePlanId] : -1);
     return {
       isPro,
       productId: isPro ? `fake.${activePlanId}` : null,
-      expiresAt:
-        monthsUntilExpiry === null ? null : addMonths(now, monthsUntilExpiry).toISOString(),
+      expiresAt: config.subscription === 'free' ? null : expiryDate.toISOString(),
       lastCheckedAt: now.toISOString(),
       source: 'store',
     };

@@ -1,6 +1,6 @@
 import { convertMidiToHz, DEFAULT_TUNING, OPEN_STRING_MIDI } from '@/utils/music/tuning';
 
-import type { PerformedNote, PerformedTone } from './synthesizePerformance';
+import type { ScheduledTone, PerformedTone } from './synthesizePerformance';
 
 /** Each string's successive bow strokes, in cents, as it is brought into tune. */
 const TUNING_STROKES = [
@@ -16,21 +16,21 @@ const MELODY_MIDI = [55, 55, 62, 62, 64, 64, 62, 60, 60, 59, 59, 57, 57, 55];
 const MELODY_BEAT_SEC = 0.6;
 const BREATH_SEC = 0.1;
 
-export function createTuningPhrase(): PerformedNote[] {
+export function createTuningPhrase(): ScheduledTone[] {
   const strokes = TUNING_STROKES.flatMap(({ midi, centsOffsets }) =>
     centsOffsets.map((cents) => createTone(midi + cents / 100, STROKE_SEC)),
   );
   return sequenceTones(strokes, 0);
 }
 
-export function createMelodyPhrase(): PerformedNote[] {
+export function createMelodyPhrase(): ScheduledTone[] {
   const tones = MELODY_MIDI.map((midi, index) =>
     createTone(midi, (index % 7 === 6 ? 2 : 1) * MELODY_BEAT_SEC),
   );
   return sequenceTones(tones, BREATH_SEC);
 }
 
-export function createSteadyPhrase(hz: number): PerformedNote[] {
+export function createSteadyPhrase(hz: number): ScheduledTone[] {
   return [{ hz, startTimeSec: 0, durationSec: 4 * STROKE_SEC }];
 }
 
@@ -39,7 +39,7 @@ function createTone(midi: number, durationSec: number): PerformedTone {
 }
 
 /** Places `tones` end to end and silences the first `gapSec` of each, so a loop has that gap too. */
-function sequenceTones(tones: PerformedTone[], gapSec: number): PerformedNote[] {
+function sequenceTones(tones: PerformedTone[], gapSec: number): ScheduledTone[] {
   let endTimeSec = 0;
   return tones.map((tone) => {
     const startTimeSec = endTimeSec + gapSec;

@@ -1,11 +1,11 @@
 import type { Performer } from './synthesizedAudioService';
-import type { PerformedNote } from './synthesizePerformance';
+import type { ScheduledTone } from './synthesizePerformance';
 
 /** A note is rendered this long before it starts. */
 const RENDER_AHEAD_SEC = 1;
 
 /** Plays `notes`, which are sorted by start time, once. */
-export function createPhrasePerformer(notes: readonly PerformedNote[]): Performer {
+export function createPhrasePerformer(notes: readonly ScheduledTone[]): Performer {
   let nextIndex = 0;
   return (timeSec) => {
     const firstIndex = nextIndex;
@@ -17,7 +17,7 @@ export function createPhrasePerformer(notes: readonly PerformedNote[]): Performe
 }
 
 /** Repeats `notes` without a break. */
-export function createLoopPerformer(notes: readonly PerformedNote[]): Performer {
+export function createLoopPerformer(notes: readonly ScheduledTone[]): Performer {
   const durationSec = Math.max(...notes.map((note) => note.startTimeSec + note.durationSec));
   let takeDueNotes = createPhrasePerformer(notes);
   let repeatTimeSec = durationSec;

@@ -1,4 +1,5 @@
 import { getSecondsPerQuarter } from '@/utils/music/bars';
+import { isSlurredToNext } from '@/utils/music/score';
 import { convertMidiToHz, DEFAULT_TUNING } from '@/utils/music/tuning';
 import type { Score } from '@/utils/music/types';
 import { VIBRATO_RATE_HZ } from '@/utils/synthesis/tone';
@@ -21,7 +22,7 @@ export interface PerformedTone {
   vibratoCents?: number;
 }
 
-export interface PerformedNote extends PerformedTone {
+export interface ScheduledTone extends PerformedTone {
   startTimeSec: number;
 }
 
@@ -61,7 +62,7 @@ export function synthesizePerformance(
 export function planPerformance(
   score: PerformedScore,
   { firstBeatTimeSec = 0, a4Hz = DEFAULT_TUNING.a4Hz, getDeviation }: PerformanceOptions,
-): PerformedNote[] {
+): ScheduledTone[] {
   const secondsPerQuarter = getSecondsPerQuarter(score.tempo, score.beatUnit);
   const deviations = score.notes.map((_, noteIndex) => getDeviation?.(noteIndex) ?? {});
 
@@ -70,8 +71,7 @@ export function planPerformance(
     // A note is held until the next one starts, and a slur crossfades into it.
     const extensionSec =
       ((deviations[noteIndex + 1]?.onsetErrorMs ?? onsetErrorMs) - onsetErrorMs) / 1000;
-    const overlapSec =
-      note.slur === 'start' || note.slur === 'continue' ? RAMP_SEC : -BOW_CHANGE_SEC;
+    const overlapSec = isSlurredToNext(note) ? RAMP_SEC : -BOW_CHANGE_SEC;
     return {
       hz: convertMidiToHz(note.midi + centsOff / 100, a4Hz),
       startTimeSec: firstBeatTimeSec + note.startBeat * secondsPerQuarter + onsetErrorMs / 1000,

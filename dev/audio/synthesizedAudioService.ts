@@ -3,10 +3,10 @@ import type { AudioService } from '@/services/audio/types';
 
 import { createSimulatedDriver, type SimulatedHardware } from './simulatedDriver';
 import { createSpeaker } from './speaker';
-import { type PerformedNote, synthesizeTone } from './synthesizePerformance';
+import { type ScheduledTone, synthesizeTone } from './synthesizePerformance';
 
 /** Takes the stream's time and returns the notes that are now due, timed on the same clock. */
-export type Performer = (timeSec: number) => PerformedNote[];
+export type Performer = (timeSec: number) => ScheduledTone[];
 
 interface SynthesizedAudioOptions extends Partial<SimulatedHardware> {
   /** The time on each stream's clock at which a call interrupts it. */
@@ -30,7 +30,7 @@ export function createSynthesizedAudioService(
     },
   });
 
-  function playNote(note: PerformedNote, outputTimeSec: number): void {
+  function playNote(note: ScheduledTone, outputTimeSec: number): void {
     const samples = synthesizeTone(note, driver.hardware.sampleRateHz);
     const delaySec = outputTimeSec - driver.getOutputTimeSec();
     driver.playInput(samples, delaySec);

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 
 import { describeImportProblem } from '@/services/import/importProblem';
-import { createImportTask } from '@/services/import/importTask';
 import { findDefaultPartIndex } from '@/services/import/parts';
 import { catchImportProblem, openScoreFile } from '@/services/import/scoreFile';
 import type { ScoreFile } from '@/services/import/types';
 import { listPartNotes } from '@/utils/arrangement/partNotes';
+import { createCooperativeTask } from '@/utils/async/cooperativeTask';
 import type { Note } from '@/utils/music/types';
 
 export interface AnalyzedPart {
@@ -32,7 +32,7 @@ export async function analyzeFile(filePath: string): Promise<ImportAnalysis> {
 
 async function analyzePart(file: ScoreFile, partIndex: number): Promise<AnalyzedPart> {
   const { name } = file.parts[partIndex];
-  const result = await catchImportProblem(() => file.readPart(partIndex, createImportTask()));
+  const result = await catchImportProblem(() => file.readPart(partIndex, createCooperativeTask()));
   if (result.status === 'failed') {
     return { name, notes: [], error: describeImportProblem(result.problem) };
   }

@@ -1,4 +1,4 @@
-import { createNote } from '@/utils/music/score';
+import { createClefFields, createNote } from '@/utils/music/score';
 import type { Chord, Note, Score } from '@/utils/music/types';
 
 import { createBarError, TICKS_PER_QUARTER, type WrittenBar, type WrittenEvent } from './abcTypes';
@@ -29,16 +29,13 @@ export function buildTimeline(bars: readonly WrittenBar[]): Timeline {
     startBeat,
     clef,
   }));
-  const openingClef = clefChanges[0].clef;
-  const clef = clefChanges.length > 1 || openingClef === 'treble' ? 'mixed' : openingClef;
   const chords = listChords(events);
 
   return {
     notes: listNotes(mergeTies(events)),
     chords: chords.length > 0 ? chords : null,
     pickupBeats: countPickupTicks(bars[0]) / TICKS_PER_QUARTER,
-    clef,
-    clefChanges: clef === 'mixed' ? clefChanges : [],
+    ...createClefFields(clefChanges),
     keySig: bars[0].keySig,
     keyChanges: listChanges(events, (event) => event.bar.keySig)
       .slice(1)

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { PerformedNote } from '@/utils/arrangement/quantizeFreeRhythm';
+import type { PerformedNote } from '@/utils/arrangement/types';
 import { MIN_HUM_NOTE_COUNT } from '@/utils/hum/limits';
 import { computeMean } from '@/utils/math/statistics';
 import { transcribeMelody } from '@/utils/transcription/transcribeMelody';

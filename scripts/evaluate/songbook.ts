@@ -61,8 +61,8 @@ function printTotals(results: readonly ProofreadingResult[]): void {
 
 function proofreadSource(abc: string, reference: readonly MelodyNote[]): ProofreadingResult {
   const notes = listWrittenNotes(abc);
-  const { matchCount, differingIndexes } = compareMelodies(notes, reference);
-  const differingBars = [...new Set(differingIndexes.map((index) => notes[index].barNumber))];
+  const { matchCount, differingIndices } = compareMelodies(notes, reference);
+  const differingBars = [...new Set(differingIndices.map((index) => notes[index].barNumber))];
   const declaredBars = parseAbcMetadata(abc).difference.flatMap((difference) =>
     difference.split(':')[0].split(' ').map(Number),
   );

@@ -11,7 +11,7 @@ import type { RunSave } from './failedSaveStore';
 
 export const STORE_TIMEOUT_MS = 10_000;
 /** Restoring can show a sign-in prompt, which takes the player some time to complete. */
-export const RESTORE_TIMEOUT_MS = 120_000;
+const RESTORE_TIMEOUT_MS = 120_000;
 
 /** An action that rejects leaves the state unchanged. */
 export interface EntitlementState {

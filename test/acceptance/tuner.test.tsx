@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { shiftByCents } from '../support/audio/signals';
+import { shiftByCents } from '@/utils/music/tuning';
+
 import { createFakeAudio } from '../support/fakes/fakeAudio';
 import { pressButton } from '../support/screens/renderApp';
 import { renderTuner } from '../support/screens/tunerScreen';

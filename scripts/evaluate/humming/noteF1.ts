@@ -1,4 +1,4 @@
-import type { PerformedNote } from '@/utils/arrangement/quantizeFreeRhythm';
+import type { PerformedNote } from '@/utils/arrangement/types';
 
 const ONSET_TOLERANCE_SEC = 0.1;
 

@@ -9,7 +9,7 @@ test.each([
 ])('%s is no difference', (_, melody) => {
   expect(compareMelodies(parseNotes(melody), REFERENCE)).toEqual({
     matchCount: 5,
-    differingIndexes: [],
+    differingIndices: [],
   });
 });
 
@@ -20,6 +20,6 @@ test.each([
   ['a missing rest', 'C3 D3 E3:2 F3 G3', [2]],
   ['an added note', 'C3 D3 D3 E3:2 r F3 G3', [2]],
   ['a missing last note', 'C3 D3 E3:2 r F3', [3]],
-])('%s is located', (_, melody, expectedIndexes) => {
-  expect(compareMelodies(parseNotes(melody), REFERENCE).differingIndexes).toEqual(expectedIndexes);
+])('%s is located', (_, melody, expectedIndices) => {
+  expect(compareMelodies(parseNotes(melody), REFERENCE).differingIndices).toEqual(expectedIndices);
 });

@@ -6,7 +6,7 @@ export interface MelodyComparison {
   /** Notes of the edition that equal the reference in pitch, length and following rest. */
   matchCount: number;
   /** Notes of the edition that are changed, added, or followed by an omission. */
-  differingIndexes: number[];
+  differingIndices: number[];
 }
 
 /** Relative lengths are compared in steps of 1/960, which absorbs rounded tuplet lengths. */
@@ -20,7 +20,7 @@ export function compareMelodies(
   const editionKeys = listComparisonKeys(edition);
   const referenceKeys = listComparisonKeys(reference);
   const lengths = computeSubsequenceLengths(editionKeys, referenceKeys);
-  const differingIndexes = new Set<number>();
+  const differingIndices = new Set<number>();
 
   let row = 0;
   let column = 0;
@@ -29,14 +29,14 @@ export function compareMelodies(
       row += 1;
       column += 1;
     } else if (row < editionKeys.length && lengths[row + 1][column] === lengths[row][column]) {
-      differingIndexes.add(row);
+      differingIndices.add(row);
       row += 1;
     } else {
-      differingIndexes.add(Math.max(row - 1, 0));
+      differingIndices.add(Math.max(row - 1, 0));
       column += 1;
     }
   }
-  return { matchCount: lengths[0][0], differingIndexes: [...differingIndexes] };
+  return { matchCount: lengths[0][0], differingIndices: [...differingIndices] };
 }
 
 /** Describes each note relative to the pitch and length of the first. */

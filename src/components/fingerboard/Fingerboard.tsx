@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import {
   getMinMarkerSpacing,
   getViewportFraction,
-  layoutFingerboard,
+  layOutFingerboard,
 } from '@/utils/fingering/fingerboardLayout';
 import {
   formatPlacementLabel,
@@ -37,7 +37,7 @@ export function Fingerboard({
   isCompact = false,
 }: FingerboardProps): ReactElement {
   const [boardWidth, setBoardWidth] = useState(Infinity);
-  const layout = layoutFingerboard(note, markedNotes);
+  const layout = layOutFingerboard(note, markedNotes);
   const { rowHeight, maxDotSize } = isCompact ? COMPACT_METRICS : REGULAR_METRICS;
   const markerSpacing = Math.floor(getMinMarkerSpacing(layout) * boardWidth);
   const dotSize = clampValue(markerSpacing - 1, MIN_DOT_SIZE, maxDotSize);

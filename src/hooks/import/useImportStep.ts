@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { createImportTask } from '@/services/import/importTask';
 import type { ImportResult } from '@/services/import/scoreFile';
-import type { CooperativeTask } from '@/utils/arrangement/types';
+import { type CooperativeTask, createCooperativeTask } from '@/utils/async/cooperativeTask';
 
 export type ImportStepState<Value> = { status: 'running'; fraction: number } | ImportResult<Value>;
 
@@ -19,7 +18,7 @@ export function useImportStep<Value>(
         setRun({ step, state });
       }
     };
-    const task = createImportTask({
+    const task = createCooperativeTask({
       signal: controller.signal,
       onProgress: (fraction) => setState({ status: 'running', fraction }),
     });

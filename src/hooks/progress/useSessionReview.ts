@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 
 import { useAppStore, useServices } from '@/context/ServicesProvider';
+import { findScore } from '@/services/catalog/findScore';
 import { createSessionReview, type SessionReview } from '@/utils/summary/sessionReview';
 
 import { type AsyncValue, useAsyncValue } from '../async/useAsyncValue';
-import { findScore } from '../scores/useScore';
 
 /** Loads a practice session with its score. The value is null for a missing or unreadable one. */
 export function useSessionReview(sessionId: string): AsyncValue<SessionReview | null> {

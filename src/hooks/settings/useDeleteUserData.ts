@@ -1,33 +1,25 @@
 import { loadUserData } from '@/context/appStores';
 import { useServices } from '@/context/ServicesProvider';
 
-import { useExclusiveAction } from '../async/useExclusiveAction';
+import { useMutation } from '../async/useMutation';
 
-interface DeleteUserData {
+interface UserDataDeletion {
   isDeleting: boolean;
   hasFailed: boolean;
   /** Success resets the prefs, which returns the navigator to Onboarding. */
   deleteUserData(): void;
 }
 
-export function useDeleteUserData(): DeleteUserData {
+export function useDeleteUserData(): UserDataDeletion {
   const { files, repositories, stores } = useServices();
-  const { runningAction, outcome, runAction } = useExclusiveAction<
-    'delete',
-    'deleted' | 'failed'
-  >();
+  const { isRunning, hasFailed, runMutation } = useMutation();
 
-  async function deleteAndReload(): Promise<'deleted'> {
+  async function deleteAndReload(): Promise<void> {
     await stores.failedSaves.getState().discardFailedSaves();
     await files.deleteSharedFiles();
     await repositories.deleteUserData();
     await loadUserData(stores);
-    return 'deleted';
   }
 
-  return {
-    isDeleting: runningAction !== null,
-    hasFailed: outcome === 'failed',
-    deleteUserData: () => runAction('delete', () => deleteAndReload().catch(() => 'failed')),
-  };
+  return { isDeleting: isRunning, hasFailed, deleteUserData: () => runMutation(deleteAndReload) };
 }

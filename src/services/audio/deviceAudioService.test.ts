@@ -15,7 +15,7 @@ jest.mock('react-native-audio-api', () =>
 const SAMPLE_RATE_HZ = 48_000;
 const BUFFER_SEC = 0.02;
 /** Long enough for every native call of a start or a stop. */
-const SETTLE_MS = 100;
+const TRANSITION_MS = 100;
 
 let audio;
 
@@ -30,7 +30,7 @@ afterEach(() => jest.clearAllTimers());
 async function openStream(mode = 'capture') {
   const listener = { onStart: jest.fn(), onSamples: jest.fn(), onStop: jest.fn() };
   const close = audio.openStream({ mode, ...listener });
-  await jest.advanceTimersByTimeAsync(SETTLE_MS);
+  await jest.advanceTimersByTimeAsync(TRANSITION_MS);
   return { ...listener, close };
 }
 
@@ -63,7 +63,7 @@ describe('call order', () => {
     nativeAudio.calls.length = 0;
 
     close();
-    await jest.advanceTimersByTimeAsync(SETTLE_MS);
+    await jest.advanceTimersByTimeAsync(TRANSITION_MS);
 
     expect(nativeAudio.calls).toEqual([
       'recorder.stop',
@@ -79,7 +79,7 @@ describe('call order', () => {
       await jest.advanceTimersByTimeAsync(index);
     }
     (await openStream()).close();
-    await jest.advanceTimersByTimeAsync(SETTLE_MS);
+    await jest.advanceTimersByTimeAsync(TRANSITION_MS);
 
     expect(nativeAudio).toMatchObject({
       hasOverlappingCalls: false,
@@ -142,7 +142,7 @@ describe('permission', () => {
     nativeAudio.checkedPermission = 'Undetermined';
 
     const permissions = Promise.all([audio.requestPermission(), audio.requestPermission()]);
-    await jest.advanceTimersByTimeAsync(SETTLE_MS);
+    await jest.advanceTimersByTimeAsync(TRANSITION_MS);
 
     expect(await permissions).toEqual(['granted', 'granted']);
     expect(nativeAudio.calls).toEqual(['requestRecordingPermissions']);
@@ -186,7 +186,7 @@ describe('input and output', () => {
     onStart.mock.lastCall[0].scheduleSounds([{ kind: 'click', startTimeSec: 1, isAccented: true }]);
 
     close();
-    await jest.advanceTimersByTimeAsync(SETTLE_MS);
+    await jest.advanceTimersByTimeAsync(TRANSITION_MS);
 
     expect(nativeAudio.sources[0].stopTimeSec).toBe(0);
   });

@@ -3,10 +3,10 @@ import type { Note, Score } from '@/utils/music/types';
 type LeftHand = Omit<Note, keyof Stroke | 'startBeat'>;
 type Stroke = Pick<Note, 'durationBeats' | 'bow' | 'slur' | 'articulation'>;
 
-/** Dictionary encoding: `indexes` has one entry per note, which selects one of `values`. */
-interface EncodedColumn<T> {
-  values: T[];
-  indexes: number[];
+/** Dictionary encoding: `indices` has one entry per note, which selects one of `values`. */
+interface EncodedColumn<Value> {
+  values: Value[];
+  indices: number[];
 }
 
 /** The bundled form of a score, which stores each distinct fingering and stroke once. */
@@ -33,17 +33,17 @@ export function packScore({ notes, ...fields }: Score): PackedScore {
 export function unpackScore({ startBeats, leftHands, strokes, ...fields }: PackedScore): Score {
   const notes = startBeats.map((startBeat, noteIndex) => ({
     startBeat,
-    ...leftHands.values[leftHands.indexes[noteIndex]],
-    ...strokes.values[strokes.indexes[noteIndex]],
+    ...leftHands.values[leftHands.indices[noteIndex]],
+    ...strokes.values[strokes.indices[noteIndex]],
   }));
   return { ...fields, notes };
 }
 
-function encodeColumn<T>(rows: readonly T[]): EncodedColumn<T> {
+function encodeColumn<Value>(rows: readonly Value[]): EncodedColumn<Value> {
   const keys = rows.map((row) => JSON.stringify(row));
   const distinctKeys = [...new Set(keys)];
   return {
     values: distinctKeys.map((key) => rows[keys.indexOf(key)]),
-    indexes: keys.map((key) => distinctKeys.indexOf(key)),
+    indices: keys.map((key) => distinctKeys.indexOf(key)),
   };
 }

@@ -41,8 +41,8 @@ export function getImportProblem(error: unknown): ImportProblem {
   return { kind: 'malformed' };
 }
 
-const EXPORT_LESS = 'Export one movement, or only the cello part, and try again.';
-const SCAN_PAGES =
+const SMALLER_EXPORT_ADVICE = 'Export one movement, or only the cello part, and try again.';
+const SCANNING_ADVICE =
   'Export MusicXML from the program that made it, or read it with a music-scanning app that saves MusicXML.';
 
 /** Returns the cause and what to do next, in the player's words. */
@@ -55,11 +55,11 @@ export function describeImportProblem(problem: ImportProblem): string {
     case 'fileTooLarge':
       return `The file is larger than ${MAX_FILE_BYTES / BYTES_PER_MEGABYTE} MB. Export compressed MusicXML (.mxl) from your notation program, which is much smaller. PDFs and recordings can’t be imported.`;
     case 'archiveTooLarge':
-      return `The score unpacks to more than ${MAX_DECOMPRESSED_BYTES / BYTES_PER_MEGABYTE} MB. ${EXPORT_LESS}`;
+      return `The score unpacks to more than ${MAX_DECOMPRESSED_BYTES / BYTES_PER_MEGABYTE} MB. ${SMALLER_EXPORT_ADVICE}`;
     case 'pdf':
-      return `This is a PDF, which holds a picture of the music and not its notes. ${SCAN_PAGES}`;
+      return `This is a PDF, which holds a picture of the music and not its notes. ${SCANNING_ADVICE}`;
     case 'image':
-      return `This is a picture, so it holds no notes to read. ${SCAN_PAGES}`;
+      return `This is a picture, so it holds no notes to read. ${SCANNING_ADVICE}`;
     case 'audio':
       return 'This is a recording, not a score. Look for a MusicXML or MIDI version of the piece, export one from your music program, or hum the tune instead.';
     case 'project':

@@ -1,11 +1,11 @@
 import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
 
-import type { CooperativeTask, SequencedPart } from '@/utils/arrangement/types';
+import type { SequencedPart } from '@/utils/arrangement/types';
+import { type CooperativeTask, createSubtask } from '@/utils/async/cooperativeTask';
 
 import { ByteReader } from './byteReader';
 import { readFilePrefix } from './detectFormat';
 import { ImportError } from './importProblem';
-import { createSubtask } from './importTask';
 import { createSequencedPart, listMidiParts } from './midiParts';
 import { type MidiTrack, readMidiTrack } from './midiTrack';
 import type { ScoreFile } from './types';

@@ -1,4 +1,5 @@
-import type { CooperativeTask, SequencedPart, SourceNote } from '@/utils/arrangement/types';
+import type { SequencedPart, SourceNote } from '@/utils/arrangement/types';
+import type { CooperativeTask } from '@/utils/async/cooperativeTask';
 import { findPartitionIndex } from '@/utils/math/search';
 import { MAX_NOTE_COUNT } from '@/utils/music/limits';
 

@@ -55,15 +55,18 @@ export function isCelloPart(part: Pick<PartSummary, 'name' | 'program'>): boolea
 
 /** Returns the cello part, or else the first part with notes; -1 when no part has any. */
 export function findDefaultPartIndex(parts: readonly PartSummary[]): number {
-  // The first track of a MIDI file may be named after the piece, as in "Cello Sonata".
-  const nameWeight = isCelloName(parts[0]?.name ?? '') ? 1 : 3;
-  const ranks = parts.map(({ name, program, pitchCount }) =>
-    pitchCount === 0
-      ? 0
-      : 1 + nameWeight * Number(isCelloName(name)) + 2 * Number(program === CELLO_PROGRAM),
+  const findIndex = (isMatch: (part: PartSummary) => boolean): number =>
+    parts.findIndex((part) => part.pitchCount > 0 && isMatch(part));
+  const indexByBoth = findIndex(
+    ({ name, program }) => isCelloName(name) && program === CELLO_PROGRAM,
   );
-  const bestRank = ranks.reduce((best, rank) => Math.max(best, rank), 1);
-  return ranks.indexOf(bestRank);
+  const indexByName = findIndex(({ name }) => isCelloName(name));
+  const indexByProgram = findIndex(({ program }) => program === CELLO_PROGRAM);
+  // The first track of a MIDI file may be named after the piece, as in "Cello Sonata".
+  const candidateIndices = isCelloName(parts[0]?.name ?? '')
+    ? [indexByBoth, indexByProgram, indexByName]
+    : [indexByBoth, indexByName, indexByProgram];
+  return candidateIndices.find((index) => index !== -1) ?? findIndex(() => true);
 }
 
 /** Lists the parts that have notes, for the part picker. */

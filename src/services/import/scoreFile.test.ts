@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { createDraftScore, createIdeaScore } from '@/utils/arrangement/createIdeaScore';
 import { applyRangeFix } from '@/utils/arrangement/range';
+import { createCooperativeTask } from '@/utils/async/cooperativeTask';
 import { MAX_NOTE_COUNT } from '@/utils/music/limits';
 import { validateScore } from '@/utils/music/validateScore';
 import { createEngraver } from '@/utils/notation/createEngraver';
@@ -23,7 +24,6 @@ import {
 } from '../../../test/support/import/musicXmlFiles';
 import { parseNotes } from '../../../test/support/music/scores';
 import { describeImportProblem } from './importProblem';
-import { createImportTask } from './importTask';
 import { MAX_DECOMPRESSED_BYTES, MAX_FILE_BYTES } from './limits';
 import { openScoreFile } from './scoreFile';
 
@@ -136,7 +136,10 @@ test.each([{ kind: 'pdf' }, { kind: 'audio' }, { kind: 'project', program: 'Muse
 );
 
 describe('an import that outlasts its time slice', () => {
-  const createSlowTask = (options) => ({ ...createImportTask(options), shouldYield: () => true });
+  const createSlowTask = (options) => ({
+    ...createCooperativeTask(options),
+    shouldYield: () => true,
+  });
 
   test('reports rising progress', async () => {
     const fractions = [];

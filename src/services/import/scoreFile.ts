@@ -1,9 +1,13 @@
 import { arrangePart } from '@/utils/arrangement/arrangePart';
-import type { Arrangement, CooperativeTask } from '@/utils/arrangement/types';
+import type { Arrangement } from '@/utils/arrangement/types';
+import {
+  type CooperativeTask,
+  createCooperativeTask,
+  createSubtask,
+} from '@/utils/async/cooperativeTask';
 
 import { detectFormat } from './detectFormat';
 import { getImportProblem, ImportError, type ImportProblem } from './importProblem';
-import { createImportTask, createSubtask } from './importTask';
 import { MAX_FILE_BYTES } from './limits';
 import { openMidiFile } from './midi';
 import { extractScoreXml } from './musicXml/archive';
@@ -20,7 +24,7 @@ const DECOMPRESSION_FRACTION = 0.6;
 /** Identifies the format and lists the parts, of which at least one has notes. Never rejects. */
 export function openScoreFile(
   bytes: Uint8Array,
-  task: CooperativeTask = createImportTask(),
+  task: CooperativeTask = createCooperativeTask(),
 ): Promise<ImportResult<ScoreFile>> {
   return catchImportProblem(async () => {
     const file = await openByFormat(bytes, task);
@@ -35,7 +39,7 @@ export function openScoreFile(
 export function importPart(
   file: ScoreFile,
   partIndex: number,
-  task: CooperativeTask = createImportTask(),
+  task: CooperativeTask = createCooperativeTask(),
 ): Promise<ImportResult<Arrangement>> {
   return catchImportProblem(async () => {
     // Only one of the two steps is long: parsing for MusicXML, and arranging for MIDI.

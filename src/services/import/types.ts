@@ -1,4 +1,5 @@
-import type { CooperativeTask, SourcePart } from '@/utils/arrangement/types';
+import type { SourcePart } from '@/utils/arrangement/types';
+import type { CooperativeTask } from '@/utils/async/cooperativeTask';
 
 export interface PartSummary {
   /** As written in the file; may be empty. */

@@ -24,7 +24,7 @@ const ideaSchema = object({
   score: object().required(),
 });
 
-export const ideaRecord: RecordType<IdeaWithScore> = {
+const ideaRecord: RecordType<IdeaWithScore> = {
   name: 'idea',
   version: 1,
   encode: (idea) => ({ ...idea, score: encodeScore(idea.score) }),

@@ -1,5 +1,6 @@
 import { array, boolean, number, object, string } from 'yup';
 
+import { TIME_SIG_PATTERN } from '@/utils/music/bars';
 import { MAX_NOTE_COUNT, MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/utils/music/limits';
 import type { Score } from '@/utils/music/types';
 
@@ -7,9 +8,7 @@ import { decodeNote, encodeNote } from './noteCodec';
 import { keySigField, scoreKindField, timestampField, validateStrictly } from './schemaFields';
 
 const beatField = number().min(0).required();
-const timeSigField = string()
-  .matches(/^[1-9]\d*\/[1-9]\d*$/)
-  .required();
+const timeSigField = string().matches(TIME_SIG_PATTERN).required();
 
 /** Validates everything but the contents of `notes`, which `decodeNote` checks. */
 export const storedScoreSchema = object({

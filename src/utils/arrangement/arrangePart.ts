@@ -1,6 +1,7 @@
+import type { CooperativeTask } from '../async/cooperativeTask';
 import { arrangeNotatedPart } from './arrangeNotatedPart';
 import { arrangeSequencedPart } from './arrangeSequencedPart';
-import type { Arrangement, CooperativeTask, SourcePart } from './types';
+import type { Arrangement, SourcePart } from './types';
 
 /**
  * Makes one readable line from a part of a file. Returns null when the part has no notes, and

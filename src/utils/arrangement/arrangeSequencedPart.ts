@@ -1,5 +1,6 @@
+import type { CooperativeTask } from '../async/cooperativeTask';
 import { computeMedian } from '../math/statistics';
-import { getBarDurationBeats } from '../music/bars';
+import { getBarDurationBeats, getSecondsPerQuarter } from '../music/bars';
 import { parseKeySig } from '../music/keys';
 import type { KeyChange, MeterChange } from '../music/types';
 import { createBarredMelody, type SourceLine } from './createBarredMelody';
@@ -11,7 +12,7 @@ import { quantizeToGrid } from './quantizeToGrid';
 import { selectTopLine } from './selectTopLine';
 import { removeRedundantChanges } from './timeline';
 import { classifyTiming } from './timing';
-import type { Arrangement, CooperativeTask, SequencedPart, SourceNote } from './types';
+import type { Arrangement, SequencedPart, SourceNote } from './types';
 
 type Rhythm = Omit<SourceLine, 'keyChanges' | 'shouldKeepClefs'>;
 
@@ -98,7 +99,7 @@ async function findFreeRhythm(
   fileQuartersPerMinute: number,
   task: CooperativeTask,
 ): Promise<Rhythm> {
-  const secondsPerQuarter = 60 / fileQuartersPerMinute;
+  const secondsPerQuarter = getSecondsPerQuarter(fileQuartersPerMinute, 1);
   const { notes, pickupBeats, quartersPerMinute, timeSig } = await quantizeFreeRhythmAsync(
     line.map(({ midi, startBeat, durationBeats }) => ({
       midi,

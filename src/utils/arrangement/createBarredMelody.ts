@@ -19,7 +19,7 @@ export interface SourceLine {
   shouldKeepClefs: boolean;
 }
 
-/** With no orchestra to listen to, a longer rest is only a wait. */
+/** Longer rests are shortened to this, because no other part sounds during them. */
 const MAX_REST_BAR_COUNT = 4;
 
 /** Drops the empty bars before the first note, shortens long rests, and aligns keys with bars. */
@@ -28,11 +28,11 @@ export function createBarredMelody(line: SourceLine): {
   omittedRestBarCount: number;
 } {
   const sourceBars = listSourceBars(line);
-  const isBarKept = markKeptBars(sourceBars, line.notes);
-  const shiftsByBar = listBarShifts(sourceBars, isBarKept);
+  const isBarRetained = markRetainedBars(sourceBars, line.notes);
+  const shiftsByBar = listBarShifts(sourceBars, isBarRetained);
   const bars = sourceBars
     .map((bar, index) => ({ ...bar, startBeat: bar.startBeat - shiftsByBar[index] }))
-    .filter((_, index) => isBarKept[index]);
+    .filter((_, index) => isBarRetained[index]);
   const sourceNotes = line.notes.map((note) => ({
     ...note,
     startBeat: Math.max(0, note.startBeat - shiftsByBar[findBarIndex(sourceBars, note.startBeat)]),
@@ -56,7 +56,7 @@ export function createBarredMelody(line: SourceLine): {
     ),
     keySig: openingKey.keySig,
     timeSig: bars[0].timeSig,
-    pickupBeats: isBarKept[0] ? line.pickupBeats : 0,
+    pickupBeats: isBarRetained[0] ? line.pickupBeats : 0,
     quartersPerMinute: line.quartersPerMinute,
     keyChanges,
     meterChanges: listMeterChanges(bars),
@@ -80,23 +80,23 @@ function listSourceBars({ notes, pickupBeats, meterChanges }: SourceLine): Bar[]
   return listBars({ notes: [lastNote], pickupBeats, timeSig, meterChanges: laterChanges });
 }
 
-function markKeptBars(bars: readonly Bar[], notes: readonly SourceNote[]): boolean[] {
-  const isBarKept = bars.map(() => false);
+function markRetainedBars(bars: readonly Bar[], notes: readonly SourceNote[]): boolean[] {
+  const isBarRetained = bars.map(() => false);
   const openingIndex = findBarIndex(bars, notes[0].startBeat);
   for (const note of notes) {
     const firstIndex = findBarIndex(bars, note.startBeat) - MAX_REST_BAR_COUNT;
     const lastIndex = findBarIndex(bars, getEndBeat(note) - 2 * BEAT_EPSILON);
-    isBarKept.fill(true, Math.max(openingIndex, firstIndex), lastIndex + 1);
+    isBarRetained.fill(true, Math.max(openingIndex, firstIndex), lastIndex + 1);
   }
-  return isBarKept;
+  return isBarRetained;
 }
 
 /** Returns, for each bar, the total length of the dropped bars before it. */
-function listBarShifts(bars: readonly Bar[], isBarKept: readonly boolean[]): number[] {
+function listBarShifts(bars: readonly Bar[], isBarRetained: readonly boolean[]): number[] {
   let droppedBeats = 0;
   return bars.map((bar, index) => {
     const shiftBeats = droppedBeats;
-    droppedBeats += isBarKept[index] ? 0 : bar.durationBeats;
+    droppedBeats += isBarRetained[index] ? 0 : bar.durationBeats;
     return shiftBeats;
   });
 }

@@ -1,6 +1,6 @@
 import { addFingeringAndBowing } from '../fingering/addFingeringAndBowing';
 import { clearUnplayableFingerings } from '../fingering/assignFingering';
-import { createScore } from '../music/score';
+import { createClefFields, createScore } from '../music/score';
 import type { Score } from '../music/types';
 import { chooseClefs } from './chooseClefs';
 import { chooseTempo } from './chooseTempo';
@@ -36,9 +36,5 @@ function resolveClefs(melody: Melody, clefChoice: ClefChoice): Pick<Score, 'clef
   if (clefChoice !== 'auto') {
     return { clef: clefChoice, clefChanges: [] };
   }
-  const clefChanges = melody.clefChanges.length > 0 ? melody.clefChanges : chooseClefs(melody);
-  const [{ clef }] = clefChanges;
-  return clefChanges.length > 1 || clef === 'treble'
-    ? { clef: 'mixed', clefChanges }
-    : { clef, clefChanges: [] };
+  return createClefFields(melody.clefChanges.length > 0 ? melody.clefChanges : chooseClefs(melody));
 }

@@ -1,8 +1,12 @@
-import * as TonalNote from '@tonaljs/note';
-
 import { findMinimum } from '../math/findMinimum';
 import { computeSum } from '../math/statistics';
-import { convertKeySigToFifths, KEY_SIGS, type KeyMode, parseKeySig } from '../music/keys';
+import {
+  convertKeySigToFifths,
+  getTonicChroma,
+  KEY_SIGS,
+  type KeyMode,
+  parseKeySig,
+} from '../music/keys';
 import type { Melody } from './types';
 
 interface PitchedEvent {
@@ -18,7 +22,7 @@ const DEGREE_PROBABILITIES: Readonly<Record<KeyMode, readonly number[]>> = {
   major: [0.2, 0.003, 0.15, 0.004, 0.18, 0.11, 0.008, 0.19, 0.003, 0.085, 0.006, 0.06],
   minor: [0.2, 0.004, 0.14, 0.17, 0.004, 0.12, 0.004, 0.2, 0.055, 0.015, 0.045, 0.04],
 };
-/** A tune most often ends on its tonic. In units of log probability, like one telling note. */
+/** A tune most often ends on its tonic. In units of log probability. */
 const FINAL_TONIC_BONUS = 1.5;
 /** Decides between enharmonic keys, and otherwise only between near ties. */
 const COST_PER_KEY_ACCIDENTAL = 0.05;
@@ -60,10 +64,6 @@ function computeKeyCost(
   );
   const accidentalCost = COST_PER_KEY_ACCIDENTAL * Math.abs(convertKeySigToFifths(keySig));
   return accidentalCost - logLikelihood - (finalChroma === tonicChroma ? FINAL_TONIC_BONUS : 0);
-}
-
-function getTonicChroma(keySig: string): number {
-  return TonalNote.get(parseKeySig(keySig).tonic).chroma;
 }
 
 function getChroma(midi: number): number {

@@ -46,8 +46,9 @@ export function listMeasureStartBeats(measures: readonly SourceMeasure[]): numbe
  * ends. The stop mark is not consulted: files omit it, and a tie that reaches no note just ends.
  */
 function mergeTies(notes: readonly SourceNote[]): SourceNote[] {
+  const mergedNotes: SourceNote[] = [];
   const tiedNotesByMidi = new Map<number, SourceNote[]>();
-  return notes.filter((note) => {
+  for (const note of notes) {
     const tiedNotes = (tiedNotesByMidi.get(note.midi) ?? []).filter(
       (tied) => tied.isTiedToNext && getEndBeat(tied) > note.startBeat - TIE_GAP_TOLERANCE_BEATS,
     );
@@ -58,9 +59,12 @@ function mergeTies(notes: readonly SourceNote[]): SourceNote[] {
       firstNote.durationBeats = getEndBeat(note) - firstNote.startBeat;
       firstNote.isTiedToNext = note.isTiedToNext;
       firstNote.isSlurredToNext = note.isSlurredToNext;
-    } else if (note.isTiedToNext && tiedNotes.length < MAX_UNISON_TIE_COUNT) {
+      continue;
+    }
+    mergedNotes.push(note);
+    if (note.isTiedToNext && tiedNotes.length < MAX_UNISON_TIE_COUNT) {
       tiedNotesByMidi.set(note.midi, [...tiedNotes, note]);
     }
-    return !firstNote;
-  });
+  }
+  return mergedNotes;
 }

@@ -1,16 +1,11 @@
+import type { CooperativeTask } from '../async/cooperativeTask';
 import { computeMedian } from '../math/statistics';
 import { createNote } from '../music/score';
 import { chooseMeter } from './chooseMeter';
 import { createBeatTracker, type TrackedOnset } from './createBeatTracker';
 import { createMelody } from './melody';
 import { quantizeDurations } from './quantizeDurations';
-import type { CooperativeTask, Melody } from './types';
-
-export interface PerformedNote {
-  midi: number;
-  onsetSec: number;
-  offsetSec: number;
-}
+import type { Melody, PerformedNote } from './types';
 
 /**
  * Finds a tempo, a meter and readable note values for a line played without a metronome. It keeps

@@ -3,8 +3,9 @@ import * as TonalNote from '@tonaljs/note';
 import { clearFingering } from '../fingering/assignFingering';
 import { findMinimum } from '../math/findMinimum';
 import { isInCelloRange, MAX_CELLO_MIDI, MIN_CELLO_MIDI } from '../music/limits';
+import { isSlurredToNext } from '../music/score';
 import type { Note } from '../music/types';
-import { applySlurs, isSlurredToNext } from './slurs';
+import { applySlurs } from './slurs';
 import type { Melody } from './types';
 
 export const RANGE_FIXES = ['moveNotes', 'movePart', 'removeNotes'] as const;

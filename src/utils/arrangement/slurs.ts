@@ -2,10 +2,6 @@ import { getEndBeat } from '../music/bars';
 import { BEAT_EPSILON } from '../music/limits';
 import type { Note } from '../music/types';
 
-export function isSlurredToNext(note: Note): boolean {
-  return note.slur === 'start' || note.slur === 'continue';
-}
-
 /**
  * Sets each note's `slur` from `slurFlags`, which says whether it is slurred to the next. A rest
  * ends the bow stroke even under a phrase mark, so the slurs are always balanced.

@@ -101,10 +101,9 @@ export interface Arrangement {
   changes: ArrangementChanges;
 }
 
-/** Lets long work share the JavaScript thread with the screen. */
-export interface CooperativeTask {
-  /** True once the current time slice is used up. */
-  shouldYield(): boolean;
-  /** Reports `fraction` and lets the event loop run. Rejects when the task was cancelled. */
-  yieldProgress(fraction: number): Promise<void>;
+/** A note as played or sung, timed in seconds. */
+export interface PerformedNote {
+  midi: number;
+  onsetSec: number;
+  offsetSec: number;
 }

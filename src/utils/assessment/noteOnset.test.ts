@@ -7,7 +7,8 @@ import {
   listVerdicts,
   SAMPLE_RATE_HZ,
 } from '../../../test/support/audio/assessment';
-import { mixSignals, shiftByCents } from '../../../test/support/audio/signals';
+import { mixSignals } from '../../../test/support/audio/signals';
+import { shiftByCents } from '../music/tuning';
 
 /** Onsets are dated to about one hop of 23 ms. */
 const ONSET_PRECISION_MS = 40;

@@ -1,5 +1,5 @@
 import { assessSignal, generateToneAt, getNoteHz } from '../../../test/support/audio/assessment';
-import { shiftByCents } from '../../../test/support/audio/signals';
+import { shiftByCents } from '../music/tuning';
 import { hasWavered } from './verdict';
 
 function assessContour(getCents, { durationSec = 3, isSustained = true } = {}) {

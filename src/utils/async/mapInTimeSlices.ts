@@ -1,7 +1,4 @@
-import { yieldToEventLoop } from './yieldToEventLoop';
-
-/** A touch that waits this long still feels immediate. */
-const SLICE_DURATION_MS = 50;
+import { createCooperativeTask } from './cooperativeTask';
 
 /** Like `items.map(transform)`, but lets touches and rendering through while it runs. */
 export async function mapInTimeSlices<Item, Result>(
@@ -9,11 +6,10 @@ export async function mapInTimeSlices<Item, Result>(
   transform: (item: Item) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  let sliceStartMs = Date.now();
+  const task = createCooperativeTask();
   for (const item of items) {
-    if (Date.now() - sliceStartMs >= SLICE_DURATION_MS) {
-      await yieldToEventLoop();
-      sliceStartMs = Date.now();
+    if (task.shouldYield()) {
+      await task.yieldProgress(results.length / items.length);
     }
     results.push(transform(item));
   }

@@ -2,7 +2,7 @@ import { createNoteMatcher, type NoteMatcherOptions } from '../assessment/noteMa
 import { getTargetHz, isSameNote } from '../assessment/targetPitch';
 import type { NoteResult } from '../assessment/types';
 import { computeMedian } from '../math/statistics';
-import { computeCents } from '../music/tuning';
+import { computeCents, shiftByCents } from '../music/tuning';
 import { FRAME_HOP_SEC } from '../pitch/createPitchTracker';
 import type { PitchFrame } from '../pitch/types';
 
@@ -45,7 +45,7 @@ export function createExampleListener(options: NoteMatcherOptions): ExampleListe
   /** A match is also a reading, so that no later reading reaches back into the previous note. */
   function applyMatch(result: NoteResult): void {
     const targetHz = getTargetHz(options.notes[result.noteIndex], options.tuning);
-    const steadyHz = targetHz * 2 ** ((result.centsOff ?? 0) / 1200);
+    const steadyHz = shiftByCents(targetHz, result.centsOff ?? 0);
     attempt = { ...attempt, noteResults: [...attempt.noteResults, result], steadyHz };
     unsteadyReadingCount = 0;
     pendingFrames = [];

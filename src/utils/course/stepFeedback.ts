@@ -19,7 +19,7 @@ export interface StepFeedback {
   detail: string;
 }
 
-/** Within a half step and a half, a wrong pitch is taken for the right finger in the wrong place. */
+/** Within a half step and a half, a wrong pitch is taken for the correct finger, misplaced. */
 const MAX_ADJUSTABLE_CENTS = 150;
 
 const UNCLEAR_FEEDBACK: StepFeedback = {

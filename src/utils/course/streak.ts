@@ -1,16 +1,9 @@
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
-import { formatLocalDate, shiftLocalDate } from '../time/localDate';
-
-const DAYS_PER_WEEK = 7;
-
-/** A run of consecutive local calendar days with a practice session, inclusive, as YYYY-MM-DD. */
-export interface DateRange {
-  firstDate: string;
-  lastDate: string;
-}
+import { type DateRange, formatLocalDate, includesDate, shiftLocalDate } from '../time/localDate';
 
 export interface WeekDay {
   /** YYYY-MM-DD. */
@@ -35,10 +28,9 @@ export function countStreakDays(ranges: readonly DateRange[], today: string): nu
 /** Lists the week that contains `today`, from Monday to Sunday. */
 export function listWeekDays(ranges: readonly DateRange[], today: string): WeekDay[] {
   const monday = formatLocalDate(startOfISOWeek(parseISO(today)));
-  return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
+  return Array.from({ length: daysInWeek }, (_, dayIndex) => {
     const date = shiftLocalDate(monday, dayIndex);
-    const hasPractice = ranges.some((range) => range.firstDate <= date && date <= range.lastDate);
-    return { date, isToday: date === today, hasPractice };
+    return { date, isToday: date === today, hasPractice: includesDate(ranges, date) };
   });
 }
 

@@ -1,5 +1,7 @@
-import { findBarIndex, getEndBeat, getSecondsPerQuarter, listBars, type Bar } from '../music/bars';
+import { groupAdjacent } from '../math/groupAdjacent';
+import { type Bar, findBar, getEndBeat, getSecondsPerQuarter, listBars } from '../music/bars';
 import { BEAT_EPSILON } from '../music/limits';
+import { isSlurredFromPrevious, isSlurredToNext } from '../music/score';
 import type { BowDirection, Note, Score } from '../music/types';
 
 type Direction = Exclude<BowDirection, 'none'>;
@@ -51,10 +53,7 @@ function groupIntoStrokes(notes: readonly Note[]): Stroke[] {
 }
 
 function isSlurred(previousNote: Note, note: Note): boolean {
-  return (
-    (previousNote.slur === 'start' || previousNote.slur === 'continue') &&
-    (note.slur === 'continue' || note.slur === 'stop')
-  );
+  return isSlurredToNext(previousNote) && isSlurredFromPrevious(note);
 }
 
 /** Editions mark a bow change under a long phrasing slur with an explicit opposite direction. */
@@ -63,17 +62,10 @@ function reversesStroke(note: Note, { givenDirection }: Stroke): boolean {
 }
 
 function splitIntoPhrases(strokes: readonly Stroke[], minRestBeats: number): Stroke[][] {
-  const phrases: Stroke[][] = [];
-  let previousEndBeat = 0;
-  for (const stroke of strokes) {
-    const restBeats = stroke.notes[0].startBeat - previousEndBeat;
-    if (phrases.length === 0 || restBeats > minRestBeats - BEAT_EPSILON) {
-      phrases.push([]);
-    }
-    phrases[phrases.length - 1].push(stroke);
-    previousEndBeat = getEndBeat(stroke.notes[stroke.notes.length - 1]);
-  }
-  return phrases;
+  return groupAdjacent(strokes, (previous, next) => {
+    const previousEndBeat = getEndBeat(previous.notes[previous.notes.length - 1]);
+    return next.notes[0].startBeat - previousEndBeat <= minRestBeats - BEAT_EPSILON;
+  });
 }
 
 /**
@@ -97,7 +89,7 @@ function findOpeningDirection(phrase: readonly Stroke[], bars: readonly Bar[]): 
 
 /** Returns the first downbeat at or after `beat`. A pickup bar does not start on one. */
 function findNextDownbeat(bars: readonly Bar[], beat: number): number {
-  const bar = bars[findBarIndex(bars, beat)];
+  const bar = findBar(bars, beat);
   const isDownbeat = bar.number > 0 && beat < bar.startBeat + BEAT_EPSILON;
   return isDownbeat ? bar.startBeat : getEndBeat(bar);
 }

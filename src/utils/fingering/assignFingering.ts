@@ -1,13 +1,11 @@
 import type { Note } from '../music/types';
-import { findCheapestPath, keepCheapest, type PathStep } from './cheapestPath';
+import { findCheapestPath, selectCheapest, type PathStep } from './cheapestPath';
 import { getMovementFactor, getPlacementCost } from './costs';
-import { FIRST_POSITION_SHAPE, type HandShape } from './handShapes';
+import { FIRST_POSITION_SHAPE, type HandShape, MAX_FIRST_POSITION_MIDI } from './handShapes';
 import { isPlayable, listPlacements, usesThumb, type Placement } from './placements';
 
 type NoteOptions = Omit<PathStep, 'movementFactor'>;
 
-/** D4. A forward extension reaches a semitone higher, but there cellists shift instead. */
-const MAX_FIRST_POSITION_MIDI = 62;
 /** Excludes placements that no context justifies, such as thumb position for a low note. */
 const MAX_CANDIDATE_COST_GAP = 2;
 
@@ -77,7 +75,7 @@ function getNoteOptions(note: Note): NoteOptions {
 }
 
 function selectOptions(placements: readonly Placement[], isPositionGiven: boolean): NoteOptions {
-  const candidates = keepCheapest(
+  const candidates = selectCheapest(
     placements.map((placement) => ({ placement, cost: getPlacementCost(placement) })),
     MAX_CANDIDATE_COST_GAP,
   );

@@ -29,7 +29,7 @@ const MAX_PATH_COUNT = 24;
 const MAX_SHIFTING_PATH_COUNT = 4;
 
 /** Every path starts and ends in first position, so leaving it always costs two shifts. */
-const REST_PLACEMENT: Placement = {
+const BOUNDARY_PLACEMENT: Placement = {
   string: 'D',
   stringIndex: 2,
   offset: 0,
@@ -40,14 +40,14 @@ const REST_PLACEMENT: Placement = {
 /** Viterbi search with a beam. Returns one placement per step, in time linear in their number. */
 export function findCheapestPath(steps: readonly PathStep[]): Placement[] {
   let paths: PathNode[] = [
-    { placement: REST_PLACEMENT, cost: 0, followsShift: false, previous: null },
+    { placement: BOUNDARY_PLACEMENT, cost: 0, followsShift: false, previous: null },
   ];
   for (const step of steps) {
-    paths = keepCheapest(extendPaths(paths, step), MAX_PATH_COST_GAP).slice(0, MAX_PATH_COUNT);
+    paths = selectCheapest(extendPaths(paths, step), MAX_PATH_COST_GAP).slice(0, MAX_PATH_COUNT);
   }
 
   const placements: Placement[] = [];
-  let node = extendCheapestPath(paths, { placement: REST_PLACEMENT, cost: 0 }, 1).previous;
+  let node = extendCheapestPath(paths, { placement: BOUNDARY_PLACEMENT, cost: 0 }, 1).previous;
   for (; node?.previous; node = node.previous) {
     placements.push(node.placement);
   }
@@ -55,7 +55,7 @@ export function findCheapestPath(steps: readonly PathStep[]): Placement[] {
 }
 
 /** Returns the items within `maxCostGap` of the cheapest, sorted by ascending cost. */
-export function keepCheapest<Item extends Candidate>(
+export function selectCheapest<Item extends Candidate>(
   items: readonly Item[],
   maxCostGap: number,
 ): Item[] {

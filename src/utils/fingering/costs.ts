@@ -1,6 +1,7 @@
 /** The cost model of `assignFingering`. Costs have no unit; a short shift costs about 3. */
 import { getEndBeat } from '../music/bars';
 import { BEAT_EPSILON } from '../music/limits';
+import { isSlurredFromPrevious } from '../music/score';
 import type { Note, StringName } from '../music/types';
 import { FIRST_POSITION_OFFSET, type HandShape } from './handShapes';
 import { usesThumb, type Placement } from './placements';
@@ -24,7 +25,7 @@ const SHIFT_COST_PER_SEMITONE = 0.18;
 /** The hand travels closed, so this applies to each end of a shift that is extended. */
 const EXTENDED_SHIFT_COST = 0.5;
 /** Applies instead where the extension only replaces one finger by its neighbour. */
-const NEEDLESS_EXTENSION_COST = 2;
+const REDUNDANT_EXTENSION_COST = 2;
 /** Added to a shift that directly follows another, which leaves the hand no time to arrive. */
 const CONSECUTIVE_SHIFT_COST = 1.5;
 /** Two different notes in a row with one finger, indexed by finger; the first slides best. */
@@ -41,7 +42,7 @@ const CROSSING_COST_PER_STRING = 0.15;
 /** Factors on the cost of moving the hand, by the time that the music leaves for it. */
 const FREE_HAND_FACTOR = 0.6;
 const LONG_NOTE_FACTOR = 0.85;
-const HURRIED_FACTOR = 1.2;
+const SHORT_OR_SLURRED_FACTOR = 1.2;
 const LONG_NOTE_BEATS = 1.5;
 const SHORT_NOTE_BEATS = 0.5;
 
@@ -79,9 +80,8 @@ export function getMovementFactor(previousNote: Note, note: Note): number {
   if (note.startBeat > getEndBeat(previousNote) + BEAT_EPSILON) {
     return FREE_HAND_FACTOR;
   }
-  const isSlurred = note.slur === 'continue' || note.slur === 'stop';
-  if (isSlurred || previousNote.durationBeats < SHORT_NOTE_BEATS) {
-    return HURRIED_FACTOR;
+  if (isSlurredFromPrevious(note) || previousNote.durationBeats < SHORT_NOTE_BEATS) {
+    return SHORT_OR_SLURRED_FACTOR;
   }
   return previousNote.durationBeats >= LONG_NOTE_BEATS ? LONG_NOTE_FACTOR : 1;
 }
@@ -135,7 +135,7 @@ function getExtendedShiftCost({ hand, finger, offset }: Placement): number {
     return 0;
   }
   const isOuterFinger = finger === 1 || (finger === 4 && hand.extension === 'forward');
-  return isOuterFinger ? EXTENDED_SHIFT_COST : NEEDLESS_EXTENSION_COST;
+  return isOuterFinger ? EXTENDED_SHIFT_COST : REDUNDANT_EXTENSION_COST;
 }
 
 function getReshapeCost(from: Placement, to: Placement): number {

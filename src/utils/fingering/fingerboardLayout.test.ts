@@ -3,41 +3,41 @@ import { MAX_CELLO_MIDI, MIN_CELLO_MIDI } from '../music/limits';
 import { createNote } from '../music/score';
 import type { Note } from '../music/types';
 import { assignFingering } from './assignFingering';
-import { getViewportFraction, layoutFingerboard } from './fingerboardLayout';
+import { getViewportFraction, layOutFingerboard } from './fingerboardLayout';
 
-function layoutNote(noteName: string, givenFields: Partial<Note> = {}) {
+function layOutNote(noteName: string, givenFields: Partial<Note> = {}) {
   const [note] = assignFingering([{ ...parseNotes(noteName)[0], ...givenFields }]);
-  return layoutFingerboard(note, []);
+  return layOutFingerboard(note, []);
 }
 
 test('the playing finger is active and the rest of the hand is idle', () => {
-  const roles = layoutNote('F#3').markers.map((marker) => marker.role);
+  const roles = layOutNote('F#3').markers.map((marker) => marker.role);
 
   expect(roles).toEqual(['idle', 'idle', 'active', 'idle']);
 });
 
 test('a forward extension opens between the first and second fingers', () => {
-  expect(layoutNote('G#3').markers.map((marker) => marker.offset)).toEqual([2, 4, 5, 6]);
+  expect(layOutNote('G#3').markers.map((marker) => marker.offset)).toEqual([2, 4, 5, 6]);
 });
 
 test('an open string is marked at the nut', () => {
-  expect(layoutNote('D3').markers[0]).toMatchObject({ offset: 0, role: 'active' });
+  expect(layOutNote('D3').markers[0]).toMatchObject({ offset: 0, role: 'active' });
 });
 
 test('a harmonic is marked where the string is touched', () => {
-  const { markers } = layoutNote('A4', { harmonicOffset: 7 });
+  const { markers } = layOutNote('A4', { harmonicOffset: 7 });
 
   expect(markers.find((marker) => marker.isHarmonic)).toMatchObject({ string: 'D', offset: 7 });
 });
 
 test('fingers whose spacing the note does not determine are left out', () => {
-  const { markers } = layoutNote('G4', { string: 'A', finger: 1, position: '6th' });
+  const { markers } = layOutNote('G4', { string: 'A', finger: 1, position: '6th' });
 
   expect(markers.map((marker) => marker.finger)).toEqual([1]);
 });
 
 test('the viewport leaves the nut in fourth position', () => {
-  expect(layoutNote('G4', { position: '4th' }).viewport.startOffset).toBeGreaterThan(0);
+  expect(layOutNote('G4', { position: '4th' }).viewport.startOffset).toBeGreaterThan(0);
 });
 
 test('the first octave is twice as long as the second', () => {
@@ -47,7 +47,7 @@ test('the first octave is twice as long as the second', () => {
 test('the whole hand is in view for every pitch in range', () => {
   for (let midi = MIN_CELLO_MIDI; midi <= MAX_CELLO_MIDI; midi += 1) {
     const [note] = assignFingering([createNote({ midi, startBeat: 0, durationBeats: 1 })]);
-    const { markers, viewport } = layoutFingerboard(note, []);
+    const { markers, viewport } = layOutFingerboard(note, []);
     const fractions = markers.map((marker) => getViewportFraction(marker.offset, viewport));
 
     expect(fractions.filter((fraction) => fraction < 0 || fraction >= 1)).toEqual([]);
@@ -55,13 +55,13 @@ test('the whole hand is in view for every pitch in range', () => {
 });
 
 test('a location that is marked twice gets one marker', () => {
-  const { markers } = layoutFingerboard(null, assignFingering(parseNotes('E3 F#3 E3')));
+  const { markers } = layOutFingerboard(null, assignFingering(parseNotes('E3 F#3 E3')));
 
   expect(markers).toHaveLength(2);
 });
 
 test('the viewport widens to hold every marked location', () => {
-  const { viewport } = layoutFingerboard(null, assignFingering(parseNotes('D2 A4')));
+  const { viewport } = layOutFingerboard(null, assignFingering(parseNotes('D2 A4')));
 
   expect(viewport).toEqual({ startOffset: 0, endOffset: 14 });
 });

@@ -33,7 +33,7 @@ const MAX_LEADING_SEMITONES = 3;
 const MAX_MARKED_OFFSET_NEAR_NUT = 5;
 
 /** Shows the hand that plays `note`, or, when `markedNotes` has any, those locations and `note`. */
-export function layoutFingerboard(
+export function layOutFingerboard(
   note: FingeredNote | null,
   markedNotes: readonly FingeredNote[],
 ): FingerboardLayout {
@@ -50,7 +50,7 @@ export function layoutFingerboard(
   };
 }
 
-/** Maps an offset to its true place along the viewport: 0 at the start and 1 at the end. */
+/** Maps an offset to its physical position along the viewport: 0 at the start and 1 at the end. */
 export function getViewportFraction(offset: number, { startOffset, endOffset }: Viewport): number {
   return (
     getStringLengthFraction(offset - startOffset) / getStringLengthFraction(endOffset - startOffset)

@@ -12,8 +12,11 @@ export interface HandShape {
 }
 
 export const FIRST_POSITION_OFFSET = 2;
-export const FOURTH_POSITION_OFFSET = 7;
-export const THUMB_POSITION = 'thumb';
+const FOURTH_POSITION_OFFSET = 7;
+const THUMB_POSITION = 'thumb';
+
+/** D4. A forward extension reaches a semitone higher, but there cellists shift instead. */
+export const MAX_FIRST_POSITION_MIDI = 62;
 
 /** Indexed by `positionOffset - 1`. */
 const POSITION_LABELS = [

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { SessionSummary } from '../assessment/types';
-import type { DateRange } from '../course/streak';
+import { type DateRange, includesDate } from '../time/localDate';
 
 export type LastSong = Pick<
   SessionSummary,
@@ -55,7 +55,7 @@ export function mayOmitRanges({ practiceDateRanges }: Activity): boolean {
 }
 
 function addDate(ranges: DateRange[], date: string): DateRange[] {
-  if (ranges.some((range) => range.firstDate <= date && date <= range.lastDate)) {
+  if (includesDate(ranges, date)) {
     return ranges;
   }
   const mergedRange = {

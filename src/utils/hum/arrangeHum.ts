@@ -1,6 +1,6 @@
 import { estimateKeySig } from '../arrangement/estimateKeySig';
-import { type PerformedNote, quantizeFreeRhythm } from '../arrangement/quantizeFreeRhythm';
-import type { Melody } from '../arrangement/types';
+import { quantizeFreeRhythm } from '../arrangement/quantizeFreeRhythm';
+import type { Melody, PerformedNote } from '../arrangement/types';
 import { clampValue } from '../math/statistics';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../music/limits';
 import { fitToCello } from './fitToCello';

@@ -1,9 +1,8 @@
-import * as TonalNote from '@tonaljs/note';
-
 import type { Melody } from '../arrangement/types';
 import {
   convertFifthsToKeySig,
   convertKeySigToFifths,
+  getTonicChroma,
   type KeyMode,
   parseKeySig,
 } from '../music/keys';
@@ -36,8 +35,4 @@ export function transposeToKey(melody: Melody, keySig: string): Melody {
   }
   const notes = melody.notes.map((note) => ({ ...note, midi: note.midi + semitones }));
   return fitToCello({ ...melody, notes, keySig });
-}
-
-function getTonicChroma(keySig: string): number {
-  return TonalNote.get(parseKeySig(keySig).tonic).chroma;
 }

@@ -1,4 +1,4 @@
-import type { PerformedNote } from '../arrangement/quantizeFreeRhythm';
+import type { PerformedNote } from '../arrangement/types';
 import { findPartitionIndex } from '../math/search';
 import { createPitchTracker, FRAME_HOP_SEC } from '../pitch/createPitchTracker';
 import type { PitchFrame, PitchTrackerOptions } from '../pitch/types';
@@ -34,18 +34,18 @@ export function createHumRecording({
 }: PitchTrackerOptions & { a4Hz: number }): HumRecording {
   const tracker = createPitchTracker(trackerOptions);
   const frames: PitchFrame[] = [];
-  const settledNotes: SungNote[] = [];
+  const finalizedNotes: SungNote[] = [];
   let firstPendingFrameIndex = 0;
   let reportedFrameCount = 0;
 
   function updateNotes(): PerformedNote[] {
     const pendingNotes = detectSungNotes(frames.slice(firstPendingFrameIndex), a4Hz);
     if (pendingNotes.length > PENDING_NOTE_COUNT) {
-      settledNotes.push(...pendingNotes.splice(0, pendingNotes.length - PENDING_NOTE_COUNT));
+      finalizedNotes.push(...pendingNotes.splice(0, pendingNotes.length - PENDING_NOTE_COUNT));
       const [{ onsetSec }] = pendingNotes;
       firstPendingFrameIndex = findPartitionIndex(frames, (frame) => frame.timeSec < onsetSec);
     }
-    return resolveMelody([...settledNotes, ...pendingNotes], frames);
+    return resolveMelody([...finalizedNotes, ...pendingNotes], frames);
   }
 
   return {

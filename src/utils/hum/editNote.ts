@@ -1,6 +1,6 @@
 import { isTripletPosition } from '../arrangement/quantizeDurations';
 import type { Melody } from '../arrangement/types';
-import { findBarIndex, getEndBeat, listBars } from '../music/bars';
+import { findBar, getEndBeat, listBars } from '../music/bars';
 import { BEAT_EPSILON, isInCelloRange } from '../music/limits';
 import type { Note } from '../music/types';
 
@@ -71,7 +71,7 @@ function deleteNote(melody: Melody, noteIndex: number): Melody | null {
 
 function removeEmptyOpeningBars(melody: Melody): Melody {
   const bars = listBars(melody);
-  const { startBeat } = bars[findBarIndex(bars, melody.notes[0].startBeat)];
+  const { startBeat } = findBar(bars, melody.notes[0].startBeat);
   return startBeat === 0
     ? melody
     : { ...melody, pickupBeats: 0, notes: shiftNotes(melody.notes, -startBeat) };

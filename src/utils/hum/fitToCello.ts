@@ -1,10 +1,7 @@
 import { applyRangeFix, listOctaveShifts, transposeByOctaves } from '../arrangement/range';
 import type { Melody } from '../arrangement/types';
-import { OPEN_STRING_MIDI } from '../music/tuning';
+import { MAX_FIRST_POSITION_MIDI } from '../fingering/handShapes';
 import { clampValue } from '../math/statistics';
-
-/** D4, the fourth finger on the A string. */
-export const MAX_FIRST_POSITION_MIDI = OPEN_STRING_MIDI.A + 5;
 
 /**
  * Moves a melody by the fewest octaves that put it in first position, or else as low as the cello

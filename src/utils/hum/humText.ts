@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 
 import type { Melody } from '../arrangement/types';
+import { MAX_FIRST_POSITION_MIDI } from '../fingering/handShapes';
 import { formatNoteName, spellMidi } from '../music/spelling';
 import { formatCount } from '../text/formatCount';
-import { MAX_FIRST_POSITION_MIDI } from './fitToCello';
 import { MAX_HUM_DURATION_SEC } from './limits';
 
 /** `secondCount` is a whole number below 60: 7 gives "0:07". */

@@ -1,5 +1,5 @@
 import { estimateKeySig } from '../arrangement/estimateKeySig';
-import type { PerformedNote } from '../arrangement/quantizeFreeRhythm';
+import type { PerformedNote } from '../arrangement/types';
 import { formatPitchClass, spellMidi } from '../music/spelling';
 
 export interface PianoRollRow {

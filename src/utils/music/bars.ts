@@ -1,3 +1,4 @@
+import { findPartitionIndex } from '../math/search';
 import { BEAT_EPSILON } from './limits';
 import type { Score } from './types';
 
@@ -17,8 +18,10 @@ export interface Meter {
 
 type BarSource = Pick<Score, 'notes' | 'timeSig' | 'pickupBeats' | 'meterChanges'>;
 
+export const TIME_SIG_PATTERN = /^([1-9]\d*)\/([1-9]\d*)$/;
+
 export function parseTimeSig(timeSig: string): Meter {
-  const match = /^([1-9]\d*)\/([1-9]\d*)$/.exec(timeSig);
+  const match = TIME_SIG_PATTERN.exec(timeSig);
   if (!match) {
     throw new RangeError(`timeSig must have the form "3/4", got "${timeSig}"`);
   }
@@ -64,19 +67,14 @@ export function listBars(score: BarSource): Bar[] {
   return bars;
 }
 
-/** Binary search for the bar that contains `beat`, clamped to the first and last bar. */
+/** Returns the index of the bar that contains `beat`, clamped to the first and last bar. */
 export function findBarIndex(bars: readonly Bar[], beat: number): number {
-  let lowIndex = 0;
-  let highIndex = bars.length - 1;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
-    if (bars[middleIndex].startBeat <= beat + BEAT_EPSILON) {
-      lowIndex = middleIndex;
-    } else {
-      highIndex = middleIndex - 1;
-    }
-  }
-  return lowIndex;
+  const nextIndex = findPartitionIndex(bars, (bar) => bar.startBeat <= beat + BEAT_EPSILON);
+  return Math.max(0, nextIndex - 1);
+}
+
+export function findBar(bars: readonly Bar[], beat: number): Bar {
+  return bars[findBarIndex(bars, beat)];
 }
 
 /** Returns the duration of one quarter note at `tempoBpm` beats of `beatUnit` per minute. */

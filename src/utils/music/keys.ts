@@ -47,6 +47,11 @@ export function parseKeySig(keySig: string): { tonic: string; mode: KeyMode } {
     : { tonic: keySig, mode: 'major' };
 }
 
+/** Returns the pitch class of the tonic: 0 for C, up to 11 for B. */
+export function getTonicChroma(keySig: string): number {
+  return TonalNote.get(parseKeySig(keySig).tonic).chroma;
+}
+
 /** Replaces ASCII accidentals in a pitch name or chord symbol: "Bbm7b5" gives "B♭m7♭5". */
 export function formatAccidentals(text: string): string {
   return text.replace(/#/g, '♯').replace(/b/g, '♭');

@@ -1,3 +1,5 @@
+import { groupAdjacent } from '../math/groupAdjacent';
+
 /** The signs on one written bar that determine the playing order. */
 export interface RepeatMarks {
   startsRepeat?: boolean;
@@ -16,7 +18,9 @@ export interface RepeatMarks {
 }
 
 /** Returns `bars` in playing order. After a jump, repeats are omitted and last endings taken. */
-export function expandRepeats<T extends RepeatMarks>(bars: readonly T[]): T[] {
+export function expandRepeats<MarkedBar extends RepeatMarks>(
+  bars: readonly MarkedBar[],
+): MarkedBar[] {
   const repeatedBars = splitRepeatSections(bars).flatMap(expandSection);
   const jumpIndex = repeatedBars.map((bar) => bar.jump !== undefined).lastIndexOf(true);
   if (jumpIndex === -1) return repeatedBars;
@@ -28,13 +32,10 @@ export function expandRepeats<T extends RepeatMarks>(bars: readonly T[]): T[] {
 }
 
 /** A section is a repeated passage with its endings, or an unrepeated passage. */
-function splitRepeatSections<T extends RepeatMarks>(bars: readonly T[]): T[][] {
-  const sections: T[][] = [];
-  bars.forEach((bar, index) => {
-    if (index === 0 || startsSection(bar, bars[index - 1])) sections.push([]);
-    sections[sections.length - 1].push(bar);
-  });
-  return sections;
+function splitRepeatSections<MarkedBar extends RepeatMarks>(
+  bars: readonly MarkedBar[],
+): MarkedBar[][] {
+  return groupAdjacent(bars, (previousBar, bar) => !startsSection(bar, previousBar));
 }
 
 function startsSection(bar: RepeatMarks, previousBar: RepeatMarks): boolean {
@@ -51,23 +52,31 @@ function countPasses(section: readonly RepeatMarks[]): number {
   );
 }
 
-function listPassBars<T extends RepeatMarks>(section: readonly T[], pass: number): T[] {
+function listPassBars<MarkedBar extends RepeatMarks>(
+  section: readonly MarkedBar[],
+  pass: number,
+): MarkedBar[] {
   return section.filter((bar) => bar.endings?.includes(pass) ?? true);
 }
 
-function expandSection<T extends RepeatMarks>(section: readonly T[]): T[] {
+function expandSection<MarkedBar extends RepeatMarks>(section: readonly MarkedBar[]): MarkedBar[] {
   const passCount = countPasses(section);
   if (passCount === 1) return [...section];
   return Array.from({ length: passCount }, (_, index) => listPassBars(section, index + 1)).flat();
 }
 
-function listLastPassBars<T extends RepeatMarks>(section: readonly T[]): T[] {
+function listLastPassBars<MarkedBar extends RepeatMarks>(
+  section: readonly MarkedBar[],
+): MarkedBar[] {
   const passCount = countPasses(section);
   return passCount === 1 ? [...section] : listPassBars(section, passCount);
 }
 
 /** A dal segno with no segno before it replays nothing. */
-function listReplayedBars<T extends RepeatMarks>(bars: readonly T[], jumpBar: T): T[] {
+function listReplayedBars<MarkedBar extends RepeatMarks>(
+  bars: readonly MarkedBar[],
+  jumpBar: MarkedBar,
+): MarkedBar[] {
   const earlierBars = bars.slice(0, bars.indexOf(jumpBar) + 1);
   const unrepeatedBars = splitRepeatSections(earlierBars).flatMap(listLastPassBars);
   const startIndex = jumpBar.jump === 'daCapo' ? 0 : unrepeatedBars.findIndex((bar) => bar.isSegno);

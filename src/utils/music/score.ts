@@ -1,4 +1,4 @@
-import type { Note, Score } from './types';
+import type { ClefChange, Note, Score } from './types';
 
 type NoteFields = Pick<Note, 'midi' | 'startBeat' | 'durationBeats'> & Partial<Note>;
 type ScoreFields = Pick<Score, 'id' | 'title' | 'kind' | 'notes' | 'createdAt'> & Partial<Score>;
@@ -27,6 +27,22 @@ export function createScore(fields: ScoreFields): Score {
   };
 }
 
+/** Returns a score's clef fields for `clefChanges`, whose first entry must be at beat 0. */
+export function createClefFields(clefChanges: ClefChange[]): Pick<Score, 'clef' | 'clefChanges'> {
+  const [{ clef }] = clefChanges;
+  return clefChanges.length > 1 || clef === 'treble'
+    ? { clef: 'mixed', clefChanges }
+    : { clef, clefChanges: [] };
+}
+
 export function isOpenString(note: Pick<Note, 'finger' | 'isThumb'>): boolean {
   return note.finger === 0 && !note.isThumb;
+}
+
+export function isSlurredToNext(note: Note): boolean {
+  return note.slur === 'start' || note.slur === 'continue';
+}
+
+export function isSlurredFromPrevious(note: Note): boolean {
+  return note.slur === 'continue' || note.slur === 'stop';
 }

@@ -29,6 +29,11 @@ export function computeCents(hz: number, targetHz: number): number {
   return 1200 * Math.log2(hz / targetHz);
 }
 
+/** The inverse of `computeCents`: hz · 2^(cents / 1200). */
+export function shiftByCents(hz: number, cents: number): number {
+  return hz * 2 ** (cents / 1200);
+}
+
 /** With pure fifths, each string is 2/3 of the frequency of the next higher one. */
 export function getOpenStringHz(string: StringName, tuning: Tuning): number {
   if (tuning.temperament === 'equal') {

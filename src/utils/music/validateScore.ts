@@ -1,5 +1,5 @@
 import { isPlayable } from '../fingering/placements';
-import { findBarIndex, getEndBeat, listBars } from './bars';
+import { findBar, getEndBeat, listBars } from './bars';
 import {
   BEAT_EPSILON,
   isInCelloRange,
@@ -37,7 +37,7 @@ export function validateScore(score: Score): ScoreViolation[] {
     const messages = [checkTiming(note, score.notes[index - 1]), checkPlayability(note)];
     for (const message of messages) {
       if (message !== null) {
-        violations.push({ barNumber: bars[findBarIndex(bars, note.startBeat)].number, message });
+        violations.push({ barNumber: findBar(bars, note.startBeat).number, message });
       }
     }
   });

@@ -8,14 +8,13 @@ import {
   generateSilence,
   generateTone,
   mixSignals,
-  shiftByCents,
   SINE_HARMONICS,
   splitSignal,
   TEST_SAMPLE_RATE_HZ,
   WEAK_ODD_HARMONICS,
 } from '../../../test/support/audio/signals';
 import { computeMean } from '../math/statistics';
-import { computeCents, convertMidiToHz } from '../music/tuning';
+import { computeCents, convertMidiToHz, shiftByCents } from '../music/tuning';
 import { createPitchTracker, FRAME_DURATION_SEC, FRAME_HOP_SEC } from './createPitchTracker';
 
 function trackPitch(samples, options = {}) {

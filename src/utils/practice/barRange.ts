@@ -1,6 +1,6 @@
 import { findPartitionIndex } from '../math/search';
 import { clampValue } from '../math/statistics';
-import { type Bar, findBarIndex, getEndBeat } from '../music/bars';
+import { type Bar, findBar, getEndBeat } from '../music/bars';
 import { BEAT_EPSILON } from '../music/limits';
 import type { Note } from '../music/types';
 import type { BarRange, BarredScore, RunSettings } from './types';
@@ -37,7 +37,7 @@ export function clampBarRange(range: BarRange, bars: readonly Bar[]): BarRange {
 }
 
 export function getNoteBarNumber({ score, bars }: BarredScore, noteIndex: number): number {
-  return bars[findBarIndex(bars, score.notes[noteIndex].startBeat)].number;
+  return findBar(bars, score.notes[noteIndex].startBeat).number;
 }
 
 export function selectPassage({ score, bars }: BarredScore, range: BarRange): Passage {

@@ -60,7 +60,7 @@ function findUsualPlacement(
       (offset, finger) =>
         offset !== null &&
         !locations.some(
-          (played) => played.finger === finger && getLocationOffset(played) === offset,
+          (location) => location.finger === finger && getLocationOffset(location) === offset,
         ),
     ).length;
 

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { createDraftScore } from '../arrangement/createIdeaScore';
+import { createMelody } from '../arrangement/melody';
 import { addFingeringAndBowing } from '../fingering/addFingeringAndBowing';
 import { createNote } from '../music/score';
 import type { KeyChange, Note, Score } from '../music/types';
@@ -50,19 +51,15 @@ export function generateDrill(
   const sections = selectPhrases(localDate).map((phrase, index) =>
     createSection(phrase, targets[index % targets.length], locations, index * SECTION_BEATS),
   );
-  const draft = createDraftScore({
+  const melody = createMelody({
     notes: sections.flatMap((section) => section.notes),
     quartersPerMinute: DRILL_TEMPO_BPM,
-    timeSig: '4/4',
-    pickupBeats: 0,
     keySig: sections[0].keySig,
     keyChanges: listKeyChanges(sections),
-    meterChanges: [],
-    clefChanges: [],
   });
   const finding = describeDrillTargets(targets, locations);
   return addFingeringAndBowing({
-    ...draft,
+    ...createDraftScore(melody),
     id: getDrillId(localDate),
     title: 'Daily drill',
     description: finding.title,

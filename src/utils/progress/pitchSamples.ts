@@ -44,13 +44,13 @@ function isClearResult(result: LocatedResult, string: StringName): result is Cle
   );
 }
 
-function isSameNote(result: ClearResult, referenceCents = 0): boolean {
+function isWithinQuarterTone(result: ClearResult, referenceCents = 0): boolean {
   return Math.abs(result.centsOff - referenceCents) <= SAME_NOTE_CENTS;
 }
 
 function measureOpenCents(results: readonly ClearResult[]): number {
   const errors = results
-    .filter((result) => getLocationOffset(result) === 0 && isSameNote(result))
+    .filter((result) => getLocationOffset(result) === 0 && isWithinQuarterTone(result))
     .map((result) => result.centsOff);
   return errors.length > 0 ? computeMedian(errors) : 0;
 }
@@ -61,7 +61,7 @@ export function collectStringSamples(session: SessionResults, string: StringName
   const openCents = measureOpenCents(clearResults);
   const samples: StringSamples = new Map();
   for (const result of clearResults) {
-    if (isSameNote(result) || isSameNote(result, openCents)) {
+    if (isWithinQuarterTone(result) || isWithinQuarterTone(result, openCents)) {
       const offset = getLocationOffset(result);
       const results = samples.get(offset) ?? [];
       results.push(result);

@@ -9,7 +9,7 @@ export type TimingTendency =
 /** A practice session with fewer timed notes says little about the pulse. */
 const MIN_ONSET_COUNT = 8;
 /** A smaller offset is within what a slow bow attack or the latency estimate can add. */
-export const MIN_TENDENCY_MS = 30;
+const MIN_TENDENCY_MS = 30;
 
 export function findTimingTendency(
   sessions: readonly Pick<PracticeSession, 'timingMode' | 'noteResults'>[],

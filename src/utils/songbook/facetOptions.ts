@@ -1,5 +1,4 @@
-import { formatKeyName, KEY_SIGS } from '@/utils/music/keys';
-
+import { formatKeyName, KEY_SIGS } from '../music/keys';
 import {
   filterEntries,
   getFacetValue,

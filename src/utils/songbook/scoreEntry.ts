@@ -1,4 +1,4 @@
-import type { Clef, Score } from '@/utils/music/types';
+import type { Clef, Score } from '../music/types';
 
 /** What a list needs to know about a score, without its notes. */
 export interface ScoreEntry extends Pick<

@@ -1,3 +1,4 @@
+import { isSlurredToNext } from '../music/score';
 import { convertMidiToHz } from '../music/tuning';
 import type { Note } from '../music/types';
 import { TONE_RELEASE_SEC } from './tone';
@@ -37,6 +38,5 @@ function getSoundingSec(note: Note, writtenSec: number): number {
   if (note.articulation === 'staccato') {
     return staccatoSec;
   }
-  const isSlurredToNext = note.slur === 'start' || note.slur === 'continue';
-  return isSlurredToNext ? writtenSec : Math.max(staccatoSec, writtenSec - TONE_RELEASE_SEC);
+  return isSlurredToNext(note) ? writtenSec : Math.max(staccatoSec, writtenSec - TONE_RELEASE_SEC);
 }

@@ -1,3 +1,4 @@
+import { shiftByCents } from '../music/tuning';
 import { renderToneLoop } from './tone';
 
 const SAMPLE_RATE_HZ = 48_000;
@@ -17,7 +18,7 @@ test.each([65.41, 98, 146.83, 207.5])('the reference tone is within 0.3 cent of 
   const loop = renderToneLoop('reference', hz, SAMPLE_RATE_HZ);
   const samples = new Float32Array(10 * loop.length).map((_, index) => loop[index % loop.length]);
   const [flat, exact, sharp] = [-0.6, 0, 0.6].map((cents) =>
-    measureAmplitude(samples, 8 * hz * 2 ** (cents / 1200)),
+    measureAmplitude(samples, shiftByCents(8 * hz, cents)),
   );
 
   expect(exact).toBeGreaterThan(Math.max(flat, sharp));

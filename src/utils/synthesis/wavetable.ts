@@ -8,10 +8,10 @@ const MAX_HARMONIC_HZ = 3900;
 
 /** The air mode, two wood modes and the bridge resonance of a generic cello. */
 const CELLO_RESONANCES = [
-  { centreHz: 100, widthOctaves: 0.3, gain: 0.5 },
-  { centreHz: 200, widthOctaves: 0.4, gain: 1.2 },
-  { centreHz: 420, widthOctaves: 0.4, gain: 0.7 },
-  { centreHz: 1500, widthOctaves: 0.5, gain: 0.6 },
+  { centerHz: 100, widthOctaves: 0.3, gain: 0.5 },
+  { centerHz: 200, widthOctaves: 0.4, gain: 1.2 },
+  { centerHz: 420, widthOctaves: 0.4, gain: 0.7 },
+  { centerHz: 1500, widthOctaves: 0.5, gain: 0.6 },
 ];
 const CELLO_CUTOFF_HZ = 2000;
 
@@ -54,8 +54,8 @@ export function readWavetable(wavetable: Float32Array, phaseCycles: number): num
 /** The bowed string's sawtooth, 1/k, filtered by the body. */
 function getCelloAmplitude(harmonic: number, harmonicHz: number): number {
   const bodyGain = CELLO_RESONANCES.reduce(
-    (sum, { centreHz, widthOctaves, gain }) =>
-      sum + gain * Math.exp(-((Math.log2(harmonicHz / centreHz) / widthOctaves) ** 2)),
+    (sum, { centerHz, widthOctaves, gain }) =>
+      sum + gain * Math.exp(-((Math.log2(harmonicHz / centerHz) / widthOctaves) ** 2)),
     0.5,
   );
   return (bodyGain * getLowPassGain(harmonicHz, CELLO_CUTOFF_HZ)) / harmonic;

@@ -2,6 +2,12 @@ import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
+/** Consecutive local calendar days, inclusive, as YYYY-MM-DD. */
+export interface DateRange {
+  firstDate: string;
+  lastDate: string;
+}
+
 /** Returns the calendar day in the device's time zone, as YYYY-MM-DD. */
 export function formatLocalDate(date: Date): string {
   return lightFormat(date, 'yyyy-MM-dd');
@@ -14,4 +20,8 @@ export function formatLocalMonth(date: Date): string {
 
 export function shiftLocalDate(localDate: string, dayCount: number): string {
   return formatLocalDate(addDays(parseISO(localDate), dayCount));
+}
+
+export function includesDate(ranges: readonly DateRange[], localDate: string): boolean {
+  return ranges.some(({ firstDate, lastDate }) => firstDate <= localDate && localDate <= lastDate);
 }

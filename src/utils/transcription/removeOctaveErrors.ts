@@ -14,8 +14,8 @@ export function removeOctaveErrors(points: readonly ContourPoint[]): ContourPoin
   );
   return runs
     .filter((run, index) => {
-      const neighbourLength = Math.max(runs[index - 1]?.length ?? 0, runs[index + 1]?.length ?? 0);
-      return run.length > MAX_ERROR_FRAME_COUNT || run.length >= neighbourLength;
+      const neighborLength = Math.max(runs[index - 1]?.length ?? 0, runs[index + 1]?.length ?? 0);
+      return run.length > MAX_ERROR_FRAME_COUNT || run.length >= neighborLength;
     })
     .flat();
 }

@@ -1,4 +1,4 @@
-import type { PerformedNote } from '../arrangement/quantizeFreeRhythm';
+import type { PerformedNote } from '../arrangement/types';
 import { DEFAULT_TUNING } from '../music/tuning';
 import type { PitchFrame } from '../pitch/types';
 import { removeBackgroundNotes } from './removeBackgroundNotes';

@@ -1,17 +1,13 @@
 import * as fc from 'fast-check';
 
-import {
-  BOWED_HARMONICS,
-  mixSignals,
-  shiftByCents,
-  SINE_HARMONICS,
-} from '../../../test/support/audio/signals';
+import { BOWED_HARMONICS, mixSignals, SINE_HARMONICS } from '../../../test/support/audio/signals';
 import {
   createTestTuner,
   generatePause,
   generateSound,
   generateStroke,
 } from '../../../test/support/audio/tuner';
+import { shiftByCents } from '../music/tuning';
 
 const BOW_CHANGE = generatePause(0.4);
 

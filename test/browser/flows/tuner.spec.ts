@@ -4,14 +4,11 @@ import path from 'node:path';
 
 import { expect, test } from '@playwright/test';
 
+import { shiftByCents } from '@/utils/music/tuning';
+
 import { getLaunchOptions } from '../../../scripts/support/chromium';
 import { writeWav } from '../../../scripts/support/wav';
-import {
-  concatenateSignals,
-  generateTone,
-  shiftByCents,
-  TEST_SAMPLE_RATE_HZ,
-} from '../../support/audio/signals';
+import { concatenateSignals, generateTone, TEST_SAMPLE_RATE_HZ } from '../../support/audio/signals';
 import { openApp } from '../support/openApp';
 
 const WAV_PATH = path.join(tmpdir(), `endpin-tuner-${process.pid}.wav`);

@@ -1,6 +1,5 @@
 import { createMelody } from '@/utils/arrangement/melody';
-import type { PerformedNote } from '@/utils/arrangement/quantizeFreeRhythm';
-import type { Melody } from '@/utils/arrangement/types';
+import type { Melody, PerformedNote } from '@/utils/arrangement/types';
 import { createSeededRandom } from '@/utils/math/random';
 import { findPartitionIndex } from '@/utils/math/search';
 import { clampValue } from '@/utils/math/statistics';

@@ -81,10 +81,6 @@ export function generateSilence(
   return new Float32Array(Math.round(durationSec * sampleRateHz));
 }
 
-export function shiftByCents(hz: number, cents: number): number {
-  return hz * 2 ** (cents / 1200);
-}
-
 export function scaleToLevel(samples: Float32Array, levelDbfs: number): Float32Array {
   const gain = convertDbToGain(levelDbfs - measureLevelDbfs(samples));
   return samples.map((sample) => sample * gain);

@@ -1,11 +1,11 @@
-import { DEFAULT_TUNING, getOpenStringHz } from '@/utils/music/tuning';
+import { DEFAULT_TUNING, getOpenStringHz, shiftByCents } from '@/utils/music/tuning';
 import type { StringName, Tuning } from '@/utils/music/types';
 import { createPitchTracker } from '@/utils/pitch/createPitchTracker';
 import { describeReading } from '@/utils/tuner/messages';
 import type { TunerEvent } from '@/utils/tuner/types';
 import { INITIAL_TUNER_STATE, updateTunerState } from '@/utils/tuner/updateTunerState';
 
-import { generateSilence, generateTone, shiftByCents, type ToneOptions } from './signals';
+import { generateSilence, generateTone, type ToneOptions } from './signals';
 
 /** Low enough to keep long signals cheap. */
 const SAMPLE_RATE_HZ = 16_000;

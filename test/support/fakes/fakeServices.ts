@@ -21,7 +21,7 @@ export function createFakeServices() {
 }
 
 /** The picker reports a cancellation unless `setNextFile` has supplied a file. */
-export function createFakeFiles() {
+function createFakeFiles() {
   const pickFile = jest.fn<ReturnType<FileService['pickFile']>, [number]>(async () => ({
     status: 'cancelled',
   }));

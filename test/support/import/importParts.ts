@@ -1,9 +1,9 @@
-import { createImportTask } from '@/services/import/importTask';
 import { findDefaultPartIndex } from '@/services/import/parts';
 import { importPart, type ImportResult, openScoreFile } from '@/services/import/scoreFile';
 import type { ScoreFile } from '@/services/import/types';
 import { listPartNotes } from '@/utils/arrangement/partNotes';
-import type { Arrangement, CooperativeTask, SourceNote } from '@/utils/arrangement/types';
+import type { Arrangement, SourceNote } from '@/utils/arrangement/types';
+import { type CooperativeTask, createCooperativeTask } from '@/utils/async/cooperativeTask';
 import { spellMidi } from '@/utils/music/spelling';
 
 import { encodeUtf8, formatScoreXml } from './musicXmlFiles';
@@ -46,7 +46,7 @@ export function arrangeMeasures(...measures: string[]): Promise<Arrangement> {
 /** Returns the notes of a part as the file has them, before any arrangement. */
 export async function readPartNotes(bytes: Uint8Array, partIndex = 0): Promise<SourceNote[]> {
   const file = await openValidFile(bytes);
-  return listPartNotes(await file.readPart(partIndex, createImportTask()));
+  return listPartNotes(await file.readPart(partIndex, createCooperativeTask()));
 }
 
 /** The inverse of `parseNotes`: "D3 r:0.5 F#3:2". */

@@ -1,6 +1,6 @@
 import type { Note } from '@/utils/music/types';
 
-export const TICKS_PER_QUARTER = 480;
+const TICKS_PER_QUARTER = 480;
 
 /** A beat, then the bytes of the event. */
 export type TimedMidiEvent = [beat: number, ...bytes: number[]];

@@ -9,7 +9,7 @@ function getLabelBounds({ kind, text, isLeftAligned, x, y }: Label): Bounds {
   return { left, right: left + width, top: y - getLabelHeight(kind), bottom: y };
 }
 
-function doOverlap(first: Bounds, second: Bounds): boolean {
+function hasOverlap(first: Bounds, second: Bounds): boolean {
   return (
     Math.min(first.right, second.right) - Math.max(first.left, second.left) > TOLERANCE &&
     Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top) > TOLERANCE
@@ -45,7 +45,7 @@ export function listEngravingFaults(system: EngravedSystem): string[] {
     ...symbols.flatMap((first, index) =>
       symbols
         .slice(index + 1)
-        .filter((second) => doOverlap(first.bounds, second.bounds))
+        .filter((second) => hasOverlap(first.bounds, second.bounds))
         .map((second) => `${first.name} overlaps ${second.name}`),
     ),
     ...system.bars

@@ -1,6 +1,6 @@
 import { Key, Note as TonalNote } from 'tonal';
 
-import { findBarIndex, getEndBeat, listBars } from '@/utils/music/bars';
+import { findBar, getEndBeat, listBars } from '@/utils/music/bars';
 import { getClefAtBeat } from '@/utils/music/keys';
 import { BEAT_EPSILON } from '@/utils/music/limits';
 import { isOpenString } from '@/utils/music/score';
@@ -29,7 +29,7 @@ export function listNotationConcepts(score: Score): string[] {
   const { scale } = Key.majorKey(score.keySig);
   const noteConcepts = score.notes.flatMap((note, noteIndex) => {
     const clef = getClefAtBeat(score, note.startBeat);
-    const barEndBeat = getEndBeat(bars[findBarIndex(bars, note.startBeat)]);
+    const barEndBeat = getEndBeat(findBar(bars, note.startBeat));
     const restBeats = (score.notes[noteIndex + 1]?.startBeat ?? barEndBeat) - getEndBeat(note);
     return [
       `clef:${clef}`,

@@ -1,10 +1,9 @@
 import JSZip from 'jszip';
 
-import type { CooperativeTask } from '@/utils/arrangement/types';
+import { type CooperativeTask, createSubtask } from '@/utils/async/cooperativeTask';
 import { computeSum } from '@/utils/math/statistics';
 
 import { ImportError, type NotationProgram } from '../importProblem';
-import { createSubtask } from '../importTask';
 import { MAX_DECOMPRESSED_BYTES } from '../limits';
 import { decodeXml } from './decodeXml';
 import { findDescendant, parseXmlDocument } from './xmlElement';

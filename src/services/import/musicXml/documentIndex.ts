@@ -1,4 +1,4 @@
-import type { CooperativeTask } from '@/utils/arrangement/types';
+import type { CooperativeTask } from '@/utils/async/cooperativeTask';
 
 import { ImportError } from '../importProblem';
 

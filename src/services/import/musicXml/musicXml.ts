@@ -1,11 +1,7 @@
 import { assertBarCount, assertNoteCount } from '@/utils/arrangement/limits';
 import { countNotes } from '@/utils/arrangement/partNotes';
-import type {
-  CooperativeTask,
-  MeasureDirections,
-  NotatedPart,
-  SourceMeasure,
-} from '@/utils/arrangement/types';
+import type { MeasureDirections, NotatedPart, SourceMeasure } from '@/utils/arrangement/types';
+import type { CooperativeTask } from '@/utils/async/cooperativeTask';
 
 import { ImportError } from '../importProblem';
 import { isCelloPart } from '../parts';

@@ -13,7 +13,7 @@ import type { Stave } from 'vexflow/bravura';
 import { groupAdjacent } from '../../math/groupAdjacent';
 import { STAFF_SPACE } from '../metrics';
 import type { Drawing } from '../types';
-import { shareBeam } from '../writing/eventLinks';
+import { isSameBeam } from '../writing/eventLinks';
 import type { WrittenEvent } from '../writing/types';
 import { drawMultiBarRest } from './drawMultiBarRest';
 import { getOppositeSide } from './edges';
@@ -31,7 +31,7 @@ const BEAM_SLOPE_STEP_COUNT = 8;
 const LEDGER_LINE_OVERHANG = 2;
 
 interface EventSymbol {
-  placed: BarEvent;
+  placedEvent: BarEvent;
   staveNote: StaveNote;
   drawing: Drawing;
 }
@@ -39,13 +39,13 @@ interface EventSymbol {
 /** Draws the notes, rests and beams of a system into their bars, and returns their geometry. */
 export function drawEvents(events: readonly BarEvent[]): DrawnEvent[] {
   const stave = createStave();
-  const symbols = events.map((placed) => ({
-    placed,
-    staveNote: createStaveNote(placed.event),
+  const symbols = events.map((placedEvent) => ({
+    placedEvent,
+    staveNote: createStaveNote(placedEvent.event),
     drawing: createDrawing(),
   }));
   const beams = groupAdjacent(symbols, (previous, next) =>
-    shareBeam(previous.placed.event, next.placed.event),
+    isSameBeam(previous.placedEvent.event, next.placedEvent.event),
   )
     .filter((group) => group.length > 1)
     .map((group) => ({ group, beam: createBeam(group) }));
@@ -54,7 +54,7 @@ export function drawEvents(events: readonly BarEvent[]): DrawnEvent[] {
   symbols.forEach((symbol) => positionSymbol(symbol, stave));
   beams.forEach(({ beam, group }) => drawBeam(beam, group));
   symbols.forEach(drawSymbol);
-  return symbols.map(measureSymbol);
+  return symbols.map(createDrawnEvent);
 }
 
 function createStaveNote({ note, value, staff }: WrittenEvent): StaveNote {
@@ -91,14 +91,16 @@ function createBeam(group: readonly EventSymbol[]): Beam {
   return beam;
 }
 
-function positionSymbol({ placed, staveNote }: EventSymbol, stave: Stave): void {
+function positionSymbol({ placedEvent, staveNote }: EventSymbol, stave: Stave): void {
   staveNote.setStave(stave);
   if (staveNote.getModifiers().length > 0) {
     staveNote.addToModifierContext(new ModifierContext());
   }
   const tickContext = new TickContext().addTickable(staveNote).preFormat();
-  const isCentered = placed.event.restBarCount > 0;
-  const x = isCentered ? (placed.left + placed.right - staveNote.getGlyphWidth()) / 2 : placed.x;
+  const isCentered = placedEvent.event.restBarCount > 0;
+  const x = isCentered
+    ? (placedEvent.left + placedEvent.right - staveNote.getGlyphWidth()) / 2
+    : placedEvent.x;
   tickContext.setX(x - staveNote.getAbsoluteX());
 }
 
@@ -107,13 +109,13 @@ function drawBeam(beam: Beam, group: readonly EventSymbol[]): void {
   const drawingsByStemId = new Map<string, Drawing>(
     group.map(({ staveNote, drawing }) => [staveNote.checkStem().getAttribute('id'), drawing]),
   );
-  beam.setContext(new RecordingContext(group[0].placed.bar.drawing, drawingsByStemId)).draw();
+  beam.setContext(new RecordingContext(group[0].placedEvent.bar.drawing, drawingsByStemId)).draw();
 }
 
-function drawSymbol({ placed, staveNote, drawing }: EventSymbol): void {
-  const { event, bar } = placed;
+function drawSymbol({ placedEvent, staveNote, drawing }: EventSymbol): void {
+  const { event, bar } = placedEvent;
   if (event.restBarCount > 1) {
-    drawMultiBarRest(drawing, placed);
+    drawMultiBarRest(drawing, placedEvent);
   } else {
     staveNote.setContext(new RecordingContext(drawing)).draw();
   }
@@ -131,8 +133,8 @@ function drawSymbol({ placed, staveNote, drawing }: EventSymbol): void {
   }
 }
 
-function measureSymbol({ placed, staveNote, drawing }: EventSymbol): DrawnEvent {
-  const { note } = placed.event;
+function createDrawnEvent({ placedEvent, staveNote, drawing }: EventSymbol): DrawnEvent {
+  const { note } = placedEvent.event;
   const head = { x: staveNote.getCenterGlyphX(), y: staveNote.getYs()[0] };
   const stemSide = staveNote.getStemDirection() === Stem.UP ? ABOVE : BELOW;
   const edges = { [ABOVE]: drawing.bounds.top, [BELOW]: drawing.bounds.bottom };
@@ -142,5 +144,5 @@ function measureSymbol({ placed, staveNote, drawing }: EventSymbol): DrawnEvent 
     edges[headSide] = head.y + (headSide * STAFF_SPACE) / 2;
   }
   const stemX = staveNote.hasStem() ? staveNote.getStemX() : head.x;
-  return { ...placed, note, head, stemSide, stemX, edges, bounds: drawing.bounds };
+  return { ...placedEvent, note, head, stemSide, stemX, edges, bounds: drawing.bounds };
 }

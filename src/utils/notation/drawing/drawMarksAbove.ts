@@ -3,7 +3,7 @@ import { formatAccidentals } from '../../music/keys';
 import { measureChordSymbol } from '../layout/measureColumns';
 import { getLabelHeight } from '../metrics';
 import type { Drawing } from '../types';
-import { isSlurredFromPrevious } from '../writing/eventLinks';
+import { hasSlurFromPreviousHead } from '../writing/eventLinks';
 import { formatFingerMark } from '../writing/fingerMarks';
 import { drawCenteredGlyph, getGlyphHeight } from './glyphs';
 import type { GlyphSpec } from './glyphs';
@@ -42,7 +42,7 @@ export function drawHarmonicRow(onsets: readonly DrawnNote[], top: number): numb
 /** A slur is one stroke, so only its first note carries the direction. */
 export function drawBowRow(onsets: readonly DrawnNote[], top: number): number {
   const strokes = onsets.filter(
-    ({ note }) => note.source.bow !== 'none' && !isSlurredFromPrevious(note),
+    ({ note }) => note.source.bow !== 'none' && !hasSlurFromPreviousHead(note),
   );
   return drawGlyphRow(
     strokes,

@@ -37,8 +37,10 @@ export function drawPositionMarks(
     const halfWidth = estimateLabelWidth('position', note.positionMark) / 2 + POSITION_MARK_GAP;
     const x = Math.min(head.x, systemWidth - halfWidth);
     const [left, right] = [x - halfWidth, x + halfWidth];
-    const spanned = obstacles.filter((obstacle) => obstacle.left < right && obstacle.right > left);
-    const top = Math.max(STAFF_HEIGHT, ...spanned.map((obstacle) => obstacle.bottom));
+    const overlappingObstacles = obstacles.filter(
+      (obstacle) => obstacle.left < right && obstacle.right > left,
+    );
+    const top = Math.max(STAFF_HEIGHT, ...overlappingObstacles.map((obstacle) => obstacle.bottom));
     const y = top + ROW_GAP + getLabelHeight('position');
     bar.labels.push({ kind: 'position', text: note.positionMark, x, y });
     obstacles.push({ left, right, bottom: y });

@@ -10,9 +10,9 @@ const NUMBER_SIZE = 32;
 const NUMBER_CENTER_Y = -13;
 
 /** Draws a thick line across the middle of the staff, under the number of bars. */
-export function drawMultiBarRest(drawing: Drawing, placed: PlacedEvent): void {
-  const left = placed.left + SIDE_MARGIN;
-  const right = placed.right - SIDE_MARGIN;
+export function drawMultiBarRest(drawing: Drawing, placedEvent: PlacedEvent): void {
+  const left = placedEvent.left + SIDE_MARGIN;
+  const right = placedEvent.right - SIDE_MARGIN;
   const middleY = STAFF_HEIGHT / 2;
   fillRectangle(drawing, {
     left,
@@ -27,5 +27,5 @@ export function drawMultiBarRest(drawing: Drawing, placed: PlacedEvent): void {
     ]);
   }
   const numberCenter = { x: (left + right) / 2, y: NUMBER_CENTER_Y };
-  drawNumber(drawing, placed.event.restBarCount, NUMBER_SIZE, numberCenter);
+  drawNumber(drawing, placedEvent.event.restBarCount, NUMBER_SIZE, numberCenter);
 }

@@ -2,7 +2,7 @@ import { clampValue } from '../../math/statistics';
 import { groupAdjacent } from '../../math/groupAdjacent';
 import { NOTEHEAD_WIDTH } from '../metrics';
 import type { EngravedSign } from '../types';
-import { isSlurredFromPrevious, isSlurredToNext } from '../writing/eventLinks';
+import { hasSlurFromPreviousHead, hasSlurToNextHead } from '../writing/eventLinks';
 import { drawCurve, fitCurve, getCurveY } from './curves';
 import { extendEdge } from './edges';
 import type { Point } from './paths';
@@ -43,13 +43,13 @@ export function drawTies(notes: readonly DrawnNote[]): void {
 export function drawSlurs(notes: readonly DrawnNote[], signs: readonly EngravedSign[]): void {
   const groups = groupAdjacent(
     notes,
-    (previous, next) => isSlurredToNext(previous.note) && isSlurredFromPrevious(next.note),
+    (previous, next) => hasSlurToNextHead(previous.note) && hasSlurFromPreviousHead(next.note),
   );
   groups.forEach((group, index) => {
     const first = group[0];
     const last = group[group.length - 1];
-    const isOpenAtStart = index === 0 && isSlurredFromPrevious(first.note);
-    const isOpenAtEnd = index === groups.length - 1 && isSlurredToNext(last.note);
+    const isOpenAtStart = index === 0 && hasSlurFromPreviousHead(first.note);
+    const isOpenAtEnd = index === groups.length - 1 && hasSlurToNextHead(last.note);
     if (group.length === 1 && !isOpenAtStart && !isOpenAtEnd) {
       return;
     }

@@ -33,7 +33,9 @@ export function drawSystem(
   );
   const bars = barGroups.map(createBar);
   const events = drawEvents(
-    barGroups.flatMap((group, index) => group.map((placed) => ({ ...placed, bar: bars[index] }))),
+    barGroups.flatMap((group, index) =>
+      group.map((placedEvent) => ({ ...placedEvent, bar: bars[index] })),
+    ),
   );
   const notes = events.filter((event): event is DrawnNote => event.note !== null);
   const onsets = notes.filter(({ note }) => !note.isTiedFromPrevious);

@@ -1,6 +1,6 @@
 import { groupAdjacent } from '../../math/groupAdjacent';
 import { NOTEHEAD_WIDTH } from '../metrics';
-import { shareBeam, shareTuplet } from '../writing/eventLinks';
+import { isSameBeam, isSameTuplet } from '../writing/eventLinks';
 import { extendEdge, findOuterEdge } from './edges';
 import { drawNumber } from './glyphs';
 import { strokePolyline } from './paths';
@@ -18,7 +18,7 @@ const BRACKET_HOOK_LENGTH = 4;
  */
 export function drawTuplets(events: readonly DrawnEvent[]): void {
   for (const group of groupAdjacent(events, (previous, next) =>
-    shareTuplet(previous.event, next.event),
+    isSameTuplet(previous.event, next.event),
   )) {
     const { tuplet } = group[0].event;
     if (tuplet) {
@@ -30,7 +30,7 @@ export function drawTuplets(events: readonly DrawnEvent[]): void {
 function drawTuplet(group: readonly DrawnEvent[], count: number): void {
   const first = group[0];
   const last = group[group.length - 1];
-  const isBeamed = shareBeam(first.event, last.event);
+  const isBeamed = isSameBeam(first.event, last.event);
   const isBesideBeam = isBeamed && first.stemSide === BELOW;
   const x = isBesideBeam ? (first.stemX + last.stemX) / 2 : (first.head.x + last.head.x) / 2;
   const bottom = Math.max(findOuterEdge(group, BELOW), ...group.map(({ bounds }) => bounds.bottom));

@@ -2,7 +2,7 @@ import { computeSum } from '../../math/statistics';
 import type { Score } from '../../music/types';
 import type { NotationOptions } from '../types';
 import { createBarWriter } from '../writing/createBarWriter';
-import { shareBeam, shareTuplet } from '../writing/eventLinks';
+import { isSameBeam, isSameTuplet } from '../writing/eventLinks';
 import type { StaffState } from '../writing/types';
 import { measureColumns, measureSigns } from './measureColumns';
 import { listHeaderSigns } from './signs';
@@ -103,7 +103,7 @@ function findBreakIndex(columns: readonly Column[], availableWidth: number): num
   for (let index = 1; index < columns.length && usedWidth <= availableWidth; index += 1) {
     const [previous, next] = [columns[index - 1].event, columns[index].event];
     const brokenGroupCount =
-      Number(shareBeam(previous, next)) + Number(shareTuplet(previous, next));
+      Number(isSameBeam(previous, next)) + Number(isSameTuplet(previous, next));
     const cost = Math.abs(usedWidth - targetWidth) + GROUP_BREAK_COST * brokenGroupCount;
     if (cost < best.cost) {
       best = { index, cost };

@@ -45,6 +45,6 @@ function listMeterChange(
   next: StaffState,
   options: NotationOptions,
 ): Sign[] {
-  const isShown = options.showMeter && next.timeSig !== staff?.timeSig;
-  return isShown ? [{ kind: 'meter', timeSig: next.timeSig }] : [];
+  const isVisible = options.showMeter && next.timeSig !== staff?.timeSig;
+  return isVisible ? [{ kind: 'meter', timeSig: next.timeSig }] : [];
 }

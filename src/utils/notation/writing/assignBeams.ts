@@ -1,7 +1,7 @@
 import { groupAdjacent } from '../../math/groupAdjacent';
 import { getChildCells } from './meterTree';
 import type { MeterCell } from './meterTree';
-import { getDuration, RHYTHM_TOLERANCE_BEATS } from './noteValues';
+import { getDurationBeats, RHYTHM_TOLERANCE_BEATS } from './noteValues';
 import type { RhythmEvent } from './types';
 
 /** A dotted quarter: the longest span that one beam of mixed or short values covers. */
@@ -42,10 +42,11 @@ function listBeams(events: readonly RhythmEvent[], cell: MeterCell): RhythmEvent
 function canShareBeam(events: readonly RhythmEvent[], cell: MeterCell): boolean {
   if (cell.beatCount === 1) {
     return (
-      getDuration(cell) <= MAX_MIXED_BEAM_BEATS || events.filter(isBeamable).every(isPlainEighth)
+      getDurationBeats(cell) <= MAX_MIXED_BEAM_BEATS ||
+      events.filter(isBeamable).every(isPlainEighth)
     );
   }
-  const hasQuarterBeats = getDuration(cell) === cell.beatCount;
+  const hasQuarterBeats = getDurationBeats(cell) === cell.beatCount;
   return hasQuarterBeats && cell.beatCount <= 3 && events.every(isPlainEighth);
 }
 

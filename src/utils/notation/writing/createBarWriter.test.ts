@@ -1,7 +1,7 @@
 import { createTestScore } from '../../../../test/support/music/scores';
 import { writeBars } from '../../../../test/support/music/writeBars';
 import { groupAdjacent } from '../../math/groupAdjacent';
-import { shareBeam } from './eventLinks';
+import { isSameBeam } from './eventLinks';
 
 /** Creates a score from durations in quarter notes; a negative duration is a rest. */
 function createRhythmScore(durations, overrides) {
@@ -81,7 +81,7 @@ describe('beams', () => {
     ['triplets', '2/4', repeatValue(1 / 3, 6), [3, 3]],
   ])('groups %s in %s', (_, timeSig, durations, expectedSizes) => {
     const [events] = writeBars(createRhythmScore(durations, { timeSig }));
-    expect(groupAdjacent(events, shareBeam).map((beam) => beam.length)).toEqual(expectedSizes);
+    expect(groupAdjacent(events, isSameBeam).map((beam) => beam.length)).toEqual(expectedSizes);
   });
 });
 

@@ -14,7 +14,7 @@ import {
 } from './barContents';
 import { createPositionMarker } from './fingerMarks';
 import { getMeterTree } from './meterTree';
-import { getDuration, WHOLE_VALUE } from './noteValues';
+import { getDurationBeats, WHOLE_VALUE } from './noteValues';
 import type { RhythmEvent, StaffState, WrittenBar, WrittenEvent, WrittenNote } from './types';
 import { writeRhythm } from './writeRhythm';
 
@@ -57,7 +57,7 @@ export function createBarWriter(score: Score): () => WrittenBar | null {
     return rhythm.map((event, index) => ({
       barNumber: bar.number,
       staff: getStaffState(score, bar, edgeBeats[index]),
-      durationBeats: getDuration(event),
+      durationBeats: getDurationBeats(event),
       value: event.value,
       tuplet: event.tuplet,
       beamIndex: beamIndices.get(event) ?? null,

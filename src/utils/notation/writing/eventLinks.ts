@@ -1,6 +1,6 @@
 import type { WrittenEvent, WrittenNote } from './types';
 
-export function shareBeam(previous: WrittenEvent, next: WrittenEvent): boolean {
+export function isSameBeam(previous: WrittenEvent, next: WrittenEvent): boolean {
   return (
     previous.beamIndex !== null &&
     previous.beamIndex === next.beamIndex &&
@@ -8,15 +8,15 @@ export function shareBeam(previous: WrittenEvent, next: WrittenEvent): boolean {
   );
 }
 
-export function shareTuplet(previous: WrittenEvent, next: WrittenEvent): boolean {
+export function isSameTuplet(previous: WrittenEvent, next: WrittenEvent): boolean {
   return previous.tuplet !== null && previous.tuplet === next.tuplet;
 }
 
 /** A slur covers every notehead of a tied note at either of its ends. */
-export function isSlurredFromPrevious({ source, isTiedFromPrevious }: WrittenNote): boolean {
+export function hasSlurFromPreviousHead({ source, isTiedFromPrevious }: WrittenNote): boolean {
   return source.slur !== undefined && (source.slur !== 'start' || isTiedFromPrevious);
 }
 
-export function isSlurredToNext({ source, isTiedToNext }: WrittenNote): boolean {
+export function hasSlurToNextHead({ source, isTiedToNext }: WrittenNote): boolean {
   return source.slur !== undefined && (source.slur !== 'stop' || isTiedToNext);
 }

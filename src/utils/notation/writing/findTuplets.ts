@@ -2,7 +2,7 @@ import { getChildCells } from './meterTree';
 import type { MeterCell } from './meterTree';
 import {
   findNoteValue,
-  getDuration,
+  getDurationBeats,
   isInside,
   isOnGrid,
   isSameBeat,
@@ -23,7 +23,7 @@ const MAX_SUBDIVISION = 4;
 export function findTuplets(cell: MeterCell, boundaryBeats: readonly number[]): Tuplet[] {
   const innerBeats = boundaryBeats.filter((beat) => isInside(beat, cell));
   const isPlain = innerBeats.every((beat) => isOnGrid(beat, MIN_VALUE_BEATS));
-  if (isPlain || getDuration(cell) <= MIN_VALUE_BEATS) {
+  if (isPlain || getDurationBeats(cell) <= MIN_VALUE_BEATS) {
     return [];
   }
   const children = getChildCells(cell);
@@ -38,12 +38,12 @@ export function findTuplets(cell: MeterCell, boundaryBeats: readonly number[]): 
 
 /** Returns written duration / sounding duration: 3/2 in a triplet and 5/4 in a quintuplet. */
 export function getTupletRatio(tuplet: Tuplet): number {
-  const unitBeats = getDuration(tuplet) / tuplet.count;
+  const unitBeats = getDurationBeats(tuplet) / tuplet.count;
   return 2 ** Math.ceil(Math.log2(unitBeats)) / unitBeats;
 }
 
 function findTupletCount(cell: MeterCell, innerBeats: readonly number[]): number | undefined {
-  const cellValue = findNoteValue(getDuration(cell));
+  const cellValue = findNoteValue(getDurationBeats(cell));
   if (!cellValue) {
     return undefined;
   }
@@ -53,12 +53,12 @@ function findTupletCount(cell: MeterCell, innerBeats: readonly number[]): number
       // A dotted cell divides in three without a tuplet.
       !(cellValue.isDotted && count % 3 === 0) &&
       // With no note on its main divisions, a tuplet belongs to a shorter cell.
-      offsets.some((offset) => isOnGrid(offset, getDuration(cell) / count)),
+      offsets.some((offset) => isOnGrid(offset, getDurationBeats(cell) / count)),
   );
   const maxSubdivision = cell.beatCount === 1 ? MAX_SUBDIVISION : 1;
   for (let subdivision = 1; subdivision <= maxSubdivision; subdivision *= 2) {
     const matchingCount = counts.find((count) => {
-      const gridBeats = getDuration(cell) / count / subdivision;
+      const gridBeats = getDurationBeats(cell) / count / subdivision;
       const isPrintable = 2 * gridBeats > MIN_VALUE_BEATS;
       return isPrintable && offsets.every((offset) => isOnGrid(offset, gridBeats));
     });

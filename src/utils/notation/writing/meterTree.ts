@@ -1,5 +1,5 @@
 import { parseTimeSig } from '../../music/bars';
-import { findNoteValue, getDuration } from './noteValues';
+import { findNoteValue, getDurationBeats } from './noteValues';
 import type { Interval } from './types';
 
 /** A node in the hierarchy of a bar: the bar, a group of beats, a beat or a part of a beat. */
@@ -21,12 +21,12 @@ export function getMeterTree(timeSig: string): MeterCell {
 
 /** A dotted beat divides in three, and every other beat or part of one in two. */
 export function getChildCells(cell: MeterCell): MeterCell[] {
-  cell.children ??= divideEvenly(cell, findNoteValue(getDuration(cell))?.isDotted ? 3 : 2);
+  cell.children ??= divideEvenly(cell, findNoteValue(getDurationBeats(cell))?.isDotted ? 3 : 2);
   return cell.children;
 }
 
 export function divideEvenly(interval: Interval, partCount: number): MeterCell[] {
-  const durations = new Array<number>(partCount).fill(getDuration(interval) / partCount);
+  const durations = new Array<number>(partCount).fill(getDurationBeats(interval) / partCount);
   return createCells(interval.startBeat, durations);
 }
 

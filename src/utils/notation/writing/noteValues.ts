@@ -25,7 +25,7 @@ export function findNoteValue(durationBeats: number): NoteValue | undefined {
   return isSameBeat(durationBeats, roundedBeats) ? VALUES_BY_DURATION.get(roundedBeats) : undefined;
 }
 
-export function getDuration(interval: Interval): number {
+export function getDurationBeats(interval: Interval): number {
   return interval.endBeat - interval.startBeat;
 }
 

@@ -3,7 +3,7 @@ import { divideEvenly, getChildCells } from './meterTree';
 import type { MeterCell } from './meterTree';
 import {
   findNoteValue,
-  getDuration,
+  getDurationBeats,
   isInside,
   isOnGrid,
   isSameBeat,
@@ -99,7 +99,7 @@ function writePlainValues(interval: Interval, cell: MeterCell, isRest: boolean):
 /** Descends to the smallest cell that holds the interval, and splits it at that cell's divisions. */
 function splitIntoValues(interval: Interval, cell: MeterCell, isRest: boolean): ValueInterval[] {
   const { startBeat, endBeat } = interval;
-  if (getDuration(interval) <= MIN_VALUE_BEATS) {
+  if (getDurationBeats(interval) <= MIN_VALUE_BEATS) {
     return [{ startBeat, endBeat, value: MIN_VALUE }];
   }
   const children = getChildCells(cell);
@@ -110,7 +110,7 @@ function splitIntoValues(interval: Interval, cell: MeterCell, isRest: boolean): 
     const child = findEnclosing(children, interval);
     return child ? splitIntoValues(interval, child, isRest) : [];
   }
-  const value = findNoteValue(getDuration(interval));
+  const value = findNoteValue(getDurationBeats(interval));
   if (value && (isRest ? isReadableRest(interval, cell) : isReadableNote(interval, cell))) {
     return [{ startBeat, endBeat, value }];
   }
@@ -139,7 +139,7 @@ function isReadableNote({ startBeat, endBeat }: Interval, cell: MeterCell): bool
   if (cell.beatCount === 1 || (isDivision(startBeat, cell) && isDivision(endBeat, cell))) {
     return true;
   }
-  const meanBeatDuration = getDuration(cell) / cell.beatCount;
+  const meanBeatDuration = getDurationBeats(cell) / cell.beatCount;
   const isSimpleMeter = findNoteValue(meanBeatDuration)?.isDotted === false;
   const gridBeats = cell.beatCount <= 3 ? meanBeatDuration / 2 : meanBeatDuration;
   return isSimpleMeter && isOnGrid(startBeat, gridBeats) && isOnGrid(endBeat, gridBeats);

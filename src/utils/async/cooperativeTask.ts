@@ -1,19 +1,29 @@
-import type { CooperativeTask } from '@/utils/arrangement/types';
-import { yieldToEventLoop } from '@/utils/async/yieldToEventLoop';
+import { yieldToEventLoop } from './yieldToEventLoop';
+
+/** Lets long work share the JavaScript thread with the screen. */
+export interface CooperativeTask {
+  /** True once the current time slice is used up. */
+  shouldYield(): boolean;
+  /** Reports `fraction` and lets the event loop run. Rejects when the task was cancelled. */
+  yieldProgress(fraction: number): Promise<void>;
+}
 
 /**
- * Longest run of parsing between two turns of the event loop. A React Native timer can wait a
- * whole 16 ms frame, so a shorter slice would spend much of the import idle.
+ * Longest run of work between two turns of the event loop. A React Native timer can wait a whole
+ * 16 ms frame, so a shorter slice would leave the task idle for much of its time.
  */
 const TIME_SLICE_MS = 50;
 
-export interface ImportTaskOptions {
+export interface CooperativeTaskOptions {
   signal?: Pick<AbortSignal, 'aborted'>;
   /** Receives the completed fraction, in [0, 1]. */
   onProgress?: (fraction: number) => void;
 }
 
-export function createImportTask({ signal, onProgress }: ImportTaskOptions = {}): CooperativeTask {
+export function createCooperativeTask({
+  signal,
+  onProgress,
+}: CooperativeTaskOptions = {}): CooperativeTask {
   let sliceStartMs = Date.now();
   return {
     shouldYield: () => Date.now() - sliceStartMs >= TIME_SLICE_MS,
@@ -21,7 +31,7 @@ export function createImportTask({ signal, onProgress }: ImportTaskOptions = {})
       onProgress?.(fraction);
       await yieldToEventLoop();
       if (signal?.aborted) {
-        throw new Error('import was aborted by its signal');
+        throw new Error('The task was aborted by its signal');
       }
       sliceStartMs = Date.now();
     },
