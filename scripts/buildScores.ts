@@ -1,4 +1,3 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { packScore } from '@/services/catalog/packedScore';
@@ -7,6 +6,8 @@ import { createScoreEntry } from '@/utils/songbook/scoreEntry';
 
 import { compileCatalog } from './content/compileCatalog';
 import { CONTENT_DIRECTORY, readScoreSources } from './content/scoreSources';
+import { reportFailure } from './support/commandLine';
+import { writeTextFile } from './support/files';
 
 const OUTPUT_DIRECTORY = path.join(CONTENT_DIRECTORY, 'generated/scores');
 
@@ -32,7 +33,6 @@ ${cases.join('\n')}
 
 /** Overwrites in place: a running Metro loses track of a directory that is deleted and recreated. */
 function writeCatalog(scores: readonly Score[]): void {
-  mkdirSync(path.join(OUTPUT_DIRECTORY, 'packed'), { recursive: true });
   for (const score of scores) {
     writeOutputFile(`packed/${score.id}.json`, JSON.stringify(packScore(score)));
   }
@@ -41,13 +41,12 @@ function writeCatalog(scores: readonly Score[]): void {
 }
 
 function writeOutputFile(relativePath: string, text: string): void {
-  writeFileSync(path.join(OUTPUT_DIRECTORY, relativePath), text);
+  writeTextFile(path.join(OUTPUT_DIRECTORY, relativePath), text);
 }
 
 const { scores, errors } = compileCatalog(readScoreSources());
 if (errors.length > 0) {
-  console.error(errors.join('\n'));
-  process.exitCode = 1;
+  reportFailure(errors.join('\n'));
 } else {
   writeCatalog(scores);
 }

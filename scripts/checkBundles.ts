@@ -1,5 +1,7 @@
-import { readFileSync, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import path from 'node:path';
+
+import { readJson } from './support/files';
 
 interface ExportMetadata {
   fileMetadata: Record<string, { bundle: string }>;
@@ -9,10 +11,6 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../dist');
 const MAX_BUNDLE_BYTE_COUNT = 7_000_000;
 const ENTRY_SOURCE = '/index.ts';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|scripts)\//;
-
-function readJson<Value>(filePath: string): Value {
-  return JSON.parse(readFileSync(filePath, 'utf8'));
-}
 
 function checkBundle(platform: string, bundlePath: string): void {
   const byteCount = statSync(bundlePath).size;

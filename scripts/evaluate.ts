@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { reportFailure } from './support/commandLine';
+import { getErrorMessage, reportFailure } from './support/commandLine';
 import { listFeatures, loadFeature } from './support/features';
 
 /** Each module in evaluate/ prints its tables, or nothing when `directory` has no input for it. */
@@ -20,7 +20,12 @@ async function runEvaluations([directory, ...selectedNames]: string[]): Promise<
 
   for (const name of selectedNames.length > 0 ? selectedNames : allNames) {
     const evaluation = await loadFeature<Evaluation>(FEATURE_DIRECTORY, name);
-    await evaluation.printEvaluation(directory);
+    try {
+      await evaluation.printEvaluation(directory);
+    } catch (error) {
+      // One unreadable input must not withhold the tables of the other features.
+      reportFailure(`The ${name} evaluation failed: ${getErrorMessage(error)}`);
+    }
   }
 }
 

@@ -8,7 +8,8 @@ import type {
 import { renderClick } from '@/utils/synthesis/click';
 import type { Sound } from '@/utils/synthesis/types';
 
-import { DEFAULT_SAMPLE_RATE_HZ, mixSamples } from './synthesizePerformance';
+import { mixSamples } from './mixSamples';
+import { DEFAULT_SAMPLE_RATE_HZ } from './synthesizePerformance';
 
 export interface SimulatedHardware {
   sampleRateHz: number;

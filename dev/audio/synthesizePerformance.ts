@@ -5,6 +5,8 @@ import type { Score } from '@/utils/music/types';
 import { VIBRATO_RATE_HZ } from '@/utils/synthesis/tone';
 import { createWavetable, readWavetable } from '@/utils/synthesis/wavetable';
 
+import { mixSamples } from './mixSamples';
+
 export const DEFAULT_SAMPLE_RATE_HZ = 44_100;
 
 const DEFAULT_GAIN = 0.25;
@@ -99,12 +101,4 @@ export function synthesizeTone(
     samples[index] = gain * envelope * readWavetable(wavetable, hz * warpedTimeSec);
   }
   return samples;
-}
-
-/** Adds `source` to `target` from `startIndex`, which may be negative. The excess is dropped. */
-export function mixSamples(target: Float32Array, source: Float32Array, startIndex: number): void {
-  const endIndex = Math.min(target.length, startIndex + source.length);
-  for (let index = Math.max(0, startIndex); index < endIndex; index += 1) {
-    target[index] += source[index - startIndex];
-  }
 }

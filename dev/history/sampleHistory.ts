@@ -1,10 +1,10 @@
 import { loadBundledScore } from '@/services/catalog/scoreCatalog';
 import type { Repositories } from '@/services/storage/repositories';
 import type { PracticeSession } from '@/utils/assessment/types';
-import { createSeededRandom } from '@/utils/math/random';
 import type { Note } from '@/utils/music/types';
 
-import { drawNormalValue, simulateSessions } from './simulateSessions';
+import { createSeededRandom, drawNormalValue } from '../random';
+import { simulateSessions } from './simulateSessions';
 
 const SCORE_IDS = [
   'beethoven-ode-to-joy',
@@ -21,15 +21,15 @@ const ATTENDANCE_FRACTION = 0.65;
 
 /** Five weeks of an improving player who rushes, with a flat third finger and a slack C string. */
 export function createSampleSessions(lastStartedAt = new Date()): PracticeSession[] {
-  const random = createSeededRandom(7);
+  const getRandom = createSeededRandom(7);
   const scores = SCORE_IDS.flatMap((id) => loadBundledScore(id) ?? []);
   const getBiasCents = (note: Note, sessionIndex: number): number =>
-    getTendencyCents(note) + 9 * (1 - sessionIndex / SESSION_COUNT) * drawNormalValue(random);
+    getTendencyCents(note) + 9 * (1 - sessionIndex / SESSION_COUNT) * drawNormalValue(getRandom);
 
   return simulateSessions(
     { scatterCents: 4, getBiasCents, scatterMs: 36, biasMs: -36, unsureFraction: 0.04 },
     { scores, sessionCount: SESSION_COUNT, sessionsPerDay: SESSIONS_PER_DAY, lastStartedAt },
-  ).filter(() => random() < ATTENDANCE_FRACTION);
+  ).filter(() => getRandom() < ATTENDANCE_FRACTION);
 }
 
 /** Saves the sample sessions unless a practice session is already stored. */

@@ -3,9 +3,10 @@ import { subDays } from 'date-fns/subDays';
 import { createPracticeSession } from '@/utils/assessment/practiceSession';
 import type { NoteResult, PracticeSession } from '@/utils/assessment/types';
 import { selectVerdict } from '@/utils/assessment/verdict';
-import { createSeededRandom, type RandomGenerator } from '@/utils/math/random';
 import { getEndBeat, getSecondsPerQuarter } from '@/utils/music/bars';
 import type { Note, Score } from '@/utils/music/types';
+
+import { createSeededRandom, drawNormalValue, type RandomGenerator } from '../random';
 
 export interface SimulatedPlayer {
   /** Standard deviation of the pitch of each note. */
@@ -28,11 +29,6 @@ export interface SimulationOptions {
 
 const SESSION_INTERVAL_MS = 4 * 60_000;
 
-/** Draws from the standard normal distribution with the Box–Muller transform. */
-export function drawNormalValue(random: RandomGenerator): number {
-  return Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
-}
-
 /** Returns the practice sessions of `player`, oldest first. */
 export function simulateSessions(
   player: SimulatedPlayer,
@@ -45,7 +41,7 @@ export function simulateSessions(
     lastStartedAt = new Date(),
     seed = 1,
   } = options;
-  const random = createSeededRandom(seed);
+  const getRandom = createSeededRandom(seed);
 
   return Array.from({ length: sessionCount }, (_, sessionIndex) => {
     const score = scores[sessionIndex % scores.length];
@@ -60,7 +56,7 @@ export function simulateSessions(
       tempo: score.tempo,
       noteResults: score.notes.map((note, noteIndex) => ({
         noteIndex,
-        ...simulateNote(player, player.getBiasCents?.(note, sessionIndex) ?? 0, random),
+        ...simulateNote(player, player.getBiasCents?.(note, sessionIndex) ?? 0, getRandom),
       })),
       timingMode: 'measured',
       isPartial: false,
@@ -72,14 +68,14 @@ export function simulateSessions(
 function simulateNote(
   { scatterCents, scatterMs = 40, biasMs = 0, unsureFraction = 0 }: SimulatedPlayer,
   biasCents: number,
-  random: RandomGenerator,
+  getRandom: RandomGenerator,
 ): Omit<NoteResult, 'noteIndex'> {
-  if (random() < unsureFraction) {
+  if (getRandom() < unsureFraction) {
     return { centsOff: null, onsetErrorMs: null, verdict: 'unsure' };
   }
   const measurements = {
-    centsOff: Math.round(biasCents + scatterCents * drawNormalValue(random)),
-    onsetErrorMs: Math.round(biasMs + scatterMs * drawNormalValue(random)),
+    centsOff: Math.round(biasCents + scatterCents * drawNormalValue(getRandom)),
+    onsetErrorMs: Math.round(biasMs + scatterMs * drawNormalValue(getRandom)),
   };
   return { ...measurements, verdict: selectVerdict(measurements) };
 }

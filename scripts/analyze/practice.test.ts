@@ -1,5 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import {
@@ -8,12 +7,11 @@ import {
   synthesizeMelody,
 } from '../../test/support/audio/assessment';
 import { parseNotes } from '../../test/support/music/scores';
+import { createTemporaryDirectory } from '../../test/support/temporaryDirectory';
 import { writeWav } from '../support/wav';
 import { analyzeFile } from './practice';
 
-const directory = mkdtempSync(path.join(tmpdir(), 'endpin-analyze-'));
-
-afterAll(() => rmSync(directory, { recursive: true }));
+const directory = createTemporaryDirectory();
 
 /** The recording is of "D3 E3" with a sharp E, and ends with that note. */
 function analyzeRecording(description) {

@@ -1,11 +1,10 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createTemporaryDirectory } from '../../test/support/temporaryDirectory';
 import { analyzeFile } from './progress';
 
-const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'endpin-progress-'));
-afterAll(() => rmSync(temporaryDirectory, { recursive: true }));
+const temporaryDirectory = createTemporaryDirectory();
 
 const F_SHARP = {
   midi: 54,

@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import { array, boolean, number, object, string, type InferType } from 'yup';
 
 import type { Verdict } from '@/utils/assessment/types';
@@ -13,6 +11,8 @@ import { analyzeIntonation, listPitchBiases } from '@/utils/progress/intonation'
 import type { LocatedResult } from '@/utils/progress/pitchSamples';
 import { getReportStartTimestamp } from '@/utils/progress/progressReport';
 import { formatLocalDate } from '@/utils/time/localDate';
+
+import { readJson } from '../support/files';
 
 const noteSchema = object({
   midi: number().integer().required(),
@@ -49,9 +49,7 @@ const inputSchema = object({
 
 /** Reports on the 30 days that end with the file's latest practice session. */
 export function analyzeFile(filePath: string): object {
-  const input = inputSchema.validateSync(JSON.parse(readFileSync(filePath, 'utf8')), {
-    stripUnknown: true,
-  });
+  const input = inputSchema.validateSync(readJson(filePath), { stripUnknown: true });
   const notesByScoreId = new Map(input.scores.map(({ id, notes }) => [id, completeNotes(notes)]));
   const sessions = input.sessions.map((session) => ({
     startedAt: new Date(session.startedAt).toISOString(),

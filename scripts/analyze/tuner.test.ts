@@ -1,14 +1,11 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { generateTone } from '../../test/support/audio/signals';
+import { createTemporaryDirectory } from '../../test/support/temporaryDirectory';
 import { writeWav } from '../support/wav';
 import { analyzeFile } from './tuner';
 
-const directory = mkdtempSync(path.join(tmpdir(), 'endpin-'));
-
-afterAll(() => rmSync(directory, { recursive: true }));
+const directory = createTemporaryDirectory();
 
 test('a WAV file is analysed at its own sample rate', () => {
   const filePath = path.join(directory, 'g-string.wav');

@@ -1,5 +1,6 @@
 import type { Score } from '@/utils/music/types';
 
+import { getErrorMessage } from '../support/commandLine';
 import { parseAbcMetadata } from './abcMetadata';
 import { compileAbc } from './compileAbc';
 import type { ScoreSource } from './scoreSources';
@@ -19,7 +20,7 @@ export function compileCatalog(sources: readonly ScoreSource[]): CompiledCatalog
       if (resultsById.has(id)) throw new Error(`another source has the id "${id}"`);
       resultsById.set(id, { score: compileAbc(abc, { id }), order: parseAbcMetadata(abc).order });
     } catch (error) {
-      errors.push(`${filePath}: ${(error as Error).message}`);
+      errors.push(`${filePath}: ${getErrorMessage(error)}`);
     }
   }
   const results = [...resultsById.values()].sort((left, right) => left.order - right.order);

@@ -11,6 +11,7 @@ import { Note as TonalNote } from 'tonal';
 import type { RepeatMarks } from '@/utils/music/repeats';
 import type { Clef } from '@/utils/music/types';
 
+import { getErrorMessage } from '../support/commandLine';
 import { readChordSymbol, readNoteMarks } from './abcMarks';
 import { removeDirectives } from './abcMetadata';
 import { readClef, readKeySig, readTimeSig, spellStep } from './abcStaff';
@@ -94,7 +95,7 @@ function readItem(state: ParserState, item: VoiceItem): void {
     else if (item.el_type === 'meter') state.timeSig = readTimeSig(item);
     else throw new Error(`unsupported ABC element "${item.el_type}"`);
   } catch (error) {
-    throw createBarError((state.bars.at(-1)?.number ?? 0) + 1, (error as Error).message);
+    throw createBarError((state.bars.at(-1)?.number ?? 0) + 1, getErrorMessage(error));
   }
 }
 

@@ -3,11 +3,11 @@ import { computeAccuracy } from '@/utils/assessment/accuracy';
 import type { AssessorOptions } from '@/utils/assessment/assessor';
 import { createNoteMatcher } from '@/utils/assessment/noteMatcher';
 import type { NoteResult } from '@/utils/assessment/types';
-import { createSeededRandom } from '@/utils/math/random';
 import { getEndBeat, getSecondsPerQuarter } from '@/utils/music/bars';
 import type { Note, Score } from '@/utils/music/types';
 
-import { mixSamples } from '../../dev/audio/synthesizePerformance';
+import { mixSamples } from '../../dev/audio/mixSamples';
+import { createSeededRandom } from '../../dev/random';
 import { assessRecording } from '../../test/support/audio/assessRecording';
 import { generateSilence, splitSignal } from '../../test/support/audio/signals';
 import { listRecordings } from '../support/recordings';

@@ -83,6 +83,7 @@ function listVoiceRows(): TableRow[] {
 
 function listNoiseRows(recordings: readonly Recording[]): TableRow[] {
   const noises = recordings.filter(({ kind }) => kind === 'noise');
+  if (noises.length === 0) return [];
   const acceptedNames = noises
     .filter(({ filePath }) => transcribeAudio(decodeAudio(filePath)).length >= MIN_HUM_NOTE_COUNT)
     .map(({ filePath }) => path.parse(filePath).name);

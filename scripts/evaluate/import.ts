@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { findFiles } from '../support/recordings';
+import { findFiles, readJson } from '../support/files';
 import { printTable, type TableRow } from '../support/table';
 import { listIdeaFailures } from './import/checkIdeas';
 import { compareParts, type ExpectedPart, type PartComparison } from './import/compareNotes';
@@ -39,7 +38,7 @@ export async function printEvaluation(directory: string): Promise<void> {
 }
 
 async function evaluateSource(expectedPath: string): Promise<FileResult[]> {
-  const { files = {} }: ExpectedFiles = JSON.parse(readFileSync(expectedPath, 'utf8'));
+  const { files = {} } = readJson<ExpectedFiles>(expectedPath);
   const sourceDirectory = path.dirname(expectedPath);
   const results: FileResult[] = [];
   for (const [fileName, { parts = [], oracle_error: oracleError }] of Object.entries(files)) {

@@ -7,7 +7,7 @@ import { TICKS_PER_QUARTER } from '../content/abcTypes';
 import { listTimedEvents, mergeTies } from '../content/buildTimeline';
 import { parseAbc } from '../content/parseAbc';
 import { readScoreSources } from '../content/scoreSources';
-import { findFiles, readCsv } from '../support/recordings';
+import { findFiles, readCsv } from '../support/files';
 import { printTable } from '../support/table';
 import { compareMelodies, type MelodyNote } from './songbook/compareMelodies';
 

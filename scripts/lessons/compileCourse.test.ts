@@ -1,8 +1,10 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
 import { stringify } from 'yaml';
 
+import { writeTextFile } from '../support/files';
 import { compileCourse } from './compileCourse';
 
 const UNIT = { id: 'unit', title: 'Unit', description: 'Text', tier: 'free', lessons: ['scale'] };
@@ -12,9 +14,7 @@ const QUESTION = { choices: ['C', 'G'], answer: 'C', hint: 'Text', explanation: 
 let contentDirectory;
 
 function writeContentFile(relativePath, text) {
-  const filePath = path.join(contentDirectory, relativePath);
-  mkdirSync(path.dirname(filePath), { recursive: true });
-  writeFileSync(filePath, text);
+  writeTextFile(path.join(contentDirectory, relativePath), text);
 }
 
 function writeLesson(secondStepFields, lessonId = 'scale') {

@@ -1,7 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { parse } from 'csv-parse/sync';
+import { findFiles, readCsv } from './files';
 
 /** One row of a manifest.csv. */
 export interface Recording {
@@ -12,8 +11,8 @@ export interface Recording {
   kind: string;
   /** Null unless the recording is a single note. */
   midi: number | null;
+  /** Empty when the manifest gives none. */
   articulation: string;
-  dynamic: string;
   annotationPath: string | null;
 }
 
@@ -21,19 +20,6 @@ export interface AnnotatedNote {
   onsetSec: number;
   offsetSec: number;
   midi: number;
-}
-
-/** Returns one record per row, keyed by the header. */
-export function readCsv(filePath: string): Record<string, string>[] {
-  return parse(readFileSync(filePath), { columns: true, bom: true, skip_empty_lines: true });
-}
-
-/** Lists the paths under `directory`, at any depth, whose file name matches `pattern`. */
-export function findFiles(directory: string, pattern: RegExp): string[] {
-  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
-    .filter((relativePath) => pattern.test(path.basename(relativePath)))
-    .map((relativePath) => path.resolve(directory, relativePath))
-    .sort();
 }
 
 /** Lists the audio files of every manifest.csv under `directory`. */
@@ -47,8 +33,7 @@ export function listRecordings(directory: string): Recording[] {
         source: path.basename(sourceDirectory),
         kind: row.kind,
         midi: row.midi ? Number(row.midi) : null,
-        articulation: row.articulation,
-        dynamic: row.dynamic,
+        articulation: row.articulation ?? '',
         annotationPath: row.annotation_file
           ? path.join(sourceDirectory, row.annotation_file)
           : null,

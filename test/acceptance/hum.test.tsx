@@ -1,5 +1,5 @@
 import { HUM_SAMPLE_RATE_HZ } from '../support/audio/hums';
-import { formatMelody } from '../support/import/importParts';
+import { formatMelody } from '../support/music/scores';
 import { humMelody, renderHum } from '../support/screens/humScreen';
 import { pressButton } from '../support/screens/renderApp';
 import { listSavedScores, pressSave } from '../support/screens/savedIdeas';

@@ -13,12 +13,12 @@ const scoreIds = [
 ];
 
 describe.each([320, 390])('on a screen %i points wide', (screenWidth) => {
-  it.each(scoreIds)('draws %s without an overflow or a collision', (scoreId) => {
+  test.each(scoreIds)('draws %s without an overflow or a collision', (scoreId) => {
     const systems = engraveScore(loadBundledScore(scoreId), screenWidth - HORIZONTAL_INSET);
     expect(systems.flatMap(listEngravingFaults)).toEqual([]);
   });
 
-  it('draws every lesson example without an overflow or a collision', () => {
+  test('draws every lesson example without an overflow or a collision', () => {
     const systems = listLessons()
       .flatMap((entry) => loadLesson(entry).steps)
       .flatMap(({ example }) =>

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { formatMelody } from '../support/import/importParts';
+import { formatMelody } from '../support/music/scores';
 import { humMelody, renderHum } from '../support/screens/humScreen';
 import { layOutNotation } from '../support/screens/notation';
 import { advanceTime, pressButton } from '../support/screens/renderApp';

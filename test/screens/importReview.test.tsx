@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { formatMelody } from '../support/import/importParts';
 import {
   createMusicXmlFile,
   encodeUtf8,
   formatNotesXml,
   formatScoreXml,
 } from '../support/import/musicXmlFiles';
+import { formatMelody } from '../support/music/scores';
 import { saveTestIdeas } from '../support/records/ideas';
 import { layOutNotation } from '../support/screens/notation';
 import { advanceTime, pressButton, renderApp } from '../support/screens/renderApp';

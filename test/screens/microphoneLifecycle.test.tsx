@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createSeededRandom } from '@/utils/math/random';
-
+import { createSeededRandom } from '../../dev/random';
 import { installFakeAppState } from '../support/fakes/fakeAppState';
 import { advanceTime, renderApp } from '../support/screens/renderApp';
 

@@ -21,15 +21,15 @@ const STAFF_WIDTH_POINTS = 350;
  * Returns a message for each part that fails to import, validate or engrave.
  */
 export async function listIdeaFailures(filePath: string): Promise<string[]> {
-  const opened = await openScoreFile(readFileSync(filePath));
-  if (opened.status === 'failed') {
-    return [opened.problem.kind];
+  const openResult = await openScoreFile(readFileSync(filePath));
+  if (openResult.status === 'failed') {
+    return [openResult.problem.kind];
   }
   const failures: string[] = [];
-  for (const [partIndex, part] of opened.value.parts.entries()) {
+  for (const [partIndex, part] of openResult.value.parts.entries()) {
     if (part.pitchCount === 0) continue;
     try {
-      const result = await importPart(opened.value, partIndex);
+      const result = await importPart(openResult.value, partIndex);
       if (result.status === 'failed') throw new Error(result.problem.kind);
       assertPlayable(result.value.melody);
     } catch (error) {

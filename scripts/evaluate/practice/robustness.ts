@@ -1,10 +1,10 @@
 import { computeExerciseScore } from '@/utils/assessment/accuracy';
 import type { Verdict } from '@/utils/assessment/types';
-import { createSeededRandom } from '@/utils/math/random';
 import { createNote } from '@/utils/music/score';
 import { OPEN_STRING_MIDI } from '@/utils/music/tuning';
 import { convertDbToGain } from '@/utils/pitch/level';
 
+import { createSeededRandom } from '../../../dev/random';
 import { generateClicks } from '../../../test/support/audio/assessment';
 import { assessRecording } from '../../../test/support/audio/assessRecording';
 import {

@@ -1,10 +1,10 @@
-import { createSeededRandom, type RandomGenerator } from '@/utils/math/random';
 import { clampValue } from '@/utils/math/statistics';
 import { getEndBeat, getSecondsPerQuarter } from '@/utils/music/bars';
 import { isInCelloRange } from '@/utils/music/limits';
 import { createNote } from '@/utils/music/score';
 import type { Note } from '@/utils/music/types';
 
+import { createSeededRandom, type RandomGenerator } from '../../../dev/random';
 import { generateSilence, scaleToLevel } from '../../../test/support/audio/signals';
 import { measureMedianCents, type SourceNote } from './sourceNotes';
 

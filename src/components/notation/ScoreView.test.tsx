@@ -24,18 +24,18 @@ function settleAnimations() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(settleAnimations);
 
-it('describes each bar for a screen reader', () => {
+test('describes each bar for a screen reader', () => {
   renderScore({ verdicts: new Map([[2, 'flat']]) });
   expect(screen.getByLabelText('Bar 1: D, E, F sharp too low, G. Bar 2: A')).toBeOnTheScreen();
 });
 
-it('recolours only the note that has a verdict', () => {
+test('recolours only the note that has a verdict', () => {
   renderScore();
   screen.rerender(<ScoreView score={SCORE} verdicts={new Map([[1, 'unsure']])} />);
   expect([0, 1, 2].map(getDrawnVerdict)).toEqual([null, 'unsure', null]);
 });
 
-it('does not engrave again for a verdict', () => {
+test('does not engrave again for a verdict', () => {
   const drawSystem = jest.spyOn(systemDrawing, 'drawSystem');
   renderScore();
   screen.rerender(<ScoreView score={SCORE} verdicts={new Map([[0, 'inTune']])} />);
@@ -43,33 +43,33 @@ it('does not engrave again for a verdict', () => {
   drawSystem.mockRestore();
 });
 
-it('dims the bars outside the loop', () => {
+test('dims the bars outside the loop', () => {
   renderScore({ loopRange: { fromBar: 2, toBar: 2 } });
   expect(screen.getByTestId('bar-1').props.fillOpacity).toBeLessThan(0.5);
   expect(screen.getByTestId('bar-2').props.fillOpacity).toBe(1);
 });
 
-it('fades no group through `opacity`, which costs a bitmap each on Android', () => {
+test('fades no group through `opacity`, which costs a bitmap each on Android', () => {
   renderScore({ loopRange: { fromBar: 2, toBar: 2 }, verdicts: new Map([[0, 'flat']]) });
   const groups = screen.UNSAFE_getAllByType(G);
   expect(groups.filter((group) => group.props.opacity !== undefined)).toHaveLength(0);
 });
 
-it('reports the index of a pressed note', () => {
+test('reports the index of a pressed note', () => {
   const onNotePress = jest.fn();
   renderScore({ onNotePress });
   fireEvent.press(screen.getByRole('button', { name: 'Bar 2, note 1: A' }));
   expect(onNotePress).toHaveBeenCalledWith(4);
 });
 
-it('reports the number of a pressed bar', () => {
+test('reports the number of a pressed bar', () => {
   const onBarPress = jest.fn();
   renderScore({ onBarPress });
   fireEvent.press(screen.getByRole('button', { name: 'Bar 2: A' }));
   expect(onBarPress).toHaveBeenCalledWith(2);
 });
 
-it('moves the cursor with its shared value', async () => {
+test('moves the cursor with its shared value', async () => {
   const cursorNoteIndex = makeMutable(0);
   renderScore({ cursorNoteIndex });
   const getCursorLeft = () => getAnimatedStyle(screen.getByTestId('score-cursor')).left;
@@ -79,12 +79,12 @@ it('moves the cursor with its shared value', async () => {
   expect(getCursorLeft()).toBeGreaterThan(initialLeft);
 });
 
-it('renders only the first systems of a long score', () => {
+test('renders only the first systems of a long score', () => {
   renderScore({ score: LONG_SCORE });
   expect(screen.getAllByRole('img').length).toBeLessThanOrEqual(12);
 });
 
-it('scrolls to a cursor far beyond the systems laid out so far', async () => {
+test('scrolls to a cursor far beyond the systems laid out so far', async () => {
   const cursorNoteIndex = makeMutable(-1);
   renderScore({ score: LONG_SCORE, cursorNoteIndex });
   cursorNoteIndex.set(240);

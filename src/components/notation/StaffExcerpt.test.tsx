@@ -18,22 +18,22 @@ function listDrawnTexts() {
   return screen.UNSAFE_queryAllByType(Text).map((text) => text.props.children);
 }
 
-it('shows finger numbers by default', () => {
+test('shows finger numbers by default', () => {
   renderExcerpt();
   expect(listDrawnTexts()).toEqual(['0', '1', '3', '4']);
 });
 
-it('hides finger numbers on request', () => {
+test('hides finger numbers on request', () => {
   renderExcerpt({ showFingers: false });
   expect(listDrawnTexts()).toEqual([]);
 });
 
-it('highlights only the given notes', () => {
+test('highlights only the given notes', () => {
   renderExcerpt({ highlightedNoteIndices: [2] });
   expect(screen.getByTestId(/^highlight-/).props.testID).toBe('highlight-2');
 });
 
-it('does not speak the note names when it has its own label', () => {
+test('does not speak the note names when it has its own label', () => {
   renderExcerpt({ accessibilityLabel: 'A note on the staff' });
   expect(screen.getByRole('img')).toHaveAccessibleName('A note on the staff');
 });

@@ -1,5 +1,7 @@
 import { Linking, Platform } from 'react-native';
 
+import { yieldToEventLoop } from '@/utils/async/yieldToEventLoop';
+
 import { createFakeEntitlement, type FakeStoreConfig } from '../../../dev/fakeEntitlement';
 import { createMockStoreBilling } from '../../../test/support/fakes/mockStoreBilling';
 import { createDeviceEntitlementService } from './deviceEntitlementService';
@@ -16,10 +18,6 @@ function createDeviceFixture(config: Partial<FakeStoreConfig> = {}) {
 function createFakeFixture(config: Partial<FakeStoreConfig> = {}) {
   const service = createFakeEntitlement(config);
   return { service, approvePurchase: () => service.configure({ subscription: 'pro' }) };
-}
-
-function flushPromises() {
-  return new Promise((resolve) => setTimeout(resolve));
 }
 
 describe.each([
@@ -110,7 +108,7 @@ describe('the device service', () => {
     const { service, billing } = createDeviceFixture({ purchase });
 
     await service.purchase('yearly');
-    await flushPromises();
+    await yieldToEventLoop();
 
     expect(billing.finishedTokens).toEqual(expectedTokens);
   });
@@ -121,7 +119,7 @@ describe('the device service', () => {
     await service.purchase('yearly');
 
     await service.getEntitlement();
-    await flushPromises();
+    await yieldToEventLoop();
 
     expect(billing.finishedTokens).toEqual(['token-1']);
   });

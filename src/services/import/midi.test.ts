@@ -1,6 +1,5 @@
 import {
   arrangeFile,
-  formatMelody,
   openValidFile,
   readPartNotes,
 } from '../../../test/support/import/importParts';
@@ -11,7 +10,7 @@ import {
   encodeChunk,
   listNoteEvents,
 } from '../../../test/support/import/midiFiles';
-import { parseNotes } from '../../../test/support/music/scores';
+import { formatMelody, parseNotes } from '../../../test/support/music/scores';
 import { findDefaultPartIndex, listPlayableParts } from './parts';
 
 const createTrack = (melody, channel = 0) => listNoteEvents(parseNotes(melody), channel);

@@ -1,18 +1,17 @@
-import {
-  arrangeMeasures,
-  arrangeXml,
-  formatMelody,
-} from '../../../test/support/import/importParts';
+import { arrangeMeasures, arrangeXml } from '../../../test/support/import/importParts';
 import {
   formatNotesXml,
   formatNoteXml,
   formatScoreXml,
 } from '../../../test/support/import/musicXmlFiles';
+import { formatMelody } from '../../../test/support/music/scores';
 import { listBars } from '../music/bars';
 import { describeChanges } from './arrangementText';
 
 const REPEAT_START = '<barline location="left"><repeat direction="forward"/></barline>';
 const REPEAT_END = '<barline><repeat direction="backward"/></barline>';
+
+const SIX_REST_BARS = new Array(6).fill(formatNoteXml('r', 4));
 
 const formatSlur = (type) => `<notations><slur type="${type}"/></notations>`;
 const formatClef = (sign, line) =>
@@ -61,17 +60,26 @@ describe('bars', () => {
     expect(melody.meterChanges).toEqual([{ startBeat: 4, timeSig: '5/8' }]);
   });
 
-  test('opening bars of rest are dropped and long rests shortened', async () => {
-    const rests = new Array(6).fill(formatBar('r'));
+  test('opening bars of rest are dropped', async () => {
+    const { melody } = await arrangeMeasures(...SIX_REST_BARS, formatNotesXml('r C3:3'));
 
-    const { melody, changes } = await arrangeMeasures(
-      ...rests,
-      formatNotesXml('r C3:3'),
-      ...rests,
+    expect(formatMelody(melody.notes)).toBe('r C3:3');
+  });
+
+  test('a long rest is shortened to four bars', async () => {
+    const { melody } = await arrangeMeasures(formatBar('C3'), ...SIX_REST_BARS, formatBar('D3'));
+
+    expect(formatMelody(melody.notes)).toBe('C3:4 r:16 D3:4');
+  });
+
+  test('omitted bars of rest are counted', async () => {
+    const { changes } = await arrangeMeasures(
+      ...SIX_REST_BARS,
+      formatBar('C3'),
+      ...SIX_REST_BARS,
       formatBar('D3'),
     );
 
-    expect(formatMelody(melody.notes)).toBe('r C3:3 r:16 D3:4');
     expect(changes.omittedRestBarCount).toBe(8);
   });
 

@@ -1,7 +1,7 @@
-import { arrangeFile, formatMelody } from '../../../test/support/import/importParts';
+import { createSeededRandom } from '../../../dev/random';
+import { arrangeFile } from '../../../test/support/import/importParts';
 import { createMidiFile, listNoteEvents } from '../../../test/support/import/midiFiles';
-import { parseNotes } from '../../../test/support/music/scores';
-import { createSeededRandom } from '../math/random';
+import { formatMelody, parseNotes } from '../../../test/support/music/scores';
 
 const TUNE =
   'G3:2 A3 B3 D4:1.5 C4:0.5 B3 A3 G3 F#3:0.5 G3:0.5 A3 D3 G3:3 r B3:2 C4 D4 E4:1.5 D4:0.5 C4 A3 G3:2';

@@ -1,5 +1,6 @@
-import { arrangeMeasures, formatMelody } from '../../../test/support/import/importParts';
+import { arrangeMeasures } from '../../../test/support/import/importParts';
 import { formatNotesXml, formatNoteXml } from '../../../test/support/import/musicXmlFiles';
+import { formatMelody } from '../../../test/support/music/scores';
 
 const BACKUP_TO_BAR_START = '<backup><duration>48</duration></backup>';
 const BAR_REST = formatNoteXml('r', 4);

@@ -1,9 +1,8 @@
-import { formatMelody } from '../../../test/support/import/importParts';
-import { parseNotes } from '../../../test/support/music/scores';
+import { formatMelody, parseNotes } from '../../../test/support/music/scores';
 import { createMelody } from './melody';
 import { applyRangeFix, canApplyRangeFix, listOutOfRangeIndices } from './range';
 
-const parseMelody = (text) => createMelody({ notes: parseNotes(text) });
+const createSpelledMelody = (text) => createMelody({ notes: parseNotes(text) });
 
 test('C2 and A5 are the last notes in range', () => {
   expect(listOutOfRangeIndices(parseNotes('B1 C2 A5 Bb5'))).toEqual([0, 3]);
@@ -14,11 +13,13 @@ test.each([
   ['movePart', 'Bb2 D4 C2'],
   ['removeNotes', 'r D3'],
 ])('%s brings a low part into range', (fix, expectedMelody) => {
-  expect(formatMelody(applyRangeFix(parseMelody('Bb1 D3 C1'), fix).notes)).toBe(expectedMelody);
+  expect(formatMelody(applyRangeFix(createSpelledMelody('Bb1 D3 C1'), fix).notes)).toBe(
+    expectedMelody,
+  );
 });
 
 test('a note moves by as many octaves as it needs', () => {
-  expect(applyRangeFix(parseMelody('C8'), 'moveNotes').notes).toMatchObject([
+  expect(applyRangeFix(createSpelledMelody('C8'), 'moveNotes').notes).toMatchObject([
     { midi: 72, spelling: 'C5' },
   ]);
 });
@@ -41,9 +42,9 @@ test('removing the last note of a slur closes the slur earlier', () => {
 });
 
 test('a part wider than the cello cannot move as a whole', () => {
-  expect(canApplyRangeFix(parseMelody('C2 C6'), 'movePart')).toBe(false);
+  expect(canApplyRangeFix(createSpelledMelody('C2 C6'), 'movePart')).toBe(false);
 });
 
 test('a part cannot lose all of its notes', () => {
-  expect(canApplyRangeFix(parseMelody('C1'), 'removeNotes')).toBe(false);
+  expect(canApplyRangeFix(createSpelledMelody('C1'), 'removeNotes')).toBe(false);
 });

@@ -1,9 +1,6 @@
-import {
-  arrangeMeasures,
-  arrangeXml,
-  formatMelody,
-} from '../../../test/support/import/importParts';
+import { arrangeMeasures, arrangeXml } from '../../../test/support/import/importParts';
 import { formatNoteXml, formatScoreXml } from '../../../test/support/import/musicXmlFiles';
+import { formatMelody } from '../../../test/support/music/scores';
 import { createDraftScore, createIdeaScore } from './createIdeaScore';
 
 const DIAMOND = '<notehead filled="no">diamond</notehead>';

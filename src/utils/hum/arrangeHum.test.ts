@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { createHumNotes, TWINKLE } from '../../../test/support/audio/hums';
-import { formatMelody } from '../../../test/support/import/importParts';
+import { formatMelody } from '../../../test/support/music/scores';
 import { createDraftScore, createIdeaScore } from '../arrangement/createIdeaScore';
 import { validateScore } from '../music/validateScore';
 import { arrangeHum } from './arrangeHum';

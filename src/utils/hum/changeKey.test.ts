@@ -1,5 +1,4 @@
-import { parseMelody } from '../../../test/support/audio/hums';
-import { formatMelody } from '../../../test/support/import/importParts';
+import { formatMelody, parseMelody } from '../../../test/support/music/scores';
 import { KEY_SIGS } from '../music/keys';
 import { listKeyChoices, transposeToKey } from './changeKey';
 
@@ -17,10 +16,9 @@ test.each([
   ['stays above the open C string', 'C2 E2 G2', 'Bb', 'Bb2 D3 F3'],
   ['leaves the notes for the relative minor', 'C4 E4 G4', 'Am', 'C4 E4 G4'],
 ])('a change from C major %s', (_, melody, keySig, expected) => {
-  const transposedMelody = transposeToKey(parseMelody(melody), keySig);
+  expect(formatMelody(transposeToKey(parseMelody(melody), keySig).notes)).toBe(expected);
+});
 
-  expect([transposedMelody.keySig, formatMelody(transposedMelody.notes)]).toEqual([
-    keySig,
-    expected,
-  ]);
+test.each(['G', 'Am'])('a change from C major to %s sets the key', (keySig) => {
+  expect(transposeToKey(parseMelody('C3 E3 G3'), keySig).keySig).toBe(keySig);
 });

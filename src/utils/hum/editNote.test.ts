@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 
-import { parseMelody } from '../../../test/support/audio/hums';
-import { formatMelody } from '../../../test/support/import/importParts';
+import { formatMelody, parseMelody } from '../../../test/support/music/scores';
 import { createDraftScore, createIdeaScore } from '../arrangement/createIdeaScore';
 import { validateScore } from '../music/validateScore';
 import { editNote, NOTE_EDITS } from './editNote';

@@ -1,6 +1,6 @@
 import { findPartitionIndex } from './search';
 
-it.each([
+test.each([
   [0, 0],
   [3, 1],
   [4, 3],

@@ -10,7 +10,7 @@ import {
 } from './spelling';
 
 describe('spellMidi', () => {
-  it.each([
+  test.each([
     ['F#3', 'D'],
     ['Bb2', 'F'],
     ['Cb4', 'Gb'],
@@ -19,7 +19,7 @@ describe('spellMidi', () => {
     expect(spellMidi(TonalNote.midi(spelling), keySig)).toBe(spelling);
   });
 
-  it.each([
+  test.each([
     ['C#4', 'Dm'],
     ['F#3', 'Gm'],
     ['B2', 'Cm'],
@@ -29,7 +29,7 @@ describe('spellMidi', () => {
     expect(spellMidi(TonalNote.midi(spelling), keySig)).toBe(spelling);
   });
 
-  it.each([
+  test.each([
     ['F3', 'A'],
     ['G3', 'E'],
     ['B3', 'Ab'],
@@ -38,7 +38,7 @@ describe('spellMidi', () => {
     expect(spellMidi(TonalNote.midi(spelling), keySig)).toBe(spelling);
   });
 
-  it('preserves the pitch of every MIDI number in every key', () => {
+  test('preserves the pitch of every MIDI number in every key', () => {
     const midiNumbers = Array.from({ length: 128 }, (_, midi) => midi);
     for (const keySig of KEY_SIGS) {
       expect(midiNumbers.map((midi) => TonalNote.midi(spellMidi(midi, keySig)))).toEqual(
@@ -51,16 +51,16 @@ describe('spellMidi', () => {
 describe('getNoteSpelling', () => {
   const score = { keySig: 'D', keyChanges: [{ startBeat: 4, keySig: 'Ab' }] };
 
-  it('keeps the spelling that the note gives', () => {
+  test('keeps the spelling that the note gives', () => {
     expect(getNoteSpelling({ midi: 61, startBeat: 0, spelling: 'Db4' }, score)).toBe('Db4');
   });
 
-  it('follows the key at the beat of the note', () => {
+  test('follows the key at the beat of the note', () => {
     expect(getNoteSpelling({ midi: 61, startBeat: 4 }, score)).toBe('Db4');
   });
 });
 
-it.each([
+test.each([
   ['F#3', 'F♯3', 'F♯', 'F sharp'],
   ['Bb2', 'B♭2', 'B♭', 'B flat'],
   ['A3', 'A3', 'A', 'A'],

@@ -91,7 +91,7 @@ const anyScore = fc
   })
   .map((fields) => createTestScore('r', fields));
 
-it('draws any score without an overflow or a collision', () => {
+test('draws any score without an overflow or a collision', () => {
   fc.assert(
     fc.property(
       anyScore,
@@ -106,7 +106,7 @@ it('draws any score without an overflow or a collision', () => {
   );
 });
 
-it('draws every note of any score once, in order', () => {
+test('draws every note of any score once, in order', () => {
   fc.assert(
     fc.property(anyScore, (score) => {
       const noteIndices = engraveScore(score, 280)
@@ -119,7 +119,7 @@ it('draws every note of any score once, in order', () => {
   );
 });
 
-it.each([
+test.each([
   ['plain values in any meter', createRunArbitrary(plainDuration), anyTimeSig],
   ['tuplets in simple meters', tupletRun, fc.constantFrom('2/4', '3/4', '4/4', '5/4', '2/2')],
 ])('preserves the duration of each note for %s', (_, run, timeSigArbitrary) => {

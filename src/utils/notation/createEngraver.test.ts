@@ -1,8 +1,6 @@
 import { createTestScore } from '../../../test/support/music/scores';
-import { computeScrollInset } from './computeScrollInset';
 import { createEngraver, DEFAULT_NOTATION_OPTIONS, engraveScore } from './createEngraver';
 import { getSignDrawing } from './drawing/drawSign';
-import { getSystemHeightPoints } from './frames';
 import { STAFF_SPACE } from './metrics';
 
 const WIDTH = 350;
@@ -22,7 +20,7 @@ function expectSigns(signs, expectedSigns) {
 }
 
 describe('pitch', () => {
-  it.each([
+  test.each([
     ['C2', 'bass', 60],
     ['F3', 'bass', 10],
     ['C4', 'tenor', 10],
@@ -36,7 +34,7 @@ describe('pitch', () => {
     expect(bottom - STAFF_SPACE / 2).toBeCloseTo(expectedY, 0);
   });
 
-  it('puts the first sharp of a tenor key signature on the second line', () => {
+  test('puts the first sharp of a tenor key signature on the second line', () => {
     const { top, bottom } = getSignDrawing({
       kind: 'key',
       clef: 'tenor',
@@ -50,23 +48,23 @@ describe('pitch', () => {
 describe('line breaks', () => {
   const score = createTestScore('D3 '.repeat(16), { keySig: 'D' });
 
-  it('sets two bars of quarter notes to a line on a phone', () => {
+  test('sets two bars of quarter notes to a line on a phone', () => {
     expect(listBarNumbers(engraveScore(score, WIDTH))).toEqual([
       [1, 2],
       [3, 4],
     ]);
   });
 
-  it('sets more bars to a line on a tablet', () => {
+  test('sets more bars to a line on a tablet', () => {
     expect(listBarNumbers(engraveScore(score, 760))).toEqual([[1, 2, 3, 4]]);
   });
 
-  it('divides a dense bar evenly between beams', () => {
+  test('divides a dense bar evenly between beams', () => {
     const systems = engraveScore(createTestScore('D3:0.125 '.repeat(32)), 280);
     expect(systems.map((system) => system.bars[0].notes.length)).toEqual([16, 16]);
   });
 
-  it('keeps a pickup on the line of a dense first bar', () => {
+  test('keeps a pickup on the line of a dense first bar', () => {
     const systems = engraveScore(
       createTestScore('D3:0.25 '.repeat(17), { pickupBeats: 0.25, keySig: 'G' }),
       280,
@@ -74,16 +72,16 @@ describe('line breaks', () => {
     expect(listBarNumbers(systems)).toEqual([[0, 1]]);
   });
 
-  it('finds the system in which a note starts', () => {
+  test('finds the system in which a note starts', () => {
     const engraver = createEngraver(score, WIDTH);
     expect([0, 7, 8, 15].map(engraver.findSystemIndex)).toEqual([0, 0, 1, 1]);
   });
 
-  it('rejects a system past the end', () => {
+  test('rejects a system past the end', () => {
     expect(() => createEngraver(score, WIDTH).getSystem(2)).toThrow('[0, 1], got 2');
   });
 
-  it('reads no pitch beyond the bar after the requested system', () => {
+  test('reads no pitch beyond the bar after the requested system', () => {
     const longScore = createTestScore('D3 '.repeat(400));
     const readSpelling = jest.fn(() => 'D3');
     Object.defineProperty(longScore.notes[20], 'spelling', { get: readSpelling });
@@ -92,7 +90,7 @@ describe('line breaks', () => {
   });
 });
 
-it('magnifies the staff within the same width', () => {
+test('magnifies the staff within the same width', () => {
   const score = createTestScore('D3:4');
   const [regular] = engraveScore(score, WIDTH);
   const [large] = engraveScore(score, WIDTH, { ...DEFAULT_NOTATION_OPTIONS, magnification: 1.5 });
@@ -101,7 +99,7 @@ it('magnifies the staff within the same width', () => {
 });
 
 describe('changes', () => {
-  it('draws a clef change between the notes of a bar', () => {
+  test('draws a clef change between the notes of a bar', () => {
     const clefChanges = [
       { startBeat: 0, clef: 'bass' },
       { startBeat: 2, clef: 'tenor' },
@@ -117,7 +115,7 @@ describe('changes', () => {
     );
   });
 
-  it('ends a line with the key of the next line', () => {
+  test('ends a line with the key of the next line', () => {
     const keyChanges = [{ startBeat: 4, keySig: 'F' }];
     const [system] = engraveScore(createTestScore('D3:0.25 '.repeat(32), { keyChanges }), WIDTH);
     expectSigns(system.signs.slice(-2), [
@@ -126,7 +124,7 @@ describe('changes', () => {
     ]);
   });
 
-  it('shows a new meter on both sides of a line break', () => {
+  test('shows a new meter on both sides of a line break', () => {
     const meter = { kind: 'meter', timeSig: '3/4' };
     const meterChanges = [{ startBeat: 4, timeSig: '3/4' }];
     const [first, second] = engraveScore(
@@ -144,13 +142,13 @@ describe('marks', () => {
     return bars[0];
   }
 
-  it('continues a tie on the next line', () => {
+  test('continues a tie on the next line', () => {
     const { drawing, notes } = engraveLastBar(createTestScore(`${'D3:0.25 '.repeat(15)} E3:4.25`));
     expect(drawing.fillPath).not.toBe('');
     expect(drawing.bounds.right).toBeLessThan(notes[0].x);
   });
 
-  it('continues a slur on the next line', () => {
+  test('continues a slur on the next line', () => {
     const score = createTestScore(`${'D3:0.25 '.repeat(16)} E3:4`);
     score.notes[15].slur = 'start';
     score.notes[16].slur = 'stop';
@@ -158,7 +156,7 @@ describe('marks', () => {
     expect(drawing.bounds.left).toBeLessThan(notes[0].drawing.bounds.left);
   });
 
-  it('sets chord symbols on one baseline over high and low notes', () => {
+  test('sets chord symbols on one baseline over high and low notes', () => {
     const chords = ['C', 'Bb7'].map((symbol, index) => ({
       symbol,
       startBeat: 2 * index,
@@ -171,25 +169,12 @@ describe('marks', () => {
     expect(second).toMatchObject({ text: 'B♭7', y: first.y });
   });
 
-  it('names a tied note once', () => {
+  test('names a tied note once', () => {
     const options = { ...DEFAULT_NOTATION_OPTIONS, showNoteNames: true };
     const labels = listLabels(
       engraveScore(createTestScore('F#3:6 G3:2'), WIDTH, options),
       'noteName',
     );
     expect(labels.map((label) => label.text)).toEqual(['F♯', 'G']);
-  });
-});
-
-describe('computeScrollInset', () => {
-  const engraver = createEngraver(createTestScore('D3 '.repeat(64), { keySig: 'D' }), WIDTH);
-  const systemHeight = getSystemHeightPoints(engraver.getSystem(1));
-
-  it('keeps the previous system in view when three fit', () => {
-    expect(computeScrollInset(engraver, 2, 3.1 * systemHeight)).toBe(systemHeight);
-  });
-
-  it('prefers the next system when only two fit', () => {
-    expect(computeScrollInset(engraver, 2, 2.5 * systemHeight)).toBe(0);
   });
 });

@@ -4,8 +4,8 @@ import { getSecondsPerQuarter } from '@/utils/music/bars';
 import { convertMidiToHz } from '@/utils/music/tuning';
 import { renderClick } from '@/utils/synthesis/click';
 
+import { mixSamples } from '../../../dev/audio/mixSamples';
 import {
-  mixSamples,
   type NoteDeviation,
   synthesizePerformance,
 } from '../../../dev/audio/synthesizePerformance';

@@ -1,6 +1,4 @@
-import { createMelody } from '@/utils/arrangement/melody';
-import type { Melody, PerformedNote } from '@/utils/arrangement/types';
-import { createSeededRandom } from '@/utils/math/random';
+import type { PerformedNote } from '@/utils/arrangement/types';
 import { findPartitionIndex } from '@/utils/math/search';
 import { clampValue } from '@/utils/math/statistics';
 import { getEndBeat } from '@/utils/music/bars';
@@ -8,6 +6,7 @@ import { convertMidiToHz, DEFAULT_TUNING } from '@/utils/music/tuning';
 import { createPitchTracker } from '@/utils/pitch/createPitchTracker';
 import type { PitchFrame } from '@/utils/pitch/types';
 
+import { createSeededRandom, pickRandom } from '../../../dev/random';
 import { parseNotes } from '../music/scores';
 import { generateTone } from './signals';
 
@@ -49,12 +48,6 @@ const SCOOP_SEC = 0.14;
 const VIBRATO_HZ = 5.5;
 const REPEATED_NOTE_GAP_SEC = 0.02;
 
-/** As in a hum, the notes have no spelling of their own. */
-export function parseMelody(melody: string, fields: Partial<Melody> = {}): Melody {
-  const notes = parseNotes(melody).map((note) => ({ ...note, spelling: undefined }));
-  return createMelody({ notes, ...fields });
-}
-
 /** Times a melody in the notation of `parseNotes`, after a short silence. */
 export function createHumNotes(melody: string, tempoBpm = 100): PerformedNote[] {
   return parseNotes(melody).map((note) => ({
@@ -67,7 +60,6 @@ export function createHumNotes(melody: string, tempoBpm = 100): PerformedNote[] 
 /** A major-key tune of steps, leaps and repeated notes, on a tonic from G2 to G4, at 70 to 130 BPM. */
 export function generateHumNotes(seed: number, durationSec: number): PerformedNote[] {
   const getRandom = createSeededRandom(seed);
-  const pickItem = (items: number[]): number => items[Math.floor(getRandom() * items.length)];
   const scale = [-3, -1, 0, 2, 4, 5, 7, 9, 11, 12];
   const tonicMidi = 43 + Math.floor(25 * getRandom());
   const beatSec = 60 / (70 + 60 * getRandom());
@@ -75,9 +67,9 @@ export function generateHumNotes(seed: number, durationSec: number): PerformedNo
   let degreeIndex = scale.indexOf(0);
   let onsetSec = SILENCE_SEC;
   while (onsetSec < durationSec) {
-    const offsetSec = onsetSec + beatSec * pickItem([0.5, 0.5, 1, 1, 1, 2]);
+    const offsetSec = onsetSec + beatSec * pickRandom([0.5, 0.5, 1, 1, 1, 2], getRandom);
     notes.push({ midi: tonicMidi + scale[degreeIndex], onsetSec, offsetSec });
-    const step = pickItem([-4, -2, -1, -1, -1, 0, 1, 1, 1, 2, 3]);
+    const step = pickRandom([-4, -2, -1, -1, -1, 0, 1, 1, 1, 2, 3], getRandom);
     degreeIndex = clampValue(degreeIndex + step, 0, scale.length - 1);
     onsetSec = offsetSec;
   }

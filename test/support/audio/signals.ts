@@ -1,5 +1,7 @@
-import { createSeededRandom } from '@/utils/math/random';
 import { convertDbToGain, measureLevelDbfs } from '@/utils/pitch/level';
+
+import { mixSamples } from '../../../dev/audio/mixSamples';
+import { createSeededRandom } from '../../../dev/random';
 
 export const TEST_SAMPLE_RATE_HZ = 44_100;
 const DEFAULT_LEVEL_DBFS = -20;
@@ -89,9 +91,7 @@ export function scaleToLevel(samples: Float32Array, levelDbfs: number): Float32A
 /** Sums signals that start together; the result is as long as the longest. */
 export function mixSignals(...signals: Float32Array[]): Float32Array {
   const mix = new Float32Array(Math.max(...signals.map((signal) => signal.length)));
-  for (const signal of signals) {
-    for (let index = 0; index < signal.length; index += 1) mix[index] += signal[index];
-  }
+  signals.forEach((signal) => mixSamples(mix, signal, 0));
   return mix;
 }
 

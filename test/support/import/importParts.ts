@@ -4,7 +4,6 @@ import type { ScoreFile } from '@/services/import/types';
 import { listPartNotes } from '@/utils/arrangement/partNotes';
 import type { Arrangement, SourceNote } from '@/utils/arrangement/types';
 import { type CooperativeTask, createCooperativeTask } from '@/utils/async/cooperativeTask';
-import { spellMidi } from '@/utils/music/spelling';
 
 import { encodeUtf8, formatScoreXml } from './musicXmlFiles';
 
@@ -47,19 +46,4 @@ export function arrangeMeasures(...measures: string[]): Promise<Arrangement> {
 export async function readPartNotes(bytes: Uint8Array, partIndex = 0): Promise<SourceNote[]> {
   const file = await openValidFile(bytes);
   return listPartNotes(await file.readPart(partIndex, createCooperativeTask()));
-}
-
-/** The inverse of `parseNotes`: "D3 r:0.5 F#3:2". */
-export function formatMelody(notes: readonly SourceNote[]): string {
-  const formatToken = (name: string, beats: number): string =>
-    `${name}:${Number(beats.toFixed(3))}`.replace(/:1$/, '');
-  let endBeat = 0;
-  return notes
-    .flatMap(({ midi, spelling = spellMidi(midi, 'C'), startBeat, durationBeats }) => {
-      const restBeats = startBeat - endBeat;
-      endBeat = startBeat + durationBeats;
-      const token = formatToken(spelling, durationBeats);
-      return Math.abs(restBeats) > 1e-6 ? [formatToken('r', restBeats), token] : token;
-    })
-    .join(' ');
 }

@@ -1,10 +1,15 @@
 import { addFingeringAndBowing } from '@/utils/fingering/addFingeringAndBowing';
-import { createSeededRandom, type RandomGenerator } from '@/utils/math/random';
 import { STRING_NAMES } from '@/utils/music/tuning';
 import type { Note, Score } from '@/utils/music/types';
 import { analyzeIntonation, listPitchBiases } from '@/utils/progress/intonation';
 
-import { drawNormalValue, simulateSessions } from '../../../dev/history/simulateSessions';
+import { type SimulatedPlayer, simulateSessions } from '../../../dev/history/simulateSessions';
+import {
+  createSeededRandom,
+  drawNormalValue,
+  pickRandom,
+  type RandomGenerator,
+} from '../../../dev/random';
 import { createTestScore } from '../music/scores';
 
 /** How one simulated player differs from an unbiased one. */
@@ -15,7 +20,7 @@ interface PlayerTraits {
 }
 
 /** `target` is a random stopped note and `sign` is 1 or -1. */
-type Scenario = (target: Note, sign: number, random: RandomGenerator) => PlayerTraits;
+type Scenario = (target: Note, sign: number, getRandom: RandomGenerator) => PlayerTraits;
 
 export interface ScenarioResult {
   /** Players told of a planted bias, in its direction. */
@@ -48,9 +53,9 @@ export const SCENARIOS = {
     getOtherCents: (note) =>
       note.string === target.string && note.finger === 0 ? sign * MISTUNING_CENTS : 0,
   }),
-  'every string mistuned anew each time': (_target, _sign, random) => {
+  'every string mistuned anew each time': (_target, _sign, getRandom) => {
     const errors = STRING_NAMES.map(() =>
-      Array.from({ length: SESSION_COUNT }, () => SCATTER_CENTS * drawNormalValue(random)),
+      Array.from({ length: SESSION_COUNT }, () => SCATTER_CENTS * drawNormalValue(getRandom)),
     );
     return { getOtherCents: (note, index) => errors[STRING_NAMES.indexOf(note.string!)][index] };
   },
@@ -72,15 +77,21 @@ export function createFirstPositionScore(repeatCount: number): Score {
   return addFingeringAndBowing(createTestScore(FIRST_POSITION_NOTES.repeat(repeatCount)));
 }
 
+/** Returns the practice sessions of an accurate first-position player, changed by `traits`. */
+export function simulatePlayer(traits: Partial<SimulatedPlayer>, sessionCount = 6) {
+  const scores = [createFirstPositionScore(4)];
+  return simulateSessions({ scatterCents: 2, ...traits }, { scores, sessionCount });
+}
+
 /** Analyses ten practice sessions of each of `PLAYER_COUNT` players, seeded from `firstSeed`. */
 export function runScenario(scenario: Scenario, score: Score, firstSeed = 1): ScenarioResult {
   const stoppedNotes = score.notes.filter((note) => note.finger !== 0);
   const result = { detectedCount: 0, falseClaimCount: 0 };
 
   for (let seed = firstSeed; seed < firstSeed + PLAYER_COUNT; seed += 1) {
-    const random = createSeededRandom(-seed);
-    const target = stoppedNotes[Math.floor(random() * stoppedNotes.length)];
-    const traits = scenario(target, random() < 0.5 ? -1 : 1, random);
+    const getRandom = createSeededRandom(-seed);
+    const target = pickRandom(stoppedNotes, getRandom);
+    const traits = scenario(target, getRandom() < 0.5 ? -1 : 1, getRandom);
     const { getFingerCents = () => 0, getOtherCents = () => 0 } = traits;
     const sessions = simulateSessions(
       {

@@ -1,8 +1,4 @@
-import {
-  formatMelody,
-  openValidFile,
-  readPartNotes,
-} from '../../../../test/support/import/importParts';
+import { openValidFile, readPartNotes } from '../../../../test/support/import/importParts';
 import {
   createMxlFile,
   createZipFile,
@@ -11,6 +7,7 @@ import {
   formatNoteXml,
   formatScoreXml,
 } from '../../../../test/support/import/musicXmlFiles';
+import { formatMelody } from '../../../../test/support/music/scores';
 import { findDefaultPartIndex } from '../parts';
 
 const TIE_START = '<tie type="start"/>';

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { fitCurve, getCurveY } from './curves';
 import { ABOVE, BELOW } from './types';
 
-it('passes outside every obstacle between its ends', () => {
+test('passes outside every obstacle between its ends', () => {
   const y = fc.integer({ min: -60, max: 100 });
   const obstacle = fc.record({ x: fc.integer({ min: 1, max: 199 }), y });
   fc.assert(

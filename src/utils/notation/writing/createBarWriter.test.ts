@@ -26,7 +26,7 @@ function repeatValue(value, count) {
 }
 
 describe('note values', () => {
-  it.each([
+  test.each([
     ['writes dotted values', '4/4', [1.5, 0.5, 0.75, 0.25, 1], '4. 8 8. 16 4'],
     ['ties across a barline', '3/4', [2, 4], '2 4~ | 2.'],
     ['keeps a half note on beat 2', '4/4', [1, 2, 1], '4 2 4'],
@@ -43,13 +43,13 @@ describe('note values', () => {
     expect(formatRhythm(durations, { timeSig })).toBe(expectedRhythm);
   });
 
-  it('aligns a pickup with the end of a bar', () => {
+  test('aligns a pickup with the end of a bar', () => {
     expect(formatRhythm([2, 3], { timeSig: '6/8', pickupBeats: 2 })).toBe('8~ 4. | 2.');
   });
 });
 
 describe('tuplets', () => {
-  it.each([
+  test.each([
     ['eighth triplets', '1/4', repeatValue(1 / 3, 3), '8/3 8/3 8/3'],
     ['quarter triplets', '2/4', repeatValue(2 / 3, 3), '4/3 4/3 4/3'],
     ['unequal triplets', '1/4', [2 / 3, 1 / 6, 1 / 6], '4/3 16/3 16/3'],
@@ -71,7 +71,7 @@ describe('tuplets', () => {
 });
 
 describe('beams', () => {
-  it.each([
+  test.each([
     ['eighths', '4/4', repeatValue(0.5, 8), [4, 4]],
     ['eighths', '3/4', repeatValue(0.5, 6), [6]],
     ['eighths', '6/8', repeatValue(0.5, 6), [3, 3]],
@@ -86,7 +86,7 @@ describe('beams', () => {
 });
 
 describe('accidentals', () => {
-  it.each([
+  test.each([
     ['omits those in the key', 'D', 'F#3 C#4 F3 G3', [null, null, 'n', null]],
     ['holds one for the rest of the bar', 'C', 'F#3 F#3 F3 F3', ['#', null, 'n', null]],
     ['repeats one in another octave', 'C', 'Bb2:2 Bb3:2', ['b', 'b']],
@@ -102,18 +102,18 @@ describe('long rests', () => {
   const listRestBarCounts = (overrides) =>
     writeBars(createRhythmScore([4, -40, 4], overrides)).map(([event]) => event.restBarCount);
 
-  it('joins silent bars into one rest', () => {
+  test('joins silent bars into one rest', () => {
     expect(listRestBarCounts()).toEqual([0, 10, 0]);
   });
 
-  it('breaks the rest at a key change', () => {
+  test('breaks the rest at a key change', () => {
     expect(listRestBarCounts({ keyChanges: [{ startBeat: 16, keySig: 'G' }] })).toEqual([
       0, 3, 7, 0,
     ]);
   });
 });
 
-it('gives a note every chord that starts while it sounds', () => {
+test('gives a note every chord that starts while it sounds', () => {
   const chords = ['C', 'Am', 'F'].map((symbol, index) => ({
     symbol,
     startBeat: 2 * index,

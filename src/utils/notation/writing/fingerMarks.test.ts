@@ -1,6 +1,6 @@
 import { createPositionMarker, formatFingerMark } from './fingerMarks';
 
-it.each([
+test.each([
   ['a closed finger', { finger: 3 }, '3'],
   ['an open string', { finger: 0 }, '0'],
   ['the thumb', { finger: 0, isThumb: true }, null],
@@ -17,20 +17,20 @@ describe('position marks', () => {
       .map(([string, position, finger = 1]) => ({ string, position, finger }))
       .map(createPositionMarker());
 
-  it('marks nothing in first position', () => {
+  test('marks nothing in first position', () => {
     expect(listMarks(['D', '1st'], ['A', '1st'])).toEqual([null, null]);
   });
 
-  it('marks a shift and the return', () => {
+  test('marks a shift and the return', () => {
     expect(listMarks(['D', '4th'], ['D', '4th'], ['D', '1st'])).toEqual(['4th on D', null, '1st']);
   });
 
-  it('names a lower string once within a position', () => {
+  test('names a lower string once within a position', () => {
     const marks = listMarks(['A', '4th'], ['D', '4th'], ['A', '4th'], ['D', '4th']);
     expect(marks).toEqual(['4th', 'on D', null, null]);
   });
 
-  it('defers a shift made on an open string to the next stopped note', () => {
+  test('defers a shift made on an open string to the next stopped note', () => {
     expect(listMarks(['A', 'upper 2nd', 0], ['A', 'upper 2nd'])).toEqual([null, '2nd']);
   });
 });

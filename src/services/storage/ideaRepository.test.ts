@@ -1,9 +1,9 @@
-import { createRepositories } from '@/services/storage/repositories';
 import { MAX_BAR_COUNT, MAX_SIGNATURE_CHANGE_COUNT } from '@/utils/arrangement/limits';
 import { MAX_NOTE_COUNT, MAX_TITLE_LENGTH } from '@/utils/music/limits';
 
 import { createFakeStorage } from '../../../test/support/fakes/fakeStorage';
 import { createTestScore } from '../../../test/support/music/scores';
+import { createRepositories } from './repositories';
 
 /** Android's CursorWindow: a larger row can be written but never read. */
 const ANDROID_ROW_BYTES = 2 * 1024 * 1024;

@@ -11,3 +11,12 @@ export function createSeededRandom(seed: number): RandomGenerator {
     return ((hash ^ (hash >>> 14)) >>> 0) / 2 ** 32;
   };
 }
+
+/** Draws from the standard normal distribution with the Box–Muller transform. */
+export function drawNormalValue(getRandom: RandomGenerator): number {
+  return Math.sqrt(-2 * Math.log(1 - getRandom())) * Math.cos(2 * Math.PI * getRandom());
+}
+
+export function pickRandom<Value>(values: readonly Value[], getRandom: RandomGenerator): Value {
+  return values[Math.floor(getRandom() * values.length)];
+}
