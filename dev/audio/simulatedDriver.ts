@@ -15,7 +15,7 @@ export interface SimulatedHardware {
   sampleRateHz: number;
   bufferLength: number;
   permission: MicrophonePermission;
-  /** A stream that needs the microphone fails to start. */
+  /** Every stream fails to start, as during a call. */
   isBusy: boolean;
   /** The microphone delivers nothing, and reports no error. */
   isStalled: boolean;
@@ -97,13 +97,12 @@ export function createSimulatedDriver(
 
     async startStream(mode, listener) {
       activeStream = { mode, listener };
-      if (mode === 'playback') {
-        return;
-      }
       if (hardware.isBusy) {
         throw new Error(`Cannot start mode "${mode}" while hardware.isBusy is true`);
       }
-      startCapture(listener);
+      if (mode !== 'playback') {
+        startCapture(listener);
+      }
     },
 
     async stopStream() {

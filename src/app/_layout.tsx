@@ -18,7 +18,7 @@ export default function RootLayout(): ReactElement {
       {status === 'failed' && (
         <ErrorScreen
           title="Couldn’t open your data"
-          message="Your phone’s storage didn’t respond. Nothing has been changed or deleted."
+
           onRetry={retry}
         />
       )}

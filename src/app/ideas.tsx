@@ -1,15 +1,13 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
 import { EmptyIdeas } from '@/components/ideas/EmptyIdeas';
 import { IdeaList } from '@/components/ideas/IdeaList';
 import { NewIdeaActions } from '@/components/ideas/NewIdeaActions';
 import { QuotaNotice } from '@/components/ideas/QuotaNotice';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { LoadingState, StateMessage } from '@/components/ui/StateMessage';
+import { ErrorState, LoadingState } from '@/components/ui/StateMessage';
 import { useImportQuota } from '@/hooks/entitlement/useImportQuota';
 import { useIdeas } from '@/hooks/ideas/useIdeas';
 import { formatImportQuota } from '@/utils/ideas/ideaText';
@@ -43,13 +41,7 @@ export default function IdeasScreen(): ReactElement {
       {ideas.length === 0 && notices}
       {state.status === 'loading' && <LoadingState label="Opening your ideas" />}
       {state.status === 'failed' && (
-        <StateMessage
-          icon={CircleAlert}
-          title="Couldn’t open your ideas"
-          message="Your phone’s storage didn’t respond. Nothing has been deleted."
-        >
-          <Button label="Try again" variant="secondary" onPress={state.retry} />
-        </StateMessage>
+        <ErrorState title="Couldn’t open your ideas" onRetry={state.retry} />
       )}
       {state.status === 'loaded' &&
         (ideas.length > 0 ? <IdeaList ideas={ideas} header={notices} /> : <EmptyIdeas />)}

@@ -1,15 +1,13 @@
-import { useRouter } from 'expo-router';
-import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
 
+import { EmptyProgress } from '@/components/progress/EmptyProgress';
 import { HistoryList } from '@/components/progress/HistoryList';
 import { ProgressOverview } from '@/components/progress/ProgressOverview';
 import { ErrorScreen } from '@/components/shell/ErrorScreen';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { LoadingState, StateMessage } from '@/components/ui/StateMessage';
+import { LoadingState } from '@/components/ui/StateMessage';
 import { useRecentSessions } from '@/hooks/progress/useRecentSessions';
 import { useSessionHistory } from '@/hooks/progress/useSessionHistory';
 import { useStoredDrill } from '@/hooks/progress/useStoredDrill';
@@ -18,7 +16,6 @@ import { PROGRESS_DAY_COUNT } from '@/utils/progress/progressReport';
 import { formatLocalDate } from '@/utils/time/localDate';
 
 export default function ProgressScreen(): ReactElement {
-  const router = useRouter();
   const today = formatLocalDate(useCurrentDate());
   const history = useSessionHistory();
   const recentSessions = useRecentSessions(today);
@@ -37,8 +34,8 @@ export default function ProgressScreen(): ReactElement {
     return (
       <ErrorScreen
         header={header}
-        title="Couldn’t load your progress"
-        message="Your phone’s storage didn’t respond. Nothing has been changed or deleted."
+        title="Couldn’t open your progress"
+
         onRetry={retryLoading}
       />
     );
@@ -55,18 +52,7 @@ export default function ProgressScreen(): ReactElement {
   if (!hasHistory) {
     return (
       <Screen header={header}>
-        <StateMessage
-          icon={ChartLine}
-          title="Your progress starts here"
-          message="Play a lesson or a piece with the microphone on. After a few sessions you’ll see where each finger lands."
-        >
-          <Button label="Open the course" onPress={() => router.dismissTo('/course')} />
-          <Button
-            variant="secondary"
-            label="Choose a piece"
-            onPress={() => router.dismissTo('/songbook')}
-          />
-        </StateMessage>
+        <EmptyProgress />
       </Screen>
     );
   }

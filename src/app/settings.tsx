@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 
 import { DataSection } from '@/components/settings/DataSection';
 import { LearningSection } from '@/components/settings/LearningSection';
-import { SettingsSection } from '@/components/settings/SettingsSection';
 import { SubscriptionSection } from '@/components/settings/SubscriptionSection';
 import { TuningSection } from '@/components/settings/TuningSection';
 import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
@@ -21,11 +21,11 @@ export default function SettingsScreen(): ReactElement {
       <LearningSection />
       <SubscriptionSection />
       <DataSection />
-      <SettingsSection title="About">
+      <ListSection title="About">
         <ListRow title="Privacy policy" onPress={() => router.navigate('/privacy')} />
         <Divider />
         <ListRow title="Terms of use" onPress={() => router.navigate('/terms')} />
-      </SettingsSection>
+      </ListSection>
       <AppText variant="caption" color="textSecondary" isCentered>
         Endpin {Constants.expoConfig?.version}
       </AppText>

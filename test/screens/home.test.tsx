@@ -77,7 +77,7 @@ test('a renamed idea is shown under its current title', async () => {
 
 test('a deleted idea is not offered', async () => {
   await renderWithSessions([createTestSession({ scoreId: 'idea-1', scoreKind: 'idea' })]);
-  expect(screen.getByText('Find a song to play')).toBeOnTheScreen();
+  expect(screen.getByText('Find a piece to play')).toBeOnTheScreen();
 });
 
 test.each([

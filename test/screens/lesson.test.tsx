@@ -44,6 +44,18 @@ test('the previous-step button returns to the step before', async () => {
   expect(screen.getByText('Meet your cello')).toBeOnTheScreen();
 });
 
+test('the step count leaves out the exercise', async () => {
+  await renderStep('first-notes', 3);
+  expect(screen.getByText('Step 3 of 6')).toBeOnTheScreen();
+});
+
+test('an unfinished lesson reopens at the step where it was left', async () => {
+  const app = await renderStep('first-notes', 3);
+  await app.relaunch();
+  await pressButton('Continue');
+  expect(screen.getByText('Step 3 of 6')).toBeOnTheScreen();
+});
+
 test('a step shows the string, finger and position of its note', async () => {
   await renderStep('third-finger', 2);
   expect(
@@ -80,6 +92,19 @@ describe('"Hear it"', () => {
     const { audio } = await startExample('Hear it');
     await advanceTime(4000);
     expect(audio.sounds.map(({ hz }) => Math.round(hz))).toEqual([147, 165, 185]);
+  });
+
+  test('reports a busy output', async () => {
+    await startExample('Hear it', { services: { audio: createFakeAudio({ isBusy: true }) } });
+    expect(screen.getByText(/^Couldn’t play the notes/)).toBeOnTheScreen();
+  });
+
+  test('clears that report once the output starts', async () => {
+    const audio = createFakeAudio({ isBusy: true });
+    await startExample('Hear it', { services: { audio } });
+    audio.hardware.isBusy = false;
+    await pressButton('Hear it');
+    expect(screen.queryByText(/^Couldn’t play the notes/)).toBeNull();
   });
 
   test('turns the microphone off', async () => {

@@ -65,7 +65,7 @@ describe('with the metronome', () => {
 
   test('the clicks follow the chosen tempo', async () => {
     const { audio } = await renderPractice(SHORT_SCORE);
-    await pressButton(/^Tempo, 120 crotchet/);
+    await pressButton(/^Tempo, 120 quarter notes/);
     await pressButton('Slow');
     await pressButton('Done');
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { parseNotes } from '../support/music/scores';
 import { getDrawnVerdict } from '../support/screens/notation';
 import {
   listSessions,
@@ -32,6 +33,15 @@ describe('Listen', () => {
     await startListening();
 
     expect(audio.getActiveMode()).toBe('playback');
+  });
+
+  test('reports a busy output', async () => {
+    const { audio } = await renderPractice(SHORT_SCORE);
+    audio.hardware.isBusy = true;
+
+    await startListening();
+
+    expect(screen.getByText(/^Couldn’t play the notes/)).toBeOnTheScreen();
   });
 
   test('returns to the starting bar on Stop', async () => {
@@ -68,6 +78,48 @@ describe('a loop over bar 2, played once', () => {
     expect(await listSessions(app)).toMatchObject([
       { noteResults: [expectedResult, expectedResult] },
     ]);
+  });
+});
+
+describe('in the second bar of a three-bar rest', () => {
+  const score = { ...SHORT_SCORE, notes: parseNotes('D3:2 r:6 A3:2') };
+
+  beforeEach(async () => {
+    const { audio } = await renderPractice(score);
+    await (await startPerformance(audio, score)).advanceToBeat(5);
+  });
+
+  test('the header counts the bar', () => {
+    expect(screen.getByText('Bar 3 of 5')).toBeOnTheScreen();
+  });
+
+  test('the helper shows the next note', () => {
+    expect(screen.getByText('Open A string')).toBeOnTheScreen();
+  });
+});
+
+test('the helper stays on a note that is tied over the bar line', async () => {
+  const score = { ...SHORT_SCORE, notes: parseNotes('D3:4 A3:2') };
+  const { audio } = await renderPractice(score);
+
+  await (await startPerformance(audio, score)).advanceToBeat(3);
+
+  expect(screen.getByText('Open D string')).toBeOnTheScreen();
+});
+
+describe('the edition note', () => {
+  const editionNote = /^Chords are reduced to one line/;
+
+  beforeEach(() => renderApp('/practice/bach-cello-suite-1-sarabande', { isPro: true }));
+
+  test('is shown under the score', () => {
+    expect(screen.getByText(editionNote)).toBeOnTheScreen();
+  });
+
+  test('is hidden while playing', async () => {
+    await pressButton('Play');
+
+    expect(screen.queryByText(editionNote)).toBeNull();
   });
 });
 

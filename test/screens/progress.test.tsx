@@ -56,6 +56,20 @@ test('tapping a location shows its note count', async () => {
   expect(screen.getByText('3rd finger · 20 notes in 5 sessions')).toBeOnTheScreen();
 });
 
+test('the arrow selects the next location on the map', async () => {
+  await renderProgress(simulateFlatNotes());
+  await pressButton(/^F sharp on the D string/);
+  await pressButton('Next note');
+
+  expect(screen.getByRole('button', { name: /^G on the D string/ })).toBeSelected();
+});
+
+test('the history rounds an accuracy down, as its summary does', async () => {
+  await renderProgress([createTestSession({ pitchAccuracy: 0.796, timingAccuracy: 1 })]);
+
+  expect(screen.getByText(/Pitch 79% · Timing 100%/)).toBeOnTheScreen();
+});
+
 test('after two practice sessions more playing is needed', async () => {
   await renderProgress(simulateFlatNotes(undefined, 2));
 

@@ -33,6 +33,19 @@ test('the error boundary recovers on retry', async () => {
   expect(screen.queryByText('Something went wrong')).toBeNull();
 });
 
+test('retrying a screen that always throws leads to Home', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  await renderApp('/');
+  await pressButton('Settings');
+  mockShouldThrow = true;
+  await pressButton(/^Get Endpin Pro/);
+
+  await pressButton('Try again');
+  consoleError.mockRestore();
+
+  expect(screen.getByText('Start with open strings')).toBeOnTheScreen();
+});
+
 test('a storage failure at launch is not mistaken for a first launch', async () => {
   const app = await renderApp('/settings');
 

@@ -7,9 +7,9 @@ import { Image } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ArtworkFrame } from '@/components/onboarding/ArtworkFrame';
-import { FeatureList } from '@/components/onboarding/FeatureList';
 import { BackupOutcomeNotice } from '@/components/settings/BackupOutcomeNotice';
 import { Button } from '@/components/ui/Button';
+import { FeatureList } from '@/components/ui/FeatureList';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { useBackup } from '@/hooks/settings/useBackup';
 

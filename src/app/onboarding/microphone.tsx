@@ -3,10 +3,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, useState } from 'react';
 
-import { FeatureList } from '@/components/onboarding/FeatureList';
 import { ListeningIllustration } from '@/components/onboarding/setupIllustrations';
 import { SetupStep } from '@/components/onboarding/SetupStep';
 import { Button } from '@/components/ui/Button';
+import { FeatureList } from '@/components/ui/FeatureList';
 import { useServices } from '@/context/ServicesProvider';
 import { usePrefs } from '@/hooks/settings/usePrefs';
 

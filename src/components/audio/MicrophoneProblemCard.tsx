@@ -6,12 +6,13 @@ import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/IconBadge';
 import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import type { MicrophoneProblem } from '@/utils/practice/types';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconBadge } from '../ui/IconBadge';
 
 interface MicrophoneProblemCardProps {
   problem: MicrophoneProblem;

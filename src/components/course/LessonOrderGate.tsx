@@ -2,13 +2,14 @@ import { useRouter } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { StateMessage } from '@/components/ui/StateMessage';
 import { useCourse } from '@/hooks/course/useCourse';
 import { findPrerequisiteLesson } from '@/utils/course/lessonStatus';
 import type { LessonEntry } from '@/utils/course/types';
+
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { StateMessage } from '../ui/StateMessage';
 
 interface LessonOrderGateProps {
   /** Null, for a score that belongs to no lesson, always passes. */
@@ -29,7 +30,7 @@ export function LessonOrderGate({ lesson, children }: LessonOrderGateProps): Rea
       <StateMessage
         icon={Lock}
         title="An earlier lesson comes first"
-        message={`Each lesson builds on the last, and yours is “${prerequisite.title}”. If you have played before, a higher level lets you skip ahead.`}
+        message={`Each lesson builds on the last, and your next one is “${prerequisite.title}”. If you have played before, a higher level lets you skip ahead.`}
       >
         <Button
           label="Go to that lesson"

@@ -4,16 +4,17 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { RowContent } from '@/components/ui/ListRow';
 import { useCourse } from '@/hooks/course/useCourse';
 import { useMoveOn } from '@/hooks/course/useMoveOn';
 import { findFollowingLesson } from '@/services/catalog/lessonCatalog';
 import { canDeferLesson, PASS_SCORE_PERCENT } from '@/utils/course/lessonProgress';
 import { formatScoreSummary } from '@/utils/course/lessonText';
 import type { LessonEntry } from '@/utils/course/types';
+
+import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
+import { IconBadge } from '../ui/IconBadge';
+import { RowContent } from '../ui/ListRow';
 
 interface LessonProgressCardProps {
   lesson: LessonEntry;
@@ -29,10 +30,10 @@ export function LessonProgressCard({
   const progress = useCourse().progressByLessonId[lesson.id];
   const moveOn = useMoveOn(lesson);
   const isCompleted = progress?.status === 'completed';
-  const completedLabel = findFollowingLesson(lesson) ? 'Next lesson' : 'Back to Home';
+  const completedLabel = findFollowingLesson(lesson) ? 'Next lesson' : 'Go to Home';
 
   return (
-    <Card style={styles.card}>
+    <ListCard>
       <RowContent
         title={isCompleted ? 'Lesson completed' : `${PASS_SCORE_PERCENT}% completes this lesson`}
         subtitle={formatScoreSummary(lesson, progress, attemptScore)}
@@ -53,11 +54,10 @@ export function LessonProgressCard({
           style={styles.button}
         />
       )}
-    </Card>
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  card: { paddingVertical: theme.spacing.xs },
   button: { marginBottom: theme.spacing.md },
 }));

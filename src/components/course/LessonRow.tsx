@@ -6,11 +6,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { IconBadge } from '@/components/ui/IconBadge';
-import type { ColorName } from '@/components/ui/theme';
-import { Touchable } from '@/components/ui/Touchable';
 import type { LessonStatus } from '@/utils/course/types';
+
+import { AppText } from '../ui/AppText';
+import { IconBadge } from '../ui/IconBadge';
+import type { ColorName } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
 
 interface LessonRowProps {
   title: string;

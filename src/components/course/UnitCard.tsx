@@ -6,11 +6,6 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { ProBadge } from '@/components/ui/ProBadge';
-import { Touchable } from '@/components/ui/Touchable';
 import { listUnitLessons } from '@/services/catalog/lessonCatalog';
 import {
   countCompletedLessons,
@@ -21,6 +16,11 @@ import { formatStatusLine } from '@/utils/course/lessonText';
 import type { Unit } from '@/utils/course/types';
 import { canOpenTier } from '@/utils/entitlement/accessPolicy';
 
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ProBadge } from '../ui/ProBadge';
+import { Touchable } from '../ui/Touchable';
 import { LessonRow } from './LessonRow';
 
 interface UnitCardProps {

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import Svg, { Ellipse, Line } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import type { ColorName } from '@/components/ui/theme';
 import type { FingerMarker } from '@/utils/fingering/fingerboardLayout';
+
+import { AppText } from '../ui/AppText';
+import type { ColorName } from '../ui/theme';
 
 interface FingerDotProps {
   marker: FingerMarker;

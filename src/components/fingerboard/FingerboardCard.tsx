@@ -1,23 +1,24 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { formatBowLabel, formatPlacementLabel, formatPositionName } from '@/utils/fingering/labels';
+import {
+  formatBowLabel,
+  formatPlacementLabel,
+  formatPositionName,
+  formatShortPositionName,
+} from '@/utils/fingering/labels';
 import type { Note } from '@/utils/music/types';
 
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
 import { Fingerboard, type FingerboardProps } from './Fingerboard';
 
 interface FingerboardCardProps extends FingerboardProps {
   note?: Note | null;
   /** Replaces the string's name in the title, such as "F♯". */
   noteName?: string;
-  /** The title while there is no `note`. */
-  title?: string;
-  /** Ignored in the compact card, which has no room for it. */
   showBow?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Window width, in points at the default text size, from which both labels fit side by side. */
@@ -30,21 +31,22 @@ const SINGLE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 export function FingerboardCard({
   note = null,
   noteName,
-  title = 'Fingerboard',
+
   showBow = false,
   markedNotes,
   isCompact = false,
-  style,
 }: FingerboardCardProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isHeaderStacked = !isCompact && width / fontScale < MIN_ONE_LINE_HEADER_WIDTH;
-  const bowLabel = note && showBow && !isCompact && formatBowLabel(note.bow);
-  const details = [bowLabel, note?.position && formatPositionName(note.position)];
+  const formatPosition = isCompact ? formatShortPositionName : formatPositionName;
+  const details = note
+    ? [showBow && formatBowLabel(note.bow), note.position && formatPosition(note.position)]
+    : [];
   return (
-    <Card style={[styles.card(isCompact), style]}>
+    <Card style={styles.card(isCompact)}>
       <View style={!isHeaderStacked && styles.headerRow}>
         <AppText variant={isCompact ? 'captionStrong' : 'bodyStrong'} {...SINGLE_LINE}>
-          {note ? formatPlacementLabel(note, noteName) : title}
+          {note ? formatPlacementLabel(note, noteName) : 'Fingerboard'}
         </AppText>
         <AppText
           variant="caption"

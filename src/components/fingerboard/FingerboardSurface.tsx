@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
 import { getViewportFraction, type Viewport } from '@/utils/fingering/fingerboardLayout';
 import type { StringName } from '@/utils/music/types';
 
+import { AppText } from '../ui/AppText';
 import { BoardAnchor } from './BoardAnchor';
 
 interface FingerboardSurfaceProps {

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
 import { formatTechniqueLabel } from '@/utils/fingering/labels';
 import type { FingeredNote } from '@/utils/fingering/placements';
+
+import { AppText } from '../ui/AppText';
 
 /** Names an extension or a harmonic, in the corner of the fingerboard furthest from the hand. */
 export function TechniqueTag({ note }: { note: FingeredNote }): ReactElement | null {

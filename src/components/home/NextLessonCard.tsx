@@ -3,12 +3,13 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { HeroCard } from '@/components/ui/HeroCard';
 import { useCourse } from '@/hooks/course/useCourse';
 import { getUnit, listUnitLessons } from '@/services/catalog/lessonCatalog';
 import { getLessonStatus } from '@/utils/course/lessonStatus';
 import { findNextLesson, hasStartedCourse } from '@/utils/course/nextLesson';
+
+import { Button } from '../ui/Button';
+import { HeroCard } from '../ui/HeroCard';
 
 export function NextLessonCard(): ReactElement {
   const router = useRouter();

@@ -6,12 +6,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { TouchableCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { useImportQuota } from '@/hooks/entitlement/useImportQuota';
 import { formatImportQuota } from '@/utils/ideas/ideaText';
 import { STRING_NAMES } from '@/utils/music/tuning';
+
+import { AppText } from '../ui/AppText';
+import { TouchableCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 
 export function Shortcuts(): ReactElement {
   const router = useRouter();

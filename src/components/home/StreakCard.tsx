@@ -5,12 +5,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { TouchableCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import type { ColorName } from '@/components/ui/theme';
 import { useAppStore } from '@/context/ServicesProvider';
 import { countStreakDays, listWeekDays, type WeekDay } from '@/utils/course/streak';
+
+import { AppText } from '../ui/AppText';
+import { TouchableCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import type { ColorName } from '../ui/theme';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 

@@ -1,24 +1,26 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { useNotePlayback } from '@/hooks/audio/useNotePlayback';
+import type { NotePlayback } from '@/hooks/audio/useNotePlayback';
 import type { RecordedHum } from '@/hooks/hum/useHumRecorder';
 import { useMelodyEditor } from '@/hooks/hum/useMelodyEditor';
 import { useSaveIdea } from '@/hooks/ideas/useSaveIdea';
+import type { IdeaSaver } from '@/hooks/ideas/useSaveIdea';
 import { useTitleForm } from '@/hooks/ideas/useTitleForm';
 import { usePrefs } from '@/hooks/settings/usePrefs';
 import { useCurrentDate } from '@/hooks/shell/useCurrentDate';
 import { createDraftScore } from '@/utils/arrangement/createIdeaScore';
 import { suggestHumTitle } from '@/utils/hum/humText';
 
+import { OutputBusyNotice } from '../audio/OutputBusyNotice';
+import { PlaybackButton } from '../audio/PlaybackButton';
 import { DiscardGuard } from '../ideas/DiscardGuard';
 import { DraftScoreCard } from '../ideas/DraftScoreCard';
 import { TitleField } from '../ideas/TitleField';
-import { PlaybackButton } from '../lesson/PlaybackButton';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { HumReviewHeader } from './HumReviewHeader';
@@ -55,22 +57,7 @@ export function HumReviewScreen({ hum, onDiscard }: HumReviewScreenProps): React
     <Screen
       header={<HumReviewHeader onDiscard={onDiscard} />}
       footer={
-        <>
-          {saver.errorMessage !== undefined && <Notice tone="error" message={saver.errorMessage} />}
-          <View style={styles.actions}>
-            <PlaybackButton
-              isPlaying={playback.isPlaying}
-              onPress={playback.isPlaying ? playback.stop : playDraft}
-              style={styles.action}
-            />
-            <Button
-              label="Save"
-              isLoading={saver.isSaving}
-              onPress={submitForm}
-              style={styles.action}
-            />
-          </View>
-        </>
+        <ReviewActions playback={playback} saver={saver} onPlay={playDraft} onSave={submitForm} />
       }
     >
       {hum.wasInterrupted && (
@@ -100,7 +87,23 @@ export function HumReviewScreen({ hum, onDiscard }: HumReviewScreenProps): React
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  actions: { flexDirection: 'row', gap: theme.spacing.sm },
-  action: { flex: 1, paddingHorizontal: theme.spacing.sm },
-}));
+interface ReviewActionsProps {
+  playback: NotePlayback;
+  saver: IdeaSaver;
+  onPlay: () => void;
+  onSave: () => void;
+}
+
+function ReviewActions({ playback, saver, onPlay, onSave }: ReviewActionsProps): ReactElement {
+  const { isPlaying, isOutputBusy, stop } = playback;
+  return (
+    <>
+      {isOutputBusy && <OutputBusyNotice />}
+      {saver.errorMessage !== undefined && <Notice tone="error" message={saver.errorMessage} />}
+      <ButtonRow hasEqualWidths>
+        <PlaybackButton isPlaying={isPlaying} onPress={isPlaying ? stop : onPlay} />
+        <Button label="Save" isLoading={saver.isSaving} onPress={onSave} />
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,8 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -19,7 +17,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
+import { NoteStepper } from '../ui/NoteStepper';
 import { Touchable } from '../ui/Touchable';
 
 const EDIT_BUTTONS: Readonly<Record<NoteEdit, { icon: LucideIcon; label: string }>> = {
@@ -30,7 +28,7 @@ const EDIT_BUTTONS: Readonly<Record<NoteEdit, { icon: LucideIcon; label: string 
   delete: { icon: Trash, label: 'Delete' },
 };
 
-/** Corrects the selected note. Its arrows reach notes that are engraved too close for a thumb. */
+/** Corrects the selected note. */
 export function NoteEditor({ editor }: { editor: MelodyEditor }): ReactElement {
   return (
     <Card style={styles.card}>
@@ -62,33 +60,24 @@ function NoteSelector({ editor }: { editor: MelodyEditor }): ReactElement {
   useThrottledAnnouncement(description);
 
   return (
-    <View style={styles.selector}>
-      <IconButton
-        icon={ChevronLeft}
-        accessibilityLabel="Previous note"
-        isDisabled={selectedIndex === 0}
-        onPress={() => selectNote(selectedIndex - 1)}
-      />
+    <NoteStepper
+      selectedIndex={selectedIndex}
+      noteCount={melody.notes.length}
+      onSelect={selectNote}
+    >
       <View accessible accessibilityLabel={description} style={styles.note}>
         <AppText variant="heading">{formatNoteName(spelling)}</AppText>
         <AppText variant="caption" color="textSecondary" isTabular>
           {position}
         </AppText>
       </View>
-      <IconButton
-        icon={ChevronRight}
-        accessibilityLabel="Next note"
-        isDisabled={selectedIndex === melody.notes.length - 1}
-        onPress={() => selectNote(selectedIndex + 1)}
-      />
-    </View>
+    </NoteStepper>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   card: { gap: theme.spacing.sm, padding: theme.spacing.sm },
-  selector: { flexDirection: 'row', alignItems: 'center' },
-  note: { flex: 1, alignItems: 'center' },
+  note: { alignItems: 'center' },
   edits: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.xs },
   edit: {
     flexGrow: 1,

@@ -1,9 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import Hand from 'lucide-react-native/icons/hand';
 import Mic from 'lucide-react-native/icons/mic';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { createDraftScore, createIdeaScore } from '@/utils/arrangement/createIdeaScore';
 import { createMelody } from '@/utils/arrangement/melody';
@@ -12,11 +10,10 @@ import type { Score } from '@/utils/music/types';
 
 import { StaffExcerpt } from '../notation/StaffExcerpt';
 import { Card } from '../ui/Card';
+import { FeatureList } from '../ui/FeatureList';
 import { HeroCard } from '../ui/HeroCard';
-import { IconBadge } from '../ui/IconBadge';
-import { RowContent } from '../ui/ListRow';
 
-const FEATURES: readonly { icon: LucideIcon; title: string; subtitle: string }[] = [
+const FEATURES = [
   {
     icon: FileMusic,
     title: 'Bring a score',
@@ -49,16 +46,7 @@ export function EmptyIdeas(): ReactElement {
   return (
     <>
       <HeroCard overline="No ideas yet" title="Import a file or hum a melody" />
-      <View>
-        {FEATURES.map(({ icon, title, subtitle }) => (
-          <RowContent
-            key={title}
-            title={title}
-            subtitle={subtitle}
-            leading={<IconBadge icon={icon} />}
-          />
-        ))}
-      </View>
+      <FeatureList features={FEATURES} />
       <Card>
         <StaffExcerpt
           score={exampleScore}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import type { ColorName } from '@/components/ui/theme';
+import type { ColorName } from '../ui/theme';
 
 /** Every illustration is drawn on a canvas of this width and scaled to its container. */
 export const CANVAS_WIDTH = 320;

@@ -2,9 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Pegbox } from '@/components/tuner/Pegbox';
-import { Tailpiece } from '@/components/tuner/Tailpiece';
-
+import { Pegbox } from '../tuner/Pegbox';
+import { Tailpiece } from '../tuner/Tailpiece';
 import { Callout, Canvas, Marker } from './primitives';
 
 /** The height of the tuner's drawings plus a margin, so that the labels share their scale. */

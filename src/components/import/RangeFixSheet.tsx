@@ -4,7 +4,7 @@ import { describeRangeFix } from '@/utils/arrangement/arrangementText';
 import { canApplyRangeFix, RANGE_FIXES, type RangeFix } from '@/utils/arrangement/range';
 import type { Melody } from '@/utils/arrangement/types';
 
-import { ChoiceSheet } from './ChoiceSheet';
+import { ChoiceSheet } from '../ui/ChoiceSheet';
 
 interface RangeFixSheetProps {
   /** As the file has it, before any fix. */

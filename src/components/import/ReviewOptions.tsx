@@ -1,7 +1,4 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactElement, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import type { ReactElement } from 'react';
 
 import type { PartReview } from '@/hooks/import/usePartReview';
 import type { PlayablePart } from '@/services/import/parts';
@@ -9,8 +6,9 @@ import { describeOctaveShift } from '@/utils/arrangement/arrangementText';
 import type { ClefChoice } from '@/utils/arrangement/createIdeaScore';
 import type { Score } from '@/utils/music/types';
 
-import { Chip } from '../ui/Chip';
-import { type Choice, type ChoiceListProps, ChoiceSheet } from './ChoiceSheet';
+import { ChipBar } from '../ui/ChipBar';
+import { ChoiceChip } from '../ui/ChoiceChip';
+import type { Choice } from '../ui/ChoiceSheet';
 
 interface ReviewOptionsProps {
   parts: readonly PlayablePart[];
@@ -33,62 +31,35 @@ export function ReviewOptions({ parts, review }: ReviewOptionsProps): ReactEleme
   const { choices, preview } = review;
   const octaveShifts = preview?.outOfRangeIndices.length === 0 ? preview.octaveShifts : [];
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-    >
-      <View style={styles.row}>
-        {parts.length > 1 && (
-          <ChoiceChip
-            title="Part"
-            label={parts.find((part) => part.partIndex === choices.partIndex)?.label ?? 'Part'}
-            choices={parts.map(({ partIndex, label }) => ({ value: partIndex, title: label }))}
-            selectedValue={choices.partIndex}
-            onSelect={review.selectPart}
-          />
-        )}
-        {preview && (
-          <ChoiceChip
-            title="Clef"
-            label={getClefLabel(preview.draft)}
-            choices={CLEF_CHOICES}
-            selectedValue={choices.clef}
-            onSelect={review.selectClef}
-          />
-        )}
-        {octaveShifts.length > 1 && (
-          <ChoiceChip
-            title="Octave"
-            label={getOctaveLabel(choices.octaveShift)}
-            choices={octaveShifts.map(createOctaveChoice).reverse()}
-            selectedValue={choices.octaveShift}
-            onSelect={review.selectOctaveShift}
-          />
-        )}
-      </View>
-    </ScrollView>
-  );
-}
-
-function ChoiceChip<Value extends string | number>({
-  label,
-  ...listProps
-}: ChoiceListProps<Value> & { label: string }): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Chip
-        label={label}
-        accessibilityLabel={
-          label.startsWith(listProps.title) ? label : `${listProps.title}: ${label}`
-        }
-        trailingIcon={ChevronDown}
-        onPress={() => setIsOpen(true)}
-      />
-      <ChoiceSheet {...listProps} isVisible={isOpen} onClose={() => setIsOpen(false)} />
-    </>
+    <ChipBar>
+      {parts.length > 1 && (
+        <ChoiceChip
+          title="Part"
+          label={parts.find((part) => part.partIndex === choices.partIndex)?.label ?? 'Part'}
+          choices={parts.map(({ partIndex, label }) => ({ value: partIndex, title: label }))}
+          selectedValue={choices.partIndex}
+          onSelect={review.selectPart}
+        />
+      )}
+      {preview && (
+        <ChoiceChip
+          title="Clef"
+          label={getClefLabel(preview.draft)}
+          choices={CLEF_CHOICES}
+          selectedValue={choices.clef}
+          onSelect={review.selectClef}
+        />
+      )}
+      {octaveShifts.length > 1 && (
+        <ChoiceChip
+          title="Octave"
+          label={getOctaveLabel(choices.octaveShift)}
+          choices={octaveShifts.map(createOctaveChoice).reverse()}
+          selectedValue={choices.octaveShift}
+          onSelect={review.selectOctaveShift}
+        />
+      )}
+    </ChipBar>
   );
 }
 
@@ -105,8 +76,3 @@ function getOctaveLabel(octaveShift: number): string {
 function createOctaveChoice(value: number): Choice<number> {
   return { value, title: value === 0 ? 'Don’t move' : `Move ${describeOctaveShift(value)}` };
 }
-
-const styles = StyleSheet.create((theme) => ({
-  scroller: { flexGrow: 0, marginHorizontal: -theme.sizes.screenMargin },
-  row: { flexDirection: 'row', gap: theme.spacing.sm, paddingHorizontal: theme.sizes.screenMargin },
-}));

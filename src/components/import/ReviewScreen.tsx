@@ -1,7 +1,5 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { type IdeaSaver, useSaveIdea } from '@/hooks/ideas/useSaveIdea';
 import { useTitleForm } from '@/hooks/ideas/useTitleForm';
@@ -14,6 +12,7 @@ import { suggestTitle, truncateTitle } from '@/utils/ideas/title';
 import { DiscardGuard } from '../ideas/DiscardGuard';
 import { TitleField } from '../ideas/TitleField';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { StateMessage } from '../ui/StateMessage';
@@ -112,22 +111,16 @@ function ReviewActions({ saver, canSave, onSave, onFixRange }: ReviewActionsProp
   return (
     <>
       {saver.errorMessage !== undefined && <Notice tone="error" message={saver.errorMessage} />}
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           label="Save"
           variant={onFixRange ? 'secondary' : 'primary'}
           isDisabled={!canSave}
           isLoading={saver.isSaving}
           onPress={onSave}
-          style={styles.action}
         />
-        {onFixRange && <Button label="Fix the range" onPress={onFixRange} style={styles.action} />}
-      </View>
+        {onFixRange && <Button label="Fix the range" onPress={onFixRange} />}
+      </ButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },
-  action: { flexGrow: 1 },
-}));

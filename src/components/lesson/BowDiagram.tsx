@@ -5,14 +5,15 @@ import { View, type ViewStyle } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { BowStrokeIllustration } from '@/components/illustrations/BowStrokeIllustration';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { useBowPose } from '@/hooks/course/useBowPose';
 import type { BowPose } from '@/utils/course/bowPose';
 import type { BowStroke } from '@/utils/course/types';
 import { formatBowLabel } from '@/utils/fingering/labels';
+
+import { BowStrokeIllustration } from '../illustrations/BowStrokeIllustration';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 
 const CONTACT_POINT_LABELS: Record<BowStroke['contactPoint'], string> = {
   fingerboard: 'Near the fingerboard',

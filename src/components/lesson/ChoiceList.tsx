@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { type DimensionValue, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import type { ColorName } from '@/components/ui/theme';
-import { Touchable } from '@/components/ui/Touchable';
 import type { StepQuestion } from '@/utils/course/types';
+
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import type { ColorName } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
 
 interface ChoiceListProps {
   question: StepQuestion;

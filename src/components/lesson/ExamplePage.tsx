@@ -1,19 +1,19 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
-import { MicrophoneProblemCard } from '@/components/audio/MicrophoneProblemCard';
-import { MelodyFingerboardCard } from '@/components/fingerboard/MelodyFingerboardCard';
-import { Button } from '@/components/ui/Button';
 import { useStepExample } from '@/hooks/course/useStepExample';
 import { usePrefs } from '@/hooks/settings/usePrefs';
 import type { LessonStep, StepExample } from '@/utils/course/types';
 
+import { MicrophoneProblemCard } from '../audio/MicrophoneProblemCard';
+import { OutputBusyNotice } from '../audio/OutputBusyNotice';
+import { PlaybackButton } from '../audio/PlaybackButton';
+import { MelodyFingerboardCard } from '../fingerboard/MelodyFingerboardCard';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { FeedbackCard } from './FeedbackCard';
 import type { Pagination } from './LessonPage';
-import { PlaybackButton } from './PlaybackButton';
 import { StaffCard } from './StaffCard';
 import { StepPage } from './StepPage';
 
@@ -40,20 +40,16 @@ export function ExamplePage({ step, example, pagination }: ExamplePageProps): Re
   ) : (
     <>
       {feedback && <FeedbackCard feedback={feedback} shouldAnnounce={!isListening} />}
-      <View style={styles.buttons}>
-        <PlaybackButton
-          isPlaying={state.isPlaying}
-          onPress={state.togglePlayback}
-          style={styles.button}
-        />
+      {state.isOutputBusy && <OutputBusyNotice />}
+      <ButtonRow hasEqualWidths>
+        <PlaybackButton isPlaying={state.isPlaying} onPress={state.togglePlayback} />
         <Button
           label={isListening ? 'Stop' : tryLabel}
           icon={isListening ? CircleStop : Mic}
           variant="secondary"
           onPress={state.toggleListening}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 
@@ -78,8 +74,3 @@ export function ExamplePage({ step, example, pagination }: ExamplePageProps): Re
     </StepPage>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  buttons: { flexDirection: 'row', gap: theme.spacing.sm },
-  button: { flex: 1, paddingHorizontal: theme.spacing.sm },
-}));

@@ -1,14 +1,15 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { LessonProgressCard } from '@/components/course/LessonProgressCard';
-import { Button } from '@/components/ui/Button';
 import { useNotePlayback } from '@/hooks/audio/useNotePlayback';
 import { loadExerciseScore } from '@/services/catalog/lessonCatalog';
 import type { LessonEntry } from '@/utils/course/types';
 
+import { OutputBusyNotice } from '../audio/OutputBusyNotice';
+import { PlaybackButton } from '../audio/PlaybackButton';
+import { LessonProgressCard } from '../course/LessonProgressCard';
+import { Button } from '../ui/Button';
 import { LessonPage, type Pagination } from './LessonPage';
-import { PlaybackButton } from './PlaybackButton';
 import { StaffCard } from './StaffCard';
 import { TunerLink } from './TunerLink';
 
@@ -20,7 +21,7 @@ interface ExercisePageProps {
 /** The last page of a lesson: a preview of the exercise, and the way into Practice. */
 export function ExercisePage({ lesson, pagination }: ExercisePageProps): ReactElement {
   const router = useRouter();
-  const { isPlaying, noteIndex, play, stop } = useNotePlayback();
+  const { isPlaying, isOutputBusy, noteIndex, play, stop } = useNotePlayback();
   const score = loadExerciseScore(lesson);
 
   return (
@@ -29,7 +30,10 @@ export function ExercisePage({ lesson, pagination }: ExercisePageProps): ReactEl
       text={lesson.exerciseText}
       pagination={pagination}
       controls={
-        <PlaybackButton isPlaying={isPlaying} onPress={isPlaying ? stop : () => play(score)} />
+        <>
+          {isOutputBusy && <OutputBusyNotice />}
+          <PlaybackButton isPlaying={isPlaying} onPress={isPlaying ? stop : () => play(score)} />
+        </>
       }
       primaryButton={
         <Button label="Start exercise" onPress={() => router.replace(`/practice/${score.id}`)} />

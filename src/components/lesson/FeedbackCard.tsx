@@ -7,12 +7,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/IconBadge';
-import type { ColorName } from '@/components/ui/theme';
 import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import type { StepFeedback } from '@/utils/course/stepFeedback';
+
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { IconBadge } from '../ui/IconBadge';
+import type { ColorName } from '../ui/theme';
 
 interface FeedbackCardProps {
   feedback: StepFeedback;

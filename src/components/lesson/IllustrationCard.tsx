@@ -1,24 +1,22 @@
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import type { IllustrationName } from '@/utils/course/types';
+
 import {
   BowHoldIllustration,
   LeftHandIllustration,
   NeckHeelIllustration,
-} from '@/components/illustrations/handIllustrations';
+} from '../illustrations/handIllustrations';
 import {
   BowPartsIllustration,
   CelloPartsIllustration,
   EndpinIllustration,
   StringLevelsIllustration,
-} from '@/components/illustrations/instrumentIllustrations';
-import { PostureIllustration } from '@/components/illustrations/PostureIllustration';
-import {
-  PegboxIllustration,
-  TailpieceIllustration,
-} from '@/components/illustrations/tuningIllustrations';
-import { Card } from '@/components/ui/Card';
-import type { IllustrationName } from '@/utils/course/types';
+} from '../illustrations/instrumentIllustrations';
+import { PostureIllustration } from '../illustrations/PostureIllustration';
+import { PegboxIllustration, TailpieceIllustration } from '../illustrations/tuningIllustrations';
+import { Card } from '../ui/Card';
 
 const ILLUSTRATIONS: Record<IllustrationName, ComponentType> = {
   celloParts: CelloPartsIllustration,

@@ -3,18 +3,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { StepIndicator } from '@/components/ui/StepIndicator';
-import { TextLink } from '@/components/ui/TextLink';
 import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { StepIndicator } from '../ui/StepIndicator';
+import { TextLink } from '../ui/TextLink';
+
 export interface Pagination {
+  lessonTitle: string;
+  /** A step's index, or `stepCount` for the exercise. */
   pageIndex: number;
-  /** The steps plus the exercise, which is the last page. */
-  pageCount: number;
+  stepCount: number;
   setPageIndex: (pageIndex: number) => void;
 }
 
@@ -40,26 +42,11 @@ export function LessonPage({
   controls,
   children,
 }: LessonPageProps): ReactElement {
-  const { pageIndex, pageCount, setPageIndex } = pagination;
+  const { pageIndex, setPageIndex } = pagination;
   const maxControlsHeight = MAX_CONTROLS_HEIGHT_FRACTION * useWindowDimensions().height;
-  const exercisePageIndex = pageCount - 1;
-  const isExercise = pageIndex === exercisePageIndex;
-  const overline = isExercise ? 'Exercise' : `Step ${pageIndex + 1} of ${pageCount}`;
+  const overline = formatOverline(pagination);
 
   useAnnouncement(`${overline}. ${title}`);
-
-  const header = (
-    <ScreenHeader
-      exitKind="close"
-      trailing={
-        !isExercise && (
-          <TextLink label="To exercise" onPress={() => setPageIndex(exercisePageIndex)} />
-        )
-      }
-    >
-      <StepIndicator stepNumber={pageIndex + 1} stepCount={pageCount} />
-    </ScreenHeader>
-  );
 
   const footer = (
     <View style={styles.stack}>
@@ -83,7 +70,7 @@ export function LessonPage({
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={<LessonHeader {...pagination} />} footer={footer}>
       <View style={styles.stack}>
         <AppText variant="overline" color="textSecondary">
           {overline}
@@ -96,6 +83,33 @@ export function LessonPage({
       {children}
     </Screen>
   );
+}
+
+function LessonHeader({
+  lessonTitle,
+  pageIndex,
+  stepCount,
+  setPageIndex,
+}: Pagination): ReactElement {
+  if (pageIndex === stepCount) {
+    return <ScreenHeader exitKind="close" title={lessonTitle} />;
+  }
+  return (
+    <ScreenHeader
+      exitKind="close"
+      trailing={<TextLink label="To exercise" onPress={() => setPageIndex(stepCount)} />}
+    >
+      <StepIndicator stepNumber={pageIndex + 1} stepCount={stepCount} />
+    </ScreenHeader>
+  );
+}
+
+function formatOverline({ lessonTitle, pageIndex, stepCount }: Pagination): string {
+  if (pageIndex === stepCount) {
+    return 'Exercise';
+  }
+  const stepLabel = `Step ${pageIndex + 1} of ${stepCount}`;
+  return pageIndex === 0 ? `${stepLabel} · ${lessonTitle}` : stepLabel;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useWakeLock } from '@/hooks/audio/useWakeLock';
 import { useCourse } from '@/hooks/course/useCourse';
 import { useUpdateLessonProgress } from '@/hooks/course/useUpdateLessonProgress';
-import { hasUnfinishedExercise, startLesson } from '@/utils/course/lessonProgress';
+import { getInitialPageIndex, startLesson } from '@/utils/course/lessonProgress';
 import type { Lesson, LessonStep } from '@/utils/course/types';
 
 import { ExamplePage } from './ExamplePage';
@@ -16,15 +16,17 @@ import { StepPage } from './StepPage';
 export function LessonPager({ lesson }: { lesson: Lesson }): ReactElement {
   const updateLessonProgress = useUpdateLessonProgress();
   const progress = useCourse().progressByLessonId[lesson.id];
-  const initialPageIndex = hasUnfinishedExercise(progress) ? lesson.steps.length : 0;
-  const [pageIndex, setPageIndex] = useState(initialPageIndex);
+  const stepCount = lesson.steps.length;
+  const [pageIndex, setPageIndex] = useState(getInitialPageIndex(progress, stepCount));
   useWakeLock(true);
 
   useEffect(() => {
-    void updateLessonProgress(lesson.id, startLesson);
-  }, [lesson.id, updateLessonProgress]);
+    void updateLessonProgress(lesson.id, (current, now) =>
+      startLesson({ ...current, pageIndex }, now),
+    );
+  }, [lesson.id, pageIndex, updateLessonProgress]);
 
-  const pagination: Pagination = { pageIndex, pageCount: lesson.steps.length + 1, setPageIndex };
+  const pagination: Pagination = { lessonTitle: lesson.title, pageIndex, stepCount, setPageIndex };
   const step: LessonStep | undefined = lesson.steps[pageIndex];
 
   if (!step) {

@@ -3,10 +3,10 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 /** A checklist of what the microphone cannot verify. The ticks are not stored. */
 export function SelfCheckCard({ statements }: { statements: readonly string[] }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { StaffExcerpt, type StaffExcerptProps } from '@/components/notation/StaffExcerpt';
-import { Card } from '@/components/ui/Card';
+import { StaffExcerpt, type StaffExcerptProps } from '../notation/StaffExcerpt';
+import { Card } from '../ui/Card';
 
 interface StaffCardProps extends StaffExcerptProps {
   highlightedNoteIndex: number | null;

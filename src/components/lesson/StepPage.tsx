@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import type { LessonStep } from '@/utils/course/types';
 
+import { Button } from '../ui/Button';
 import { BowDiagram } from './BowDiagram';
 import { IllustrationCard } from './IllustrationCard';
 import { LessonPage, type Pagination } from './LessonPage';

@@ -1,26 +1,21 @@
 import { useRouter } from 'expo-router';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
 
-import { Card } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { ListRow } from '@/components/ui/ListRow';
+import { ListCard } from '../ui/Card';
+import { IconBadge } from '../ui/IconBadge';
+import { ListRow } from '../ui/ListRow';
 
 export function TunerLink(): ReactElement {
   const router = useRouter();
   return (
-    <Card style={styles.card}>
+    <ListCard>
       <ListRow
         title="Open the tuner"
         subtitle="Tune up, then come back here."
         leading={<IconBadge icon={Gauge} size={40} />}
         onPress={() => router.navigate('/tune')}
       />
-    </Card>
+    </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
-});

@@ -2,9 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { Text } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
-import type { ColorName } from '@/components/ui/theme';
 import { LABEL_FONT_SIZES } from '@/utils/notation/metrics';
 import type { Label, LabelKind } from '@/utils/notation/types';
+
+import type { ColorName } from '../ui/theme';
 
 const LABEL_COLORS: Readonly<Record<LabelKind, ColorName>> = {
   finger: 'text',

@@ -14,7 +14,6 @@ export interface StaffExcerptProps extends ScoreOverlayProps {
   score: Score;
   showFingers?: boolean;
   showBows?: boolean;
-  showMeter?: boolean;
   showNoteNames?: boolean;
   /** Enlarges the staff, for an example of a few notes. */
   isLarge?: boolean;
@@ -50,7 +49,6 @@ function ExcerptSystems({
   width,
   showFingers = true,
   showBows = true,
-  showMeter = true,
   showNoteNames = false,
   isLarge = false,
   ...overlayProps
@@ -61,13 +59,12 @@ function ExcerptSystems({
     const options = {
       showFingers,
       showBows,
-      showMeter,
       showNoteNames,
       hasVerdictRow,
       magnification,
     };
     return engraveScore(score, width, { ...options, showBarNumbers: false });
-  }, [score, width, showFingers, showBows, showMeter, showNoteNames, hasVerdictRow, magnification]);
+  }, [score, width, showFingers, showBows, showNoteNames, hasVerdictRow, magnification]);
 
   return systems.map((system, index) => (
     <SystemView key={index} system={system} {...overlayProps} />

@@ -1,5 +1,6 @@
-import type { ColorName } from '@/components/ui/theme';
 import type { Verdict } from '@/utils/assessment/types';
+
+import type { ColorName } from '../ui/theme';
 
 interface VerdictStyle {
   color: ColorName;

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
 import type { BarRange } from '@/utils/practice/types';
 
+import { AppText } from '../ui/AppText';
 import { NumberSlider } from './NumberSlider';
 
 interface BarSliderProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
-import type { ColorName } from '@/components/ui/theme';
+import type { ColorName } from '../ui/theme';
 
 const VIEW_HEIGHT = 24;
 

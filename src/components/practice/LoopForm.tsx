@@ -1,18 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import type { PracticeControls } from '@/hooks/practice/usePracticeSession';
-import { clampBarRange, getFullRange, selectPassage } from '@/utils/practice/barRange';
+import { getDefaultLoopRange, getFullRange, selectPassage } from '@/utils/practice/barRange';
 import { formatBarRange } from '@/utils/practice/labels';
-import type { PracticeState } from '@/utils/practice/practiceState';
 import type { BarRange } from '@/utils/practice/types';
 
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { BarSlider } from './BarSlider';
-
-/** The usual length of a phrase. */
-const DEFAULT_LOOP_BAR_COUNT = 4;
 
 interface LoopFormProps extends PracticeControls {
   onDone: () => void;
@@ -54,12 +50,6 @@ export function LoopForm({ state, dispatch, onDone }: LoopFormProps): ReactEleme
       )}
     </>
   );
-}
-
-/** A pickup, bar 0, comes in addition to the full bars. */
-function getDefaultLoopRange({ bars, startBar }: PracticeState): BarRange {
-  const toBar = Math.max(1, startBar) + DEFAULT_LOOP_BAR_COUNT - 1;
-  return clampBarRange({ fromBar: startBar, toBar }, bars);
 }
 
 const styles = StyleSheet.create((theme) => ({

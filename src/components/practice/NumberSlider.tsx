@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { Slider } from '@/components/ui/Slider';
+import { IconButton } from '../ui/IconButton';
+import { Slider } from '../ui/Slider';
 
 interface NumberSliderProps {
   /** In lower case, to follow "Increase" and "Decrease". */

@@ -2,20 +2,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { Divider } from '@/components/ui/Divider';
-import { OptionCard } from '@/components/ui/OptionCard';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { PracticeControls } from '@/hooks/practice/usePracticeSession';
 import { usePrefs } from '@/hooks/settings/usePrefs';
-import { findLessonByScoreId } from '@/services/catalog/lessonCatalog';
-import { formatKeyName } from '@/utils/music/keys';
-import type { Score } from '@/utils/music/types';
 import { getActiveRange } from '@/utils/practice/barRange';
 import { MODE_TEXTS } from '@/utils/practice/labels';
 import type { PracticeMode } from '@/utils/practice/types';
 
+import { Divider } from '../ui/Divider';
+import { OptionCard } from '../ui/OptionCard';
+import { SwitchRow } from '../ui/SwitchRow';
 import { BarSlider } from './BarSlider';
+import { ScoreDetails } from './ScoreDetails';
 
 const MODES: readonly PracticeMode[] = ['metronome', 'wait', 'reading'];
 
@@ -57,30 +54,6 @@ export function OptionsForm({ state, dispatch }: PracticeControls): ReactElement
       <Divider />
       <ScoreDetails score={state.score} />
     </>
-  );
-}
-
-/** An exercise names no key, because its key signature need not match its tonic. */
-function ScoreDetails({ score }: { score: Score }): ReactElement {
-  const lesson = findLessonByScoreId(score.id);
-  const facts = lesson
-    ? ['Exercise', lesson.title]
-    : [score.composer, score.compositionDate, formatKeyName(score.keySig)];
-  const paragraphs = [lesson?.exerciseText, score.description, score.editionNote].filter(Boolean);
-  return (
-    <View style={styles.group}>
-      <View>
-        <AppText variant="subheading">{score.title}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {facts.filter(Boolean).join(' · ')}
-        </AppText>
-      </View>
-      {paragraphs.map((text) => (
-        <AppText key={text} color="textSecondary">
-          {text}
-        </AppText>
-      ))}
-    </View>
   );
 }
 

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import type { ColorName } from '@/components/ui/theme';
 import { SAME_NOTE_CENTS } from '@/utils/assessment/targetPitch';
 import { PITCH_TOLERANCE_CENTS } from '@/utils/assessment/verdict';
 import { describeReading } from '@/utils/practice/labels';
 import { getTraceReading, type PitchTrace, TRACE_DURATION_SEC } from '@/utils/practice/pitchTrace';
 
+import type { ColorName } from '../ui/theme';
 import { StripText } from './StripText';
 
 const GRAPH_HEIGHT = 48;

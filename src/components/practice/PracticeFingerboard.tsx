@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { MelodyFingerboardCard } from '@/components/fingerboard/MelodyFingerboardCard';
 import { useCursorNoteIndex } from '@/hooks/practice/useCursorNoteIndex';
 import { formatPitchClass, getNoteSpelling } from '@/utils/music/spelling';
 import type { PracticeState } from '@/utils/practice/practiceState';
 
+import { MelodyFingerboardCard } from '../fingerboard/MelodyFingerboardCard';
 import { useIsCompactLayout } from './PracticeLayout';
 
 export function PracticeFingerboard({ state }: { state: PracticeState }): ReactElement {

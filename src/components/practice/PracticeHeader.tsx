@@ -1,12 +1,14 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useLivePassStore } from '@/context/livePassStore';
 import { useCursorNoteIndex } from '@/hooks/practice/useCursorNoteIndex';
 import { getNoteBarNumber } from '@/utils/practice/barRange';
 import { formatBarPosition } from '@/utils/practice/labels';
 import type { PracticeState } from '@/utils/practice/practiceState';
+
+import { IconButton } from '../ui/IconButton';
+import { ScreenHeader } from '../ui/ScreenHeader';
 
 interface PracticeHeaderProps {
   state: PracticeState;
@@ -14,7 +16,7 @@ interface PracticeHeaderProps {
 }
 
 export function PracticeHeader({ state, onOptionsPress }: PracticeHeaderProps): ReactElement {
-  const barNumber = getNoteBarNumber(state, useCursorNoteIndex(state));
+  const barNumber = useCurrentBarNumber(state);
   return (
     <ScreenHeader
       exitKind="close"
@@ -29,4 +31,13 @@ export function PracticeHeader({ state, onOptionsPress }: PracticeHeaderProps): 
       }
     />
   );
+}
+
+/** Follows the metronome, which also counts bars of rest. Wait mode has only the awaited note. */
+function useCurrentBarNumber(state: PracticeState): number {
+  const noteIndex = useCursorNoteIndex(state);
+  const beatBarNumber = useLivePassStore(({ progress }) => progress?.beat?.barNumber);
+  return state.activity === 'wait'
+    ? getNoteBarNumber(state, noteIndex)
+    : (beatBarNumber ?? state.startBar);
 }

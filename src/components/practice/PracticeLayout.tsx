@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Card } from '@/components/ui/Card';
-import { Screen } from '@/components/ui/Screen';
+import { Card } from '../ui/Card';
+import { Screen } from '../ui/Screen';
 
 /** Below this window height the controls shrink, to leave room for the music. */
 const COMPACT_HEIGHT = 740;
@@ -40,11 +40,7 @@ export function PracticeLayout({
       </Card>
       <View style={hasSidePanel ? styles.sidePanel : styles.bottomPanel}>
         {hasSidePanel && header}
-        {helper && (
-          <ScrollView alwaysBounceVertical={false} style={styles.helper}>
-            {helper}
-          </ScrollView>
-        )}
+        {helper}
         {transport}
       </View>
     </Screen>
@@ -73,5 +69,4 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'space-between',
     gap: theme.spacing.sm,
   },
-  helper: { flexGrow: 0 },
 }));

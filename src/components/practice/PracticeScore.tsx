@@ -1,12 +1,13 @@
 import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { ScoreView } from '@/components/notation/ScoreView';
-import type { VerdictLookup } from '@/components/notation/types';
 import { useLivePassStore } from '@/context/livePassStore';
 import type { PracticeControls } from '@/hooks/practice/usePracticeSession';
 import { findFirstNoteIndex } from '@/utils/practice/barRange';
 import type { PracticeAttempt } from '@/utils/practice/practiceAttempt';
+
+import { ScoreView } from '../notation/ScoreView';
+import type { VerdictLookup } from '../notation/types';
 
 interface PracticeScoreProps extends PracticeControls {
   showNoteNames: boolean;

@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { Sheet } from '@/components/ui/Sheet';
 import type { PracticeControls } from '@/hooks/practice/usePracticeSession';
 
+import { Sheet } from '../ui/Sheet';
 import { LoopForm } from './LoopForm';
 import { OptionsForm } from './OptionsForm';
+import { ScoreDetails } from './ScoreDetails';
 import { TempoForm } from './TempoForm';
 
-const TITLES = { tempo: 'Tempo', loop: 'Loop', options: 'Practice options' };
+const TITLES = {
+  tempo: 'Tempo',
+  loop: 'Loop',
+  options: 'Practice options',
+  details: 'About this piece',
+};
 
 export type PracticeSheetName = keyof typeof TITLES;
 
@@ -22,6 +28,7 @@ export function PracticeSheet({ name, onClose, ...controls }: PracticeSheetProps
       {name === 'tempo' && <TempoForm {...controls} onDone={onClose} />}
       {name === 'loop' && <LoopForm {...controls} onDone={onClose} />}
       {name === 'options' && <OptionsForm {...controls} />}
+      {name === 'details' && <ScoreDetails score={controls.state.score} />}
     </Sheet>
   );
 }

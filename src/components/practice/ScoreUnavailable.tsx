@@ -1,13 +1,11 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import FileMusic from 'lucide-react-native/icons/file-music';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { LoadingState, StateMessage } from '@/components/ui/StateMessage';
 import type { AsyncState } from '@/hooks/async/useAsyncValue';
-import { useGoBack } from '@/hooks/shell/useGoBack';
+
+import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { ErrorState, LoadingState } from '../ui/StateMessage';
 
 interface ScoreUnavailableProps {
   /** "loaded" means that no score has the requested id. */
@@ -16,27 +14,20 @@ interface ScoreUnavailableProps {
 }
 
 export function ScoreUnavailable({ status, onRetry }: ScoreUnavailableProps): ReactElement {
-  const goBack = useGoBack();
+  if (status === 'loaded') {
+    return (
+      <NotFoundScreen
+        title="This piece isn’t here"
+        message="It may be an idea that was deleted, or a drill from another day."
+      />
+    );
+  }
   return (
     <Screen header={<ScreenHeader exitKind="close" />}>
-      {status === 'loading' && <LoadingState label="Opening the music" />}
-      {status === 'failed' && (
-        <StateMessage
-          icon={CircleAlert}
-          title="Couldn’t open this piece"
-          message="It is still saved on this phone, but could not be read just now."
-        >
-          <Button label="Try again" onPress={onRetry} />
-        </StateMessage>
-      )}
-      {status === 'loaded' && (
-        <StateMessage
-          icon={FileMusic}
-          title="This piece isn’t here"
-          message="It may be an idea that was deleted, or a drill from another day."
-        >
-          <Button label="Go back" onPress={goBack} />
-        </StateMessage>
+      {status === 'loading' ? (
+        <LoadingState label="Opening the music" />
+      ) : (
+        <ErrorState title="Couldn’t open this piece" onRetry={onRetry} />
       )}
     </Screen>
   );

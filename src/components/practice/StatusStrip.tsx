@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Chip } from '@/components/ui/Chip';
-import { IconButton } from '@/components/ui/IconButton';
 import { useLivePassStore } from '@/context/livePassStore';
 import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import type { PracticeControls } from '@/hooks/practice/usePracticeSession';
 import { describePause, formatAttempt, MODE_TEXTS } from '@/utils/practice/labels';
 
+import { Chip } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
 import { BeatIndicator } from './BeatIndicator';
 import { PitchTraceView } from './PitchTraceView';
 import { StripText } from './StripText';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText, type AppTextProps } from '@/components/ui/AppText';
+import { AppText, type AppTextProps } from '../ui/AppText';
 
 /** The largest scale at which two lines fit the status strip's fixed height. */
 const MAX_FONT_SCALE = 1.3;

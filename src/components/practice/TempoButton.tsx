@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
 import { formatTempoUnit } from '@/utils/practice/labels';
 
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
 import { BeatUnitGlyph } from './BeatUnitGlyph';
 
 interface TempoButtonProps {

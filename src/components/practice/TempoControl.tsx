@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/utils/music/limits';
 import { formatTempoUnit } from '@/utils/practice/labels';
 
+import { AppText } from '../ui/AppText';
 import { BeatUnitGlyph } from './BeatUnitGlyph';
 import { NumberSlider } from './NumberSlider';
 

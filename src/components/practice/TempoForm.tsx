@@ -2,18 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import type { PracticeControls } from '@/hooks/practice/usePracticeSession';
-import { MIN_TEMPO_BPM } from '@/utils/music/limits';
+import { listTempoPresets } from '@/utils/practice/tempoPresets';
 
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
 import { TempoControl } from './TempoControl';
-
-const PRESETS = [
-  { label: 'Slow', fraction: 0.6 },
-  { label: 'Steady', fraction: 0.8 },
-  { label: 'As written', fraction: 1 },
-];
 
 interface TempoFormProps extends PracticeControls {
   onDone: () => void;
@@ -25,16 +19,12 @@ export function TempoForm({
   onDone,
 }: TempoFormProps): ReactElement {
   const setTempo = (value: number): void => dispatch({ type: 'tempoChanged', tempo: value });
-  const presets = PRESETS.map(({ label, fraction }) => ({
-    label,
-    tempo: Math.round(fraction * score.tempo),
-  })).filter((preset) => preset.tempo >= MIN_TEMPO_BPM);
 
   return (
     <>
       <TempoControl tempo={tempo} beatUnit={score.beatUnit} onChange={setTempo} />
       <View style={styles.row}>
-        {presets.map((preset) => (
+        {listTempoPresets(score.tempo).map((preset) => (
           <Chip
             key={preset.label}
             label={preset.label}

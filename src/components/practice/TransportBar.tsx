@@ -9,10 +9,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { IconButton } from '@/components/ui/IconButton';
 import type { PracticeControls } from '@/hooks/practice/usePracticeSession';
 import type { PracticeState } from '@/utils/practice/practiceState';
 
+import { IconButton } from '../ui/IconButton';
 import { useIsCompactLayout } from './PracticeLayout';
 import { TempoButton } from './TempoButton';
 

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { ColorName } from '@/components/ui/theme';
-
+import type { ColorName } from '../ui/theme';
 import { StripText } from './StripText';
 
 const ENTRIES: readonly { color: ColorName; label: string }[] = [

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, Polyline } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
+import { convertScoreToPercent } from '@/utils/course/lessonProgress';
 import { averageTrendEnds, type DailyTotal } from '@/utils/progress/dailyTotals';
 
 import { ChartCard } from './ChartCard';
@@ -25,7 +26,7 @@ export function AccuracyTrendCard({
 }: AccuracyTrendCardProps): ReactElement | null {
   const { theme } = useUnistyles();
   const points = days.flatMap(({ [field]: accuracy }, dayIndex) =>
-    accuracy === null ? [] : { dayIndex, percent: Math.round(100 * accuracy) },
+    accuracy === null ? [] : { dayIndex, percent: convertScoreToPercent(accuracy) },
   );
   if (points.length === 0) {
     return null;

@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import Svg, { Line, Text as SvgText } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import type { DailyTotal } from '@/utils/progress/dailyTotals';
+
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
 
 export interface ChartScale {
   dayWidth: number;

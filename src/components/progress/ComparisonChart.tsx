@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import type { ColorName } from '@/components/ui/theme';
 import type { LocationComparison } from '@/utils/progress/drillComparison';
-import type { LocationStatistics } from '@/utils/progress/intonation';
 import { formatLocationName, formatSpokenLocationName } from '@/utils/progress/findingText';
+import type { LocationStatistics } from '@/utils/progress/intonation';
 import { formatSignedInteger } from '@/utils/text/formatSignedInteger';
 
+import { AppText } from '../ui/AppText';
+import type { ColorName } from '../ui/theme';
 import { SpreadBar } from './SpreadBar';
 
 const OUTCOMES: Record<LocationComparison['outcome'], { label: string; color: ColorName }> = {

@@ -2,14 +2,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { HeroCard } from '@/components/ui/HeroCard';
-import { Notice } from '@/components/ui/Notice';
 import { useIsPro } from '@/hooks/entitlement/useIsPro';
 import { useStartDrill } from '@/hooks/progress/useStartDrill';
 import type { Score } from '@/utils/music/types';
 import type { Finding } from '@/utils/progress/findingText';
 
+import { Button } from '../ui/Button';
+import { HeroCard } from '../ui/HeroCard';
+import { Notice } from '../ui/Notice';
 import { FindingCard } from './FindingCard';
 
 const NO_DRILL: Finding = {

@@ -1,15 +1,15 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
-import { Spinner } from '@/components/ui/Spinner';
 import { useRecentSessions } from '@/hooks/progress/useRecentSessions';
 import type { PracticeSession } from '@/utils/assessment/types';
 import { compareDrill, selectBaselineSessions } from '@/utils/progress/drillComparison';
 import { isDrillId } from '@/utils/progress/generateDrill';
 
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { Spinner } from '../ui/Spinner';
 import { ComparisonChart } from './ComparisonChart';
 
 interface DrillComparisonProps {

@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
 
-import { Card } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { RowContent } from '@/components/ui/ListRow';
 import type { Finding } from '@/utils/progress/findingText';
+
+import { ListCard } from '../ui/Card';
+import { IconBadge } from '../ui/IconBadge';
+import { RowContent } from '../ui/ListRow';
 
 interface FindingCardProps {
   icon: LucideIcon;
@@ -14,16 +14,12 @@ interface FindingCardProps {
 
 export function FindingCard({ icon, finding }: FindingCardProps): ReactElement {
   return (
-    <Card style={styles.card}>
+    <ListCard>
       <RowContent
         leading={<IconBadge icon={icon} />}
         title={finding.title}
         subtitle={finding.detail}
       />
-    </Card>
+    </ListCard>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  card: { paddingVertical: theme.spacing.xs },
-}));

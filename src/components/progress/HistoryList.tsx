@@ -3,13 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Divider } from '@/components/ui/Divider';
-import { Notice } from '@/components/ui/Notice';
 import type { SessionHistory } from '@/hooks/progress/useSessionHistory';
 import { formatCount } from '@/utils/text/formatCount';
 
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Divider } from '../ui/Divider';
+import { Notice } from '../ui/Notice';
 import { SessionRow } from './SessionRow';
 
 interface HistoryListProps {

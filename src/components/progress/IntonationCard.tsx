@@ -2,15 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { computeSum } from '@/utils/math/statistics';
 import type { LocationStatistics } from '@/utils/progress/intonation';
 import { listMapRegions } from '@/utils/progress/mapRegions';
 import { isSameLocation, type Location } from '@/utils/progress/pitchSamples';
 import { formatCount } from '@/utils/text/formatCount';
 
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
 import { IntonationMap } from './IntonationMap';
 import { LocationDetail } from './LocationDetail';
 import { MapLegend } from './LocationMarker';
@@ -33,7 +33,7 @@ export function IntonationCard({ locations }: { locations: LocationStatistics[] 
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {noteCount > 0
-            ? `Typical cents off, from ${formatCount(noteCount, 'clear note')}`
+            ? `Typical cents off, from ${formatCount(noteCount, 'clear note')}, assuming the written fingering`
             : 'The map fills in once Endpin has clearly heard some fingered notes.'}
         </AppText>
       </View>
@@ -56,13 +56,14 @@ export function IntonationCard({ locations }: { locations: LocationStatistics[] 
           setSelection(location === selectedLocation ? null : location)
         }
       />
-      {selectedLocation && <LocationDetail location={selectedLocation} />}
       {noteCount > 0 && (
         <>
           <MapLegend />
-          <AppText variant="caption" color="textSecondary">
-            Tap a note for more. The map assumes that you used the written fingering.
-          </AppText>
+          <LocationDetail
+            locations={region.locations}
+            selectedLocation={selectedLocation}
+            onSelect={setSelection}
+          />
         </>
       )}
     </Card>

@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { FingerboardSurface, getStringTop } from '@/components/fingerboard/FingerboardSurface';
 import { getViewportFraction } from '@/utils/fingering/fingerboardLayout';
 import type { LocationStatistics } from '@/utils/progress/intonation';
 import type { MapRegion } from '@/utils/progress/mapRegions';
 import { getLocationOffset } from '@/utils/progress/pitchSamples';
 
+import { FingerboardSurface, getStringTop } from '../fingerboard/FingerboardSurface';
 import { LocationMarker, MARKER_TARGET_SIZE } from './LocationMarker';
 
 interface IntonationMapProps {

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import type { ColorName } from '@/components/ui/theme';
-import { Touchable } from '@/components/ui/Touchable';
 import { clampValue } from '@/utils/math/statistics';
-import { hasPitchBias, type LocationStatistics } from '@/utils/progress/intonation';
 import { formatSpokenLocation } from '@/utils/progress/findingText';
+import { hasPitchBias, type LocationStatistics } from '@/utils/progress/intonation';
 import { formatSignedInteger } from '@/utils/text/formatSignedInteger';
+
+import { AppText } from '../ui/AppText';
+import type { ColorName } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
 
 type Status = LocationStatistics['status'];
 

@@ -6,17 +6,17 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Notice } from '@/components/ui/Notice';
 import type { PracticeSession } from '@/utils/assessment/types';
 import type { Score } from '@/utils/music/types';
-import { generateDrill } from '@/utils/progress/generateDrill';
-import { createProgressReport, PROGRESS_DAY_COUNT } from '@/utils/progress/progressReport';
 import {
   describeMistunedStrings,
   describeTimingTendency,
   type Finding,
 } from '@/utils/progress/findingText';
+import { generateDrill } from '@/utils/progress/generateDrill';
+import { createProgressReport, PROGRESS_DAY_COUNT } from '@/utils/progress/progressReport';
 
+import { Notice } from '../ui/Notice';
 import { AccuracyTrendCard } from './AccuracyTrendCard';
 import { DrillCard } from './DrillCard';
 import { FindingCard } from './FindingCard';

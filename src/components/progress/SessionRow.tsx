@@ -1,10 +1,11 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { KeyTile } from '@/components/ui/KeyTile';
-import { ListRow } from '@/components/ui/ListRow';
 import type { SessionSummary } from '@/utils/assessment/types';
 import { describeSessionResult, describeSessionTime } from '@/utils/progress/progressText';
+
+import { KeyTile } from '../ui/KeyTile';
+import { ListRow } from '../ui/ListRow';
 
 interface SessionRowProps {
   session: SessionSummary;

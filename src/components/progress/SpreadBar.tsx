@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import type { ColorName } from '@/components/ui/theme';
 import { SAME_NOTE_CENTS } from '@/utils/assessment/targetPitch';
 import { PITCH_TOLERANCE_CENTS } from '@/utils/assessment/verdict';
 import { clampValue } from '@/utils/math/statistics';
 import type { LocationStatistics } from '@/utils/progress/intonation';
+
+import { AppText } from '../ui/AppText';
+import type { ColorName } from '../ui/theme';
 
 interface SpreadBarProps {
   location: LocationStatistics;

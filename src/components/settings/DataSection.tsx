@@ -8,9 +8,9 @@ import { useDeleteUserData } from '@/hooks/settings/useDeleteUserData';
 
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Divider } from '../ui/Divider';
+import { ListSection } from '../ui/ListSection';
 import { ActionRow } from './ActionRow';
 import { BackupOutcomeNotice } from './BackupOutcomeNotice';
-import { SettingsSection } from './SettingsSection';
 
 export function DataSection(): ReactElement {
   const { runningAction, outcome, exportBackup, restoreBackup } = useBackup();
@@ -18,7 +18,7 @@ export function DataSection(): ReactElement {
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   return (
-    <SettingsSection title="Your data" notice={<BackupOutcomeNotice outcome={outcome} />}>
+    <ListSection title="Your data" notice={<BackupOutcomeNotice outcome={outcome} />}>
       <ActionRow
         title="Export backup"
         subtitle="Your progress and ideas in one file."
@@ -53,6 +53,6 @@ export function DataSection(): ReactElement {
         onConfirm={deleteUserData}
         onCancel={() => setIsDialogVisible(false)}
       />
-    </SettingsSection>
+    </ListSection>
   );
 }

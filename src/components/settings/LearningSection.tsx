@@ -5,10 +5,10 @@ import type { PlayerLevel } from '@/utils/course/types';
 
 import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
+import { ListSection } from '../ui/ListSection';
 import { Sheet } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
 import { LEVEL_LABELS, LevelOptions } from './LevelOptions';
-import { SettingsSection } from './SettingsSection';
 
 export function LearningSection(): ReactElement {
   const { prefs, updatePrefs } = usePrefs();
@@ -20,7 +20,7 @@ export function LearningSection(): ReactElement {
   }
 
   return (
-    <SettingsSection title="Lessons and practice">
+    <ListSection title="Lessons and practice">
       <ListRow
         title="Your level"
         subtitle={LEVEL_LABELS[prefs.level].title}
@@ -43,6 +43,6 @@ export function LearningSection(): ReactElement {
       <Sheet isVisible={isSheetVisible} title="Your level" onClose={() => setIsSheetVisible(false)}>
         <LevelOptions level={prefs.level} onChange={selectLevel} />
       </Sheet>
-    </SettingsSection>
+    </ListSection>
   );
 }

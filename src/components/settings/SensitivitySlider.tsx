@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { MIN_CONFIDENCE_THRESHOLD } from '@/utils/pitch/thresholds';
 import {
-  DEFAULT_CONFIDENCE_THRESHOLD,
-  MAX_CONFIDENCE_THRESHOLD,
-  MIN_CONFIDENCE_THRESHOLD,
-} from '@/utils/pitch/thresholds';
+  convertStepToThreshold,
+  convertThresholdToStep,
+  describeThreshold,
+} from '@/utils/prefs/sensitivity';
 
 import { AppText } from '../ui/AppText';
 import { RowContent } from '../ui/ListRow';
@@ -16,8 +17,6 @@ interface SensitivitySliderProps {
   confidenceThreshold: number;
   onChange: (confidenceThreshold: number) => void;
 }
-
-const THRESHOLD_STEP = 0.05;
 
 export function SensitivitySlider({
   confidenceThreshold,
@@ -49,25 +48,6 @@ export function SensitivitySlider({
       </View>
     </View>
   );
-}
-
-/** Sensitivity rises as the confidence threshold falls. */
-function convertThresholdToStep(confidenceThreshold: number): number {
-  return Math.round((MAX_CONFIDENCE_THRESHOLD - confidenceThreshold) / THRESHOLD_STEP);
-}
-
-function convertStepToThreshold(stepIndex: number): number {
-  return Number((MAX_CONFIDENCE_THRESHOLD - stepIndex * THRESHOLD_STEP).toFixed(2));
-}
-
-function describeThreshold(confidenceThreshold: number): string {
-  if (confidenceThreshold > DEFAULT_CONFIDENCE_THRESHOLD) {
-    return 'Cautious: only very clear notes count, so more are marked unsure.';
-  }
-  if (confidenceThreshold < DEFAULT_CONFIDENCE_THRESHOLD) {
-    return 'Sensitive: rougher notes count too, with more risk of mishearing.';
-  }
-  return 'Standard: the recommended setting for most rooms and cellos.';
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -9,8 +9,8 @@ import { useSubscriptionActions } from '@/hooks/entitlement/useSubscriptionActio
 import { StoreOutcomeNotice } from '../paywall/StoreOutcomeNotice';
 import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
+import { ListSection } from '../ui/ListSection';
 import { ActionRow } from './ActionRow';
-import { SettingsSection } from './SettingsSection';
 
 export function SubscriptionSection(): ReactElement {
   const router = useRouter();
@@ -18,7 +18,7 @@ export function SubscriptionSection(): ReactElement {
   const { runningAction, outcome, restorePurchases, openManage } = useSubscriptionActions();
 
   return (
-    <SettingsSection title="Subscription" notice={<StoreOutcomeNotice outcome={outcome} />}>
+    <ListSection title="Subscription" notice={<StoreOutcomeNotice outcome={outcome} />}>
       {isPro ? (
         <ActionRow
           title="Manage subscription"
@@ -41,6 +41,6 @@ export function SubscriptionSection(): ReactElement {
         isRunning={runningAction === 'restore'}
         onPress={restorePurchases}
       />
-    </SettingsSection>
+    </ListSection>
   );
 }

@@ -4,18 +4,18 @@ import { usePrefs } from '@/hooks/settings/usePrefs';
 
 import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
+import { ListSection } from '../ui/ListSection';
 import { SwitchRow } from '../ui/SwitchRow';
 import { TensionNotice } from './ReferencePitchField';
 import { ReferencePitchSheet } from './ReferencePitchSheet';
 import { SensitivitySlider } from './SensitivitySlider';
-import { SettingsSection } from './SettingsSection';
 
 export function TuningSection(): ReactElement {
   const { prefs, updatePrefs } = usePrefs();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
-    <SettingsSection title="Tuning and listening" notice={<TensionNotice a4Hz={prefs.a4Hz} />}>
+    <ListSection title="Tuning and listening" notice={<TensionNotice a4Hz={prefs.a4Hz} />}>
       <ListRow
         title="Reference pitch"
         subtitle={`A = ${prefs.a4Hz} Hz`}
@@ -34,6 +34,6 @@ export function TuningSection(): ReactElement {
         onChange={(confidenceThreshold) => updatePrefs({ confidenceThreshold })}
       />
       <ReferencePitchSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
-    </SettingsSection>
+    </ListSection>
   );
 }

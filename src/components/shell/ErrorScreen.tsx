@@ -1,24 +1,17 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
-import { StateMessage } from '../ui/StateMessage';
+import { ErrorState, type ErrorStateProps } from '../ui/StateMessage';
 
-interface ErrorScreenProps {
+interface ErrorScreenProps extends ErrorStateProps {
   header?: ReactNode;
-  title: string;
-  message: string;
-  onRetry: () => void;
 }
 
-export function ErrorScreen({ header, title, message, onRetry }: ErrorScreenProps): ReactElement {
+export function ErrorScreen({ header, ...stateProps }: ErrorScreenProps): ReactElement {
   return (
     <Screen header={header}>
-      <StateMessage icon={CircleAlert} title={title} message={message}>
-        <Button label="Try again" onPress={onRetry} />
-      </StateMessage>
+      <ErrorState {...stateProps} />
     </Screen>
   );
 }

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { MAX_TITLE_LENGTH } from '@/utils/music/limits';
+
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 
 interface SearchFieldProps {
   query: string;

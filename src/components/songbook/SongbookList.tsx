@@ -3,11 +3,11 @@ import { useScrollToTop } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useRef } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { Divider } from '@/components/ui/Divider';
-import { StateMessage } from '@/components/ui/StateMessage';
 import type { ScoreEntry } from '@/utils/songbook/scoreEntry';
 
+import { Button } from '../ui/Button';
+import { Divider } from '../ui/Divider';
+import { StateMessage } from '../ui/StateMessage';
 import { SongbookRow } from './SongbookRow';
 
 interface SongbookListProps {

@@ -3,10 +3,6 @@ import type { ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { KeyTile } from '@/components/ui/KeyTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { ProBadge } from '@/components/ui/ProBadge';
 import { useAppStore } from '@/context/ServicesProvider';
 import { useIsPro } from '@/hooks/entitlement/useIsPro';
 import { convertScoreToPercent } from '@/utils/course/lessonProgress';
@@ -14,6 +10,11 @@ import { canOpenTier } from '@/utils/entitlement/accessPolicy';
 import { formatKeyName } from '@/utils/music/keys';
 import { listEntryDetails } from '@/utils/songbook/facetOptions';
 import type { ScoreEntry } from '@/utils/songbook/scoreEntry';
+
+import { AppText } from '../ui/AppText';
+import { KeyTile } from '../ui/KeyTile';
+import { ListRow } from '../ui/ListRow';
+import { ProBadge } from '../ui/ProBadge';
 
 const NO_BREAK_SPACE = '\u00a0';
 

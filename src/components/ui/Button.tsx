@@ -19,7 +19,6 @@ interface ButtonProps {
   trailingIcon?: LucideIcon;
   isDisabled?: boolean;
   isLoading?: boolean;
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,13 +37,12 @@ export function Button({
   trailingIcon,
   isDisabled = false,
   isLoading = false,
-  accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
   const { fill, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

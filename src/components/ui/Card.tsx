@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -6,6 +6,11 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export function Card({ style, ...viewProps }: ViewProps): ReactElement {
   return <View {...viewProps} style={[styles.card, style]} />;
+}
+
+/** A card of rows, which bring their own vertical padding. */
+export function ListCard({ children }: { children: ReactNode }): ReactElement {
+  return <View style={[styles.card, styles.list]}>{children}</View>;
 }
 
 export function TouchableCard({ style, ...touchableProps }: TouchableProps): ReactElement {
@@ -20,4 +25,5 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radii.card,
     backgroundColor: theme.colors.surface,
   },
+  list: { paddingVertical: theme.spacing.xs },
 }));

@@ -10,7 +10,6 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   isSelected?: boolean;
-  isDisabled?: boolean;
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   accessibilityLabel?: string;
@@ -20,7 +19,6 @@ export function Chip({
   label,
   onPress,
   isSelected = false,
-  isDisabled = false,
   icon,
   trailingIcon,
   accessibilityLabel = label,
@@ -30,7 +28,7 @@ export function Chip({
     <Touchable
       accessibilityLabel={accessibilityLabel}
       aria-selected={isSelected}
-      disabled={isDisabled}
+
       onPress={() => onPress()}
       style={styles.chip(isSelected)}
     >

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { formatAccidentals } from '@/utils/music/keys';
+
 import { AppText } from './AppText';
 import type { ColorName } from './theme';
 
@@ -21,7 +23,7 @@ export function KeyTile({ keySig }: { keySig: string }): ReactElement {
   return (
     <View aria-hidden style={styles.tile(color)}>
       <AppText variant="subheading" color="onHero" allowFontScaling={false}>
-        {keySig.replace('#', '♯').replace('b', '♭')}
+        {formatAccidentals(keySig)}
       </AppText>
     </View>
   );

@@ -12,8 +12,6 @@ import { IconButton } from './IconButton';
 interface ScreenHeaderProps {
   /** "back" for a page in a hierarchy, "close" for an activity. */
   exitKind?: 'back' | 'close';
-  /** Replaces the default of going back. */
-  onExit?: () => void;
   title?: string;
   subtitle?: string;
   /** Shown in the title's column. */
@@ -26,7 +24,6 @@ const SINGLE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
 export function ScreenHeader({
   exitKind = 'back',
-  onExit,
   title,
   subtitle,
   children,
@@ -38,7 +35,7 @@ export function ScreenHeader({
       <IconButton
         icon={exitKind === 'back' ? ChevronLeft : X}
         accessibilityLabel={exitKind === 'back' ? 'Back' : 'Close'}
-        onPress={onExit ?? goBack}
+        onPress={goBack}
       />
       <View style={styles.titleColumn}>
         {title !== undefined && (

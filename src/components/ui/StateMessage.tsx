@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { IconBadge } from './IconBadge';
 import { Spinner } from './Spinner';
 
@@ -28,6 +30,25 @@ export function StateMessage({ icon, title, message, children }: StateMessagePro
       </AppText>
       {children && <View style={styles.actions}>{children}</View>}
     </View>
+  );
+}
+
+export interface ErrorStateProps {
+  title: string;
+  /** Defaults to the explanation of a failed read from storage. */
+  message?: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({
+  title,
+  message = 'Your phone’s storage didn’t respond. Nothing has been changed or deleted.',
+  onRetry,
+}: ErrorStateProps): ReactElement {
+  return (
+    <StateMessage icon={CircleAlert} title={title} message={message}>
+      <Button label="Try again" onPress={onRetry} />
+    </StateMessage>
   );
 }
 

@@ -10,8 +10,9 @@ import { useTonePlayback } from './useTonePlayback';
 
 type Melody = Pick<Score, 'notes' | 'tempo' | 'beatUnit'>;
 
-interface NotePlayback {
+export interface NotePlayback {
   isPlaying: boolean;
+  isOutputBusy: boolean;
   /** Index of the sounding note, for a cursor. */
   noteIndex: number | null;
   play: (melody: Melody) => void;
@@ -21,7 +22,7 @@ interface NotePlayback {
 /** Plays a melody from its first note, at the player's reference pitch. */
 export function useNotePlayback(): NotePlayback {
   const { a4Hz } = usePrefs().prefs;
-  const { isPlaying, toneIndex, play: playTones, stop } = useTonePlayback();
+  const { isPlaying, isOutputBusy, toneIndex, play: playTones, stop } = useTonePlayback();
 
   const play = useCallback(
     ({ notes, tempo, beatUnit }: Melody) => {
@@ -35,5 +36,5 @@ export function useNotePlayback(): NotePlayback {
     [a4Hz, playTones],
   );
 
-  return { isPlaying, noteIndex: toneIndex, play, stop };
+  return { isPlaying, isOutputBusy, noteIndex: toneIndex, play, stop };
 }

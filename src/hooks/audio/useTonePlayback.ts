@@ -7,6 +7,8 @@ import type { ToneSound } from '@/utils/synthesis/types';
 
 interface TonePlayback {
   isPlaying: boolean;
+  /** True from a failure to start, as during a call, until the next `play` or `stop`. */
+  isOutputBusy: boolean;
   /** The last tone that has started; null before the first and after the end. */
   toneIndex: number | null;
   play: (tones: readonly ToneSound[]) => void;
@@ -18,9 +20,15 @@ const NO_TONES: readonly ToneSound[] = [];
 /** Plays tones until they end, the screen loses focus or the system stops the stream. */
 export function useTonePlayback(): TonePlayback {
   const { audio } = useServices();
-  const [tones, play] = useState(NO_TONES);
+  const [tones, setTones] = useState(NO_TONES);
   const [toneIndex, setToneIndex] = useState<number | null>(null);
-  const stop = useCallback(() => play(NO_TONES), []);
+  const [isOutputBusy, setIsOutputBusy] = useState(false);
+
+  const play = useCallback((newTones: readonly ToneSound[]) => {
+    setTones(newTones);
+    setIsOutputBusy(false);
+  }, []);
+  const stop = useCallback(() => play(NO_TONES), [play]);
 
   useEffect(() => {
     if (tones.length === 0) {
@@ -40,7 +48,10 @@ export function useTonePlayback(): TonePlayback {
           stop();
         }
       },
-      onStop: stop,
+      onStop(reason) {
+        stop();
+        setIsOutputBusy(reason === 'busy');
+      },
     });
     return () => {
       closeStream();
@@ -50,5 +61,5 @@ export function useTonePlayback(): TonePlayback {
 
   useFocusEffect(useCallback(() => stop, [stop]));
 
-  return { isPlaying: tones.length > 0, toneIndex, play, stop };
+  return { isPlaying: tones.length > 0, isOutputBusy, toneIndex, play, stop };
 }

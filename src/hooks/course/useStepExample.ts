@@ -17,6 +17,7 @@ import { usePrefs } from '../settings/usePrefs';
 
 interface StepExampleState {
   isPlaying: boolean;
+  isOutputBusy: boolean;
   isListening: boolean;
   /** The note that is sounding, or awaited, or else the example's focus. */
   activeNoteIndex: number | null;
@@ -62,6 +63,7 @@ export function useStepExample({ score, focusNoteIndex }: StepExample): StepExam
 
   return {
     isPlaying: playback.isPlaying,
+    isOutputBusy: playback.isOutputBusy,
     isListening,
     activeNoteIndex: playback.isPlaying ? playback.noteIndex : (awaitedNoteIndex ?? focusNoteIndex),
     verdicts: attempt

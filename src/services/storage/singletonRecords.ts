@@ -25,6 +25,7 @@ export const lessonProgressRecord = defineRecord<LessonProgress[]>(
       lessonId: string().required(),
       status: string().oneOf(['notStarted', 'inProgress', 'completed']).required(),
       bestScore: nullableFractionField,
+      pageIndex: countField.optional(),
       attemptCount: countField,
       hasReadThrough: boolean().required(),
       isDeferred: boolean().required(),

@@ -5,6 +5,7 @@ import {
   convertScoreToPercent,
   createLessonProgress,
   deferLesson,
+  getInitialPageIndex,
   recordAttempt,
   recordReadThrough,
   startLesson,
@@ -86,4 +87,12 @@ test.each([
   [1, 100],
 ])('a score of %f is displayed as %i percent', (exerciseScore, expectedPercent) => {
   expect(convertScoreToPercent(exerciseScore)).toBe(expectedPercent);
+});
+
+test.each([
+  ['a completed lesson', { status: 'completed', pageIndex: 2 }, 0],
+  ['an attempted lesson', { status: 'inProgress', pageIndex: 2, attemptCount: 1 }, 5],
+  ['a lesson that an update shortened', { status: 'inProgress', pageIndex: 7 }, 5],
+])('%s with %j and five steps opens at page index %i', (_, fields, expectedIndex) => {
+  expect(getInitialPageIndex({ ...INITIAL_PROGRESS, ...fields }, 5)).toBe(expectedIndex);
 });

@@ -75,11 +75,16 @@ export function isCompletedOrDeferred(progress: LessonProgress | undefined): boo
   return progress !== undefined && (progress.status === 'completed' || progress.isDeferred);
 }
 
-/** True when the player has been through the exercise without completing the lesson. */
-export function hasUnfinishedExercise(progress: LessonProgress | undefined): boolean {
-  return (
-    progress?.status === 'inProgress' && (progress.attemptCount > 0 || progress.hasReadThrough)
-  );
+/** An unfinished lesson reopens where it was left, or at its exercise once that has been tried. */
+export function getInitialPageIndex(
+  progress: LessonProgress | undefined,
+  stepCount: number,
+): number {
+  if (progress?.status !== 'inProgress') {
+    return 0;
+  }
+  const { attemptCount, hasReadThrough, pageIndex = 0 } = progress;
+  return attemptCount > 0 || hasReadThrough ? stepCount : Math.min(pageIndex, stepCount);
 }
 
 export function isStarted(progress: LessonProgress | undefined): progress is LessonProgress {

@@ -7,6 +7,8 @@ export interface LessonProgress {
   status: 'notStarted' | 'inProgress' | 'completed';
   /** Highest exercise score, in [0, 1]; null until an attempt qualifies for a score. */
   bestScore: number | null;
+  /** The page last shown: a step's index, or the step count for the exercise. */
+  pageIndex?: number;
   /** Count of attempts that reached the end of the exercise, scored or not. */
   attemptCount: number;
   /** True once the exercise has run to its end without the microphone. */

@@ -30,6 +30,11 @@ export function formatPositionName(position: string): string {
   return capitalizeText(`${spellOutOrdinal(position)} position`);
 }
 
+/** Turns a `Note.position` label into "1st pos.", as editions print it. */
+export function formatShortPositionName(position: string): string {
+  return capitalizeText(`${position} pos.`);
+}
+
 /** Returns "Harmonic", "Forward extension" or "Backward extension"; empty for a plain note. */
 export function formatTechniqueLabel({ harmonicOffset, extension }: FingeredNote): string {
   if (harmonicOffset !== undefined) {

@@ -9,7 +9,6 @@ import type { EngravedSystem, NotationOptions } from './types';
 export const DEFAULT_NOTATION_OPTIONS: NotationOptions = {
   showFingers: true,
   showBows: true,
-  showMeter: true,
   showNoteNames: false,
   showBarNumbers: true,
   hasVerdictRow: true,

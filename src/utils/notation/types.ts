@@ -7,7 +7,6 @@ export interface NotationOptions {
   /** Also controls the thumb, extension, string and position marks. */
   showFingers: boolean;
   showBows: boolean;
-  showMeter: boolean;
   showNoteNames: boolean;
   showBarNumbers: boolean;
   /** Leaves a row under each system for the verdict shapes. */

@@ -13,6 +13,9 @@ export interface Passage {
   firstNoteIndex: number;
 }
 
+/** The usual length of a phrase. */
+const DEFAULT_LOOP_BAR_COUNT = 4;
+
 export function getFullRange(bars: readonly Bar[]): BarRange {
   return { fromBar: bars[0].number, toBar: bars[bars.length - 1].number };
 }
@@ -34,6 +37,15 @@ export function clampBarRange(range: BarRange, bars: readonly Bar[]): BarRange {
   const fullRange = getFullRange(bars);
   const fromBar = clampBarNumber(range.fromBar, fullRange);
   return { fromBar, toBar: clampValue(range.toBar, fromBar, fullRange.toBar) };
+}
+
+/** A pickup, bar 0, comes in addition to the full bars. */
+export function getDefaultLoopRange({
+  bars,
+  startBar,
+}: Pick<RunSettings, 'bars' | 'startBar'>): BarRange {
+  const toBar = Math.max(1, startBar) + DEFAULT_LOOP_BAR_COUNT - 1;
+  return clampBarRange({ fromBar: startBar, toBar }, bars);
 }
 
 export function getNoteBarNumber({ score, bars }: BarredScore, noteIndex: number): number {

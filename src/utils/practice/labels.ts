@@ -23,14 +23,14 @@ export const MODE_TEXTS: Readonly<Record<PracticeMode, StatusText>> = {
 
 /** Keyed by length in quarter notes. */
 const BEAT_UNIT_NAMES: Readonly<Record<number, string>> = {
-  0.5: 'quaver',
-  1: 'crotchet',
-  1.5: 'dotted crotchet',
-  2: 'minim',
+  0.5: 'eighth',
+  1: 'quarter',
+  1.5: 'dotted quarter',
+  2: 'half',
 };
 
 export function formatTempoUnit(beatUnit: number): string {
-  return `${BEAT_UNIT_NAMES[beatUnit]} beats a minute`;
+  return `${BEAT_UNIT_NAMES[beatUnit]} notes a minute`;
 }
 
 /** Returns text for the middle of a sentence. */

@@ -34,6 +34,8 @@ export interface PracticeState extends BarredScore {
   /** True once the end was reached, or the player chose to finish. */
   isFinished: boolean;
   problem: MicrophoneProblem | null;
+  /** True from a failure to start Listen, as during a call, until the next run. */
+  isOutputBusy: boolean;
 }
 
 export type PracticeAction =
@@ -74,6 +76,7 @@ export function createPracticeState(score: Score, options: PracticeOptions = {})
     attempt: null,
     isFinished: false,
     problem: null,
+    isOutputBusy: false,
   };
 }
 
@@ -99,13 +102,14 @@ export function reducePracticeState(state: PracticeState, action: PracticeAction
         ...(state.isFinished ? restartRange(state) : state),
         activity: state.mode,
         problem: null,
+        isOutputBusy: false,
       };
     case 'listeningStarted':
-      return { ...clearInterruption(state), activity: 'listen' };
+      return { ...clearInterruption(state), activity: 'listen', isOutputBusy: false };
     case 'passEnded':
       return endPass(state, action);
     case 'runStopped':
-      return { ...state, activity: null, problem: action.problem ?? state.problem };
+      return stopRun(state, action.problem);
     case 'finishRequested':
       return { ...state, isFinished: true };
     case 'permissionChecked':
@@ -171,9 +175,20 @@ function endPass(state: PracticeState, action: PassEndedAction): PracticeState {
   };
 }
 
+function stopRun(state: PracticeState, problem?: MicrophoneProblem | null): PracticeState {
+  return state.activity === 'listen' && problem === 'busy'
+    ? { ...state, activity: null, isOutputBusy: true }
+    : { ...state, activity: null, problem: problem ?? state.problem };
+}
+
 function applyPermission(state: PracticeState, isGranted: boolean): PracticeState {
   if (isGranted || state.mode === 'reading') {
     return state.problem === 'denied' ? { ...state, problem: null } : state;
   }
   return { ...state, problem: 'denied' };
+}
+
+/** An interruption blocks nothing, and listening needs no microphone. */
+export function getBlockingProblem({ problem, activity }: PracticeState): MicrophoneProblem | null {
+  return problem === 'interrupted' || activity !== null ? null : problem;
 }

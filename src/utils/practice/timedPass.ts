@@ -1,6 +1,8 @@
 import type { Assessor } from '../assessment/assessor';
 import { createPracticeAssessor } from '../assessment/practiceAssessor';
 import type { NoteResult } from '../assessment/types';
+import { getEndBeat } from '../music/bars';
+import { BEAT_EPSILON } from '../music/limits';
 import { getBeatTimeSec } from '../synthesis/melody';
 import type { Passage } from './barRange';
 import {
@@ -35,14 +37,33 @@ export function createTimedPass(settings: RunSettings, passage: Passage, timelin
     startedNoteCount += 1;
   }
 
+  /** In a bar that opens with a rest, the cursor waits on the next note, which scrolls it into view. */
+  function previewNextNote(downbeatTimeSec: number): void {
+    if (startedNoteCount === 0 || startedNoteCount === notes.length) {
+      return;
+    }
+    const downbeat = firstBeat + (downbeatTimeSec - firstBeatTimeSec) / secondsPerQuarter;
+    if (getEndBeat(notes[startedNoteCount - 1]) < downbeat + BEAT_EPSILON) {
+      progress = { ...progress, noteIndex: firstNoteIndex + startedNoteCount, trace: null };
+    }
+  }
+
+  function startNextBeat(): void {
+    const beat = beats[startedBeatCount];
+    progress = { ...progress, beat };
+    startedBeatCount += 1;
+    if (beat.number === 1) {
+      previewNextNote(beat.timeSec);
+    }
+  }
+
   return {
     getProgress: () => progress,
 
     advanceTo(timeSec) {
       currentTimeSec = timeSec;
       while (beats[startedBeatCount]?.timeSec <= timeSec) {
-        progress = { ...progress, beat: beats[startedBeatCount] };
-        startedBeatCount += 1;
+        startNextBeat();
       }
       while (noteTimesSec[startedNoteCount] <= timeSec) {
         startNextNote();

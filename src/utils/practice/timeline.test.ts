@@ -70,6 +70,7 @@ test('without a count-in a pickup starts at once', () => {
 
   expect(createTestTimeline(score, { hasCountIn: false }).beats[0]).toEqual({
     timeSec: 0,
+    barNumber: 0,
     number: 4,
     beatsPerBar: 4,
     isCountIn: false,

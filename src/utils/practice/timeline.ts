@@ -8,6 +8,8 @@ const MIN_COUNT_IN_BEATS = 2;
 
 export interface MetronomeBeat {
   timeSec: number;
+  /** A count-in has the number of the bar that it leads into. */
+  barNumber: number;
   /** 1 on the downbeat. */
   number: number;
   beatsPerBar: number;
@@ -29,7 +31,7 @@ export interface TimelineOptions {
 }
 
 /** A metronome beat at its position in the score, in quarter notes. */
-type ScoreBeat = Pick<MetronomeBeat, 'number' | 'beatsPerBar'> & { startBeat: number };
+type ScoreBeat = Omit<MetronomeBeat, 'timeSec' | 'isCountIn'> & { startBeat: number };
 
 export function createTimeline({ bars, notes }: Passage, options: TimelineOptions): Timeline {
   const { tempo, beatUnit, startTimeSec, hasCountIn } = options;
@@ -45,10 +47,9 @@ export function createTimeline({ bars, notes }: Passage, options: TimelineOption
   const beats = countedBars
     .flatMap((bar) => listScoreBeats(bar, beatUnit))
     .filter(({ startBeat }) => !isBefore(startBeat, originBeat) && isBefore(startBeat, endBeat))
-    .map(({ startBeat, number, beatsPerBar }) => ({
+    .map(({ startBeat, ...beat }) => ({
+      ...beat,
       timeSec: getBeatTimeSec(timing, startBeat),
-      number,
-      beatsPerBar,
       isCountIn: isBefore(startBeat, firstBeat),
     }));
 
@@ -81,6 +82,7 @@ function listScoreBeats(bar: Bar, beatUnit: number): ScoreBeat[] {
   const beatsPerBar = countBeats(bar.durationBeats, beatUnit);
   return Array.from({ length: beatsPerBar }, (_, beatIndex) => ({
     startBeat: bar.startBeat + beatIndex * beatUnit,
+    barNumber: bar.number,
     number: beatIndex + 1,
     beatsPerBar,
   }));

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { SessionSummary } from '../assessment/types';
+import { convertScoreToPercent } from '../course/lessonProgress';
 import { shiftLocalDate } from '../time/localDate';
 
 /** Returns "40 s", "12 min" or "3 h 5 min". */
@@ -22,12 +23,15 @@ export function describeSessionTime(session: SessionSummary, today: string): str
 }
 
 /** Returns "Pitch 86% · Timing 93%", leaving out a figure that was not assessed. */
-export function describeSessionResult({ pitchAccuracy, timingAccuracy }: SessionSummary): string {
+export function describeSessionResult({
+  pitchAccuracy,
+  timingAccuracy,
+}: Pick<SessionSummary, 'pitchAccuracy' | 'timingAccuracy'>): string {
   const results = [
-    pitchAccuracy !== null && `Pitch ${Math.round(100 * pitchAccuracy)}%`,
-    timingAccuracy !== null && `Timing ${Math.round(100 * timingAccuracy)}%`,
+    pitchAccuracy !== null && `Pitch ${convertScoreToPercent(pitchAccuracy)}%`,
+    timingAccuracy !== null && `Timing ${convertScoreToPercent(timingAccuracy)}%`,
   ];
-  return results.filter(Boolean).join(' · ') || 'Too little was heard';
+  return results.filter(Boolean).join(' · ') || 'Too little heard to score';
 }
 
 function formatDay(localDate: string, today: string): string {

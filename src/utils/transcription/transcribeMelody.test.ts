@@ -28,7 +28,7 @@ test.each([
   ['short, detached notes', SCALE, { gapSec: 0.48 }],
   ['repeated notes with a 20 ms break', 'G3 G3 G3 A3 A3', { gapSec: 0.02 }],
   ['slurred semitones', 'E3 F3 E3 D#3 E3', { gapSec: 0 }],
-  ['slurred semiquavers', 'C3:0.25 D3:0.25 E3:0.25 F3:0.25 G3', { gapSec: 0 }],
+  ['slurred sixteenth notes', 'C3:0.25 D3:0.25 E3:0.25 F3:0.25 G3', { gapSec: 0 }],
   ['a slurred octave leap', 'C3 C4:0.5 C3', { gapSec: 0 }],
   ['half-second slides', 'C3:2 G3:2 E3:2 C4:2', { gapSec: 0, slideSec: 0.5 }],
   ['scoops from a tone below', SCALE, { scoopCents: 200 }],

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { saveTestIdeas } from '../../support/records/ideas';
 import { completeFirstLessons, createSongSessions } from '../../support/records/lessons';
 import { captureScreen } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
@@ -23,3 +24,17 @@ for (const { name, completedCount, streakDayCount, text } of STATES) {
     await captureScreen(page, `home-${name}`);
   });
 }
+
+test('home: a last song with a long title', async ({ page }) => {
+  const title = 'String Quartet No. 2 in D major, third movement: Notturno (Andante), cello part';
+  await openApp(page, '/', {
+    async seedStorage(repositories) {
+      await saveTestIdeas(repositories, [{ title }]);
+      await repositories.sessions.saveSessions(
+        createSongSessions(1).map((session) => ({ ...session, scoreId: 'idea-1' })),
+      );
+    },
+  });
+  await page.getByText(title).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-long-title');
+});

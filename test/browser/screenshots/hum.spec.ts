@@ -3,20 +3,20 @@ import { expect, test } from '@playwright/test';
 import { captureScreen, LANDSCAPE_PHONE, PHONE, SMALL_PHONE } from '../support/captureScreen';
 import { clickButton, failStorageWrites, openApp } from '../support/openApp';
 
-const VIEWPORTS = [LANDSCAPE_PHONE, SMALL_PHONE, PHONE];
+const DEVICES = [LANDSCAPE_PHONE, SMALL_PHONE, PHONE];
 
 test('Hum, from ready to a failed save', async ({ page }) => {
   await openApp(page, '/hum?microphone=cello');
   await expect(page.getByText('Tap to start')).toBeVisible();
-  await captureScreen(page, 'hum-ready', VIEWPORTS);
+  await captureScreen(page, 'hum-ready', DEVICES);
 
   await clickButton(page, 'Start humming');
   await page.getByText(/1\d notes so far/).waitFor();
-  await captureScreen(page, 'hum-recording', VIEWPORTS);
+  await captureScreen(page, 'hum-recording', DEVICES);
 
   await clickButton(page, 'Finish humming');
   await clickButton(page, /^Bar 2, note 1:/);
-  await captureScreen(page, 'hum-review', VIEWPORTS);
+  await captureScreen(page, 'hum-review', DEVICES);
 
   await clickButton(page, /^Key:/);
   await captureScreen(page, 'hum-key');

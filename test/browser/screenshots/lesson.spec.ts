@@ -12,6 +12,11 @@ async function openStep(page: Page, url: string, stepNumber: number) {
   await expect(page.getByText(`Step ${stepNumber} of`)).toBeVisible();
 }
 
+test('lesson: first step', async ({ page }) => {
+  await openStep(page, '/lesson/first-notes', 1);
+  await captureScreen(page, 'lesson-first-step');
+});
+
 test('lesson: illustration and self-check', async ({ page }) => {
   await openStep(page, '/lesson/first-notes', 3);
   await captureScreen(page, 'lesson-posture');
@@ -36,6 +41,13 @@ test('lesson: microphone denied', async ({ page }) => {
   await clickButton(page, 'Try it');
   await expect(page.getByText('The microphone is off')).toBeVisible();
   await captureScreen(page, 'lesson-microphone-denied');
+});
+
+test('lesson: output busy', async ({ page }) => {
+  await openStep(page, '/lesson/third-finger?microphone=busy', 2);
+  await clickButton(page, 'Hear it');
+  await expect(page.getByText('Couldn’t play the notes')).toBeVisible();
+  await captureScreen(page, 'lesson-output-busy');
 });
 
 test('lesson: question', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
+import { chooseFile } from '../support/chooseFile';
 import { clickButton, failStorageWrites, openApp } from '../support/openApp';
 
 test('settings', async ({ page }) => {
@@ -18,11 +19,7 @@ test('settings', async ({ page }) => {
     await clickButton(page, 'Dismiss');
   }
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, /^Restore from backup/);
-  await (
-    await fileChooser
-  ).setFiles({ name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('Scales') });
+  await chooseFile(page, /^Restore from backup/, 'notes.txt', Buffer.from('Scales'));
   await page.getByText('isn’t an Endpin backup').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-backup-refused');
 

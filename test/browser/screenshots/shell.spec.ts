@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { openApp } from '../support/openApp';
+import { clickButton, openApp } from '../support/openApp';
 
 const HEADINGS_BY_ROUTE = {
   terms: 'Terms of use',
@@ -26,4 +26,22 @@ test('storage failure at launch', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText('Couldn’t open your data')).toBeVisible();
   await captureScreen(page, 'launch-error');
+});
+
+test('the error boundary, which recovers', async ({ page }) => {
+  await openApp(page, '/course');
+  await expect(page.getByText('0 of 48 lessons')).toBeVisible();
+  // Home's greeting calls `getHours` while rendering.
+  const restoreDate = await page.evaluateHandle(() => {
+    const { getHours } = Date.prototype;
+    Object.assign(Date.prototype, { getHours: undefined });
+    return () => void Object.assign(Date.prototype, { getHours });
+  });
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'render-error');
+
+  await restoreDate.evaluate((restore) => restore());
+  await clickButton(page, 'Try again');
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });

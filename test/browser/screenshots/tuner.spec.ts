@@ -19,6 +19,7 @@ const STATES = [
   { name: 'too-quiet', microphone: 'silent', text: 'Play a string' },
   { name: 'denied', microphone: 'denied', text: 'The microphone is off' },
   { name: 'busy', microphone: 'busy', text: 'The microphone is busy' },
+  { name: 'interrupted', microphone: 'interrupted', text: 'Listening paused' },
 ];
 
 for (const { name, microphone, text } of STATES) {

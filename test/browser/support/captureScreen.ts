@@ -1,25 +1,44 @@
-import type { Page, ViewportSize } from '@playwright/test';
+import type { CDPSession, Page, ViewportSize } from '@playwright/test';
 
-export const SMALL_PHONE = { width: 320, height: 568 };
-export const PHONE = { width: 390, height: 844 };
-export const LANDSCAPE_PHONE = { width: 844, height: 390 };
-export const TABLET = { width: 820, height: 1180 };
+interface Device extends ViewportSize {
+  insets: Record<'top' | 'right' | 'bottom' | 'left', number>;
+}
+
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+export const SMALL_PHONE = { width: 320, height: 568, insets: { ...NO_INSETS, top: 20 } };
+export const PHONE = { width: 390, height: 844, insets: { ...NO_INSETS, top: 47, bottom: 34 } };
+export const LANDSCAPE_PHONE = {
+  width: 844,
+  height: 390,
+  insets: { top: 0, right: 47, bottom: 21, left: 47 },
+};
+export const TABLET = { width: 820, height: 1180, insets: { ...NO_INSETS, top: 24, bottom: 20 } };
 
 /** Longer than a relayout plus the longest transition. */
 const TRANSITION_WAIT_MS = 400;
 
-/** Saves the current state as screenshots/NAME-WIDTH-SCHEME.png for each viewport and scheme. */
+const cdpSessions = new WeakMap<Page, CDPSession>();
+
+export async function emulateDevice(page: Page, { insets, ...viewport }: Device) {
+  const session = cdpSessions.get(page) ?? (await page.context().newCDPSession(page));
+  cdpSessions.set(page, session);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize(viewport);
+}
+
+/** Saves the current state as screenshots/NAME-WIDTH-SCHEME.png for each device and scheme. */
 export async function captureScreen(
   page: Page,
   name: string,
-  viewports: ViewportSize[] = [SMALL_PHONE, PHONE],
+  devices: Device[] = [SMALL_PHONE, PHONE],
 ) {
-  for (const viewport of viewports) {
-    await page.setViewportSize(viewport);
+  for (const device of devices) {
+    await emulateDevice(page, device);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(TRANSITION_WAIT_MS);
-      await page.screenshot({ path: `screenshots/${name}-${viewport.width}-${colorScheme}.png` });
+      await page.screenshot({ path: `screenshots/${name}-${device.width}-${colorScheme}.png` });
     }
   }
 }

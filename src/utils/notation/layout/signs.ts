@@ -45,6 +45,6 @@ function listMeterChange(
   next: StaffState,
   options: NotationOptions,
 ): Sign[] {
-  const isVisible = options.showMeter && next.timeSig !== staff?.timeSig;
+  const isVisible = next.timeSig !== staff?.timeSig;
   return isVisible ? [{ kind: 'meter', timeSig: next.timeSig }] : [];
 }

@@ -2,23 +2,23 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
+import { AppText } from './AppText';
+import { ListCard } from './Card';
 
-interface SettingsSectionProps {
+interface ListSectionProps {
   title: string;
   children: ReactNode;
   /** Shown below the card. */
   notice?: ReactNode;
 }
 
-export function SettingsSection({ title, children, notice }: SettingsSectionProps): ReactElement {
+export function ListSection({ title, children, notice }: ListSectionProps): ReactElement {
   return (
     <View style={styles.section}>
       <AppText variant="overline" color="textSecondary" role="heading">
         {title}
       </AppText>
-      <Card style={styles.card}>{children}</Card>
+      <ListCard>{children}</ListCard>
       {notice}
     </View>
   );
@@ -26,5 +26,4 @@ export function SettingsSection({ title, children, notice }: SettingsSectionProp
 
 const styles = StyleSheet.create((theme) => ({
   section: { gap: theme.spacing.sm, paddingTop: theme.spacing.sm },
-  card: { paddingVertical: theme.spacing.xs },
 }));

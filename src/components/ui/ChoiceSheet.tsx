@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { OptionCard } from '../ui/OptionCard';
-import { Sheet } from '../ui/Sheet';
+import { OptionCard } from './OptionCard';
+import { Sheet } from './Sheet';
 
 export interface Choice<Value> {
   value: Value;
   title: string;
   subtitle?: string;
+  valueLabel?: string;
   isDisabled?: boolean;
 }
 
@@ -23,7 +24,7 @@ interface ChoiceSheetProps<Value> extends ChoiceListProps<Value> {
   onClose: () => void;
 }
 
-export function ChoiceSheet<Value extends string | number>({
+export function ChoiceSheet<Value>({
   choices,
   selectedValue,
   onSelect,
@@ -40,7 +41,7 @@ export function ChoiceSheet<Value extends string | number>({
     <Sheet {...sheetProps}>
       {choices.map(({ value, ...cardProps }) => (
         <OptionCard
-          key={value}
+          key={String(value)}
           {...cardProps}
           isSelected={value === selectedValue}
           onPress={() => selectValue(value)}

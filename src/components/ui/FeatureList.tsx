@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconBadge } from '../ui/IconBadge';
-import { RowContent } from '../ui/ListRow';
+import { IconBadge } from './IconBadge';
+import { RowContent } from './ListRow';
 
 interface FeatureListProps {
   features: readonly { icon: LucideIcon; title: string; subtitle: string }[];
