@@ -25,6 +25,13 @@ const ABSENCE_PENALTY = 0.5;
 const PENALTY_PER_OCTAVE_DOWN = 0.02;
 const UNPENALIZED_HZ = 1000;
 
+/** Candidates of consecutive frames within this ratio (68 cents) are the same note. */
+const SAME_NOTE_TOLERANCE = 0.04;
+
+export function isSameNote(previousFit: HarmonicFit, fit: HarmonicFit): boolean {
+  return Math.abs(previousFit.hz / fit.hz - 1) < SAME_NOTE_TOLERANCE;
+}
+
 /** Returns 1 when `partialHz` is exactly on the harmonic, falling to 0 and below outside the tolerance. */
 export function computeMatch(partialHz: number, harmonic: number, candidateHz: number): number {
   const toleranceHz = Math.min(
@@ -48,6 +55,7 @@ export function fitHarmonics(
   let powerFraction = 0;
   let presence = 0;
   let highestHarmonic = 0;
+  let harmonicPresence = 0;
 
   for (const partial of partials) {
     totalWeight += partial.weight;
@@ -61,16 +69,21 @@ export function fitHarmonics(
     weightedHarmonic += weight * harmonic;
     prominenceDb += match * partial.prominenceDb;
     powerFraction += partial.powerFraction;
+
+    // Several partials can match one harmonic, and only the clearest of them counts.
     if (harmonic > highestHarmonic) {
-      presence += match * getImportance(harmonic) * partial.presence;
+      presence += harmonicPresence;
+      harmonicPresence = 0;
       highestHarmonic = harmonic;
     }
+    const partialPresence = match * getImportance(harmonic) * partial.presence;
+    if (partialPresence > harmonicPresence) harmonicPresence = partialPresence;
   }
   if (highestHarmonic === 0) return null;
 
   const hz = weightedHz / weightedHarmonic;
   const purity = matchedWeight / totalWeight;
-  const absence = 1 - presence / sumImportance(highestHarmonic);
+  const absence = 1 - (presence + harmonicPresence) / sumImportance(highestHarmonic);
   const octavesDown = Math.log2(UNPENALIZED_HZ / hz);
   const salience = purity - ABSENCE_PENALTY * absence - PENALTY_PER_OCTAVE_DOWN * octavesDown;
   return { hz, purity, salience, prominenceDb, powerFraction };

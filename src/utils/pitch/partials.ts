@@ -1,3 +1,5 @@
+import { computeVertexOffset } from './parabola';
+
 /** A sinusoid that stands out from the noise around it. */
 export interface SpectralPartial {
   hz: number;
@@ -13,7 +15,7 @@ export interface SpectralPartial {
   powerFraction: number;
 }
 
-/** Lower bins hold the leakage of a DC offset. */
+/** Lower bins hold only rumble. */
 const MIN_BIN = 3;
 /** The noise floor at a peak is the geometric mean of this many valleys on each side. */
 const FLOOR_VALLEY_COUNT = 10;
@@ -26,8 +28,8 @@ const NOISE_PEAK_DB = 5;
 const FULL_PRESENCE_DB = 9;
 /** Rumble and body resonances lie below this; a note's harmonics continue far above it. */
 const EMPHASIS_CORNER_HZ = 500;
-/** Zero padding widens a peak. Fitted so that 3% of padding leaves an error below 0.001 bin. */
-const PADDING_EXPONENT = 1.4;
+/** Raised to this power, the main lobe of a Hann window is a parabola near its top. */
+const PARABOLA_EXPONENT = 0.23;
 
 interface Peak {
   bin: number;
@@ -38,20 +40,17 @@ interface Peak {
 export interface SpectrumLayout {
   binHz: number;
   maxBin: number;
-  /** FFT size over window size. */
-  paddingRatio: number;
 }
 
 /** Lists the partials in bins up to `maxBin`, in ascending frequency. */
 export function findPartials(
   magnitudes: Float64Array,
-  { binHz, maxBin, paddingRatio }: SpectrumLayout,
+  { binHz, maxBin }: SpectrumLayout,
 ): SpectralPartial[] {
   const { peaks, valleyLogSums } = findExtrema(magnitudes, maxBin);
   const maxMagnitude = peaks.reduce((max, peak) => Math.max(max, magnitudes[peak.bin]), 0);
   const cornerBin = EMPHASIS_CORNER_HZ / binHz;
   const bandPower = sumEmphasizedPower(magnitudes, MIN_BIN - 1, maxBin + 1, cornerBin);
-  const offsetScale = paddingRatio ** PADDING_EXPONENT;
   const partials: SpectralPartial[] = [];
 
   for (const { bin, valleyIndex } of peaks) {
@@ -65,7 +64,7 @@ export function findPartials(
     const emphasis = computeEmphasis(bin, cornerBin);
     const heightDb = 20 * Math.log10(magnitude / threshold);
     partials.push({
-      hz: (bin + offsetScale * computePeakOffset(magnitudes, bin)) * binHz,
+      hz: (bin + computePeakOffset(magnitudes, bin)) * binHz,
       weight: emphasis * (magnitude - threshold),
       thresholdWeight: emphasis * threshold,
       prominenceDb: Math.max(0, heightDb - NOISE_PEAK_DB),
@@ -122,9 +121,11 @@ function sumEmphasizedPower(
   return power;
 }
 
-/** In bins. The formula is exact for a steady sinusoid under a Hann window with no padding. */
+/** Returns the distance, in bins, from the peak at `bin` to its sinusoid's frequency. */
 function computePeakOffset(magnitudes: Float64Array, bin: number): number {
-  const left = magnitudes[bin - 1];
-  const right = magnitudes[bin + 1];
-  return (2 * (right - left)) / (left + 2 * magnitudes[bin] + right);
+  return computeVertexOffset(
+    magnitudes[bin - 1] ** PARABOLA_EXPONENT,
+    magnitudes[bin] ** PARABOLA_EXPONENT,
+    magnitudes[bin + 1] ** PARABOLA_EXPONENT,
+  );
 }

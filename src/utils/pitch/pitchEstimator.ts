@@ -2,7 +2,7 @@ import { isCommonPeriod } from './commonPeriod';
 import { computeConfidence } from './confidence';
 import { CUTOFF_RATIO } from './decimator';
 import { fitHarmonics } from './harmonicFit';
-import { penalizeUpperOctave } from './lowerOctave';
+import { createOctaveCorrector } from './lowerOctave';
 import { findPartials } from './partials';
 import { type RankedFit, rankFits } from './ranking';
 import { measureSecondNote } from './secondNote';
@@ -22,10 +22,10 @@ export type PitchEstimator = (window: Float32Array) => Omit<PitchFrame, 'timeSec
 export function createPitchEstimator(windowSize: number, analysisRateHz: number): PitchEstimator {
   const analyzeSpectrum = createSpectrumAnalyzer(windowSize, FFT_SIZE);
   const findCandidates = createCandidateFinder();
+  const correctOctaves = createOctaveCorrector();
   const layout = {
     binHz: analysisRateHz / FFT_SIZE,
     maxBin: Math.floor(CUTOFF_RATIO * FFT_SIZE),
-    paddingRatio: FFT_SIZE / windowSize,
   };
   let ranking: RankedFit[] = [];
 
@@ -35,9 +35,8 @@ export function createPitchEstimator(windowSize: number, analysisRateHz: number)
       .flatMap((candidateHz) => fitHarmonics(candidateHz, partials) ?? [])
       .sort((left, right) => right.salience - left.salience)
       .slice(0, MAX_FIT_COUNT)
-      .filter((fit) => !isCommonPeriod(fit.hz, partials))
-      .map((fit) => penalizeUpperOctave(fit, partials));
-    ranking = rankFits(fits, ranking);
+      .filter((fit) => !isCommonPeriod(fit.hz, partials));
+    ranking = rankFits(correctOctaves(fits, partials), ranking);
     if (ranking.length === 0) return { hz: null, confidence: 0, purity: 0, secondNoteFraction: 0 };
 
     const { fit } = ranking[0];

@@ -1,4 +1,4 @@
-import type { HarmonicFit } from './harmonicFit';
+import { type HarmonicFit, isSameNote } from './harmonicFit';
 
 export interface RankedFit {
   fit: HarmonicFit;
@@ -10,21 +10,17 @@ export interface RankedFit {
 const DEFICIT_DECAY = 0.75;
 /** The most that the past can cost. It settles near ties, but never outweighs a clear new note. */
 const MAX_CARRIED_DEFICIT = 0.13;
-/** Candidates of consecutive frames within this ratio (68 cents) are the same note. */
-const SAME_NOTE_TOLERANCE = 0.04;
 
 /** Orders `fits`, best first. `previousRanking` is the result for the preceding frame. */
 export function rankFits(
   fits: readonly HarmonicFit[],
   previousRanking: readonly RankedFit[],
 ): RankedFit[] {
-  const contenders = previousRanking.filter(
+  const closeCandidates = previousRanking.filter(
     ({ deficit }) => DEFICIT_DECAY * deficit < MAX_CARRIED_DEFICIT,
   );
   const scores = fits.map((fit) => {
-    const previous = contenders.find(
-      (contender) => Math.abs(contender.fit.hz / fit.hz - 1) < SAME_NOTE_TOLERANCE,
-    );
+    const previous = closeCandidates.find((candidate) => isSameNote(candidate.fit, fit));
     return fit.salience - (previous ? DEFICIT_DECAY * previous.deficit : MAX_CARRIED_DEFICIT);
   });
   const bestScore = Math.max(...scores);

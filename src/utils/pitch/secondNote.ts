@@ -5,10 +5,10 @@ import type { SpectralPartial } from './partials';
 import type { CandidateFinder } from './yin';
 
 /** Less weight than this outside the note's harmonics is not worth a second search. */
-const MIN_STRAY_FRACTION = 0.03;
+const MIN_RESIDUAL_FRACTION = 0.03;
 /** A neighbouring string is a fifth away, give or take its own error. */
 const MAX_INTERVAL_CENTS = 1000;
-/** Bow noise also leaves stray partials, but they do not lie on one harmonic series. */
+/** Bow noise also leaves residual partials, but they do not lie on one harmonic series. */
 const MIN_SERIES_FRACTION = 0.45;
 
 /** Returns the fraction of the partials' weight that belongs to a note other than `fit`. */
@@ -18,16 +18,18 @@ export function measureSecondNote(
   findCandidates: CandidateFinder,
 ): number {
   const suspectedFraction = measureSuspectedFifth(fit.hz, partials);
-  const strayFraction = 1 - fit.purity;
-  if (strayFraction < MIN_STRAY_FRACTION) return suspectedFraction;
+  const residualFraction = 1 - fit.purity;
+  if (residualFraction < MIN_RESIDUAL_FRACTION) return suspectedFraction;
 
-  const strays = partials.filter(
+  const residualPartials = partials.filter(
     ({ hz }) => computeMatch(hz, Math.round(hz / fit.hz), fit.hz) <= 0,
   );
-  const fractions = findCandidates(strays)
+  const fractions = findCandidates(residualPartials)
     .filter((hz) => Math.abs(computeCents(hz, fit.hz)) <= MAX_INTERVAL_CENTS)
-    .flatMap((hz) => fitHarmonics(hz, strays) ?? [])
-    .filter((strayFit) => strayFit.purity >= MIN_SERIES_FRACTION && strayFit.prominenceDb > 0)
-    .map((strayFit) => strayFit.purity * strayFraction);
+    .flatMap((hz) => fitHarmonics(hz, residualPartials) ?? [])
+    .filter(
+      (residualFit) => residualFit.purity >= MIN_SERIES_FRACTION && residualFit.prominenceDb > 0,
+    )
+    .map((residualFit) => residualFit.purity * residualFraction);
   return Math.max(suspectedFraction, ...fractions);
 }

@@ -3,11 +3,14 @@ import FFT from 'fft.js';
 /** Returns the magnitudes of bins 0 to `fftSize / 2`. The result's memory is reused. */
 export type SpectrumAnalyzer = (window: Float32Array) => Float64Array;
 
-/** Applies a Hann window. A sine of amplitude 1 at the centre of a bin has magnitude 1. */
+/** With this sum of the taper, a sine of amplitude 1 at the centre of a bin has magnitude 1. */
+const TAPER_SUM = 2;
+
+/** Removes any DC offset, which would leak into the lowest notes, and applies a Hann window. */
 export function createSpectrumAnalyzer(windowSize: number, fftSize: number): SpectrumAnalyzer {
   const fft = new FFT(fftSize);
   const taper = new Float64Array(windowSize).map(
-    (_, index) => (2 / windowSize) * (1 - Math.cos((2 * Math.PI * index) / windowSize)),
+    (_, index) => (TAPER_SUM / windowSize) * (1 - Math.cos((2 * Math.PI * index) / windowSize)),
   );
   const input = new Float64Array(fftSize);
   const output = new Float64Array(2 * fftSize);
@@ -15,7 +18,13 @@ export function createSpectrumAnalyzer(windowSize: number, fftSize: number): Spe
   const magnitudes = new Float64Array(binCount);
 
   return (window) => {
-    for (let index = 0; index < windowSize; index += 1) input[index] = window[index] * taper[index];
+    let taperedSum = 0;
+    for (let index = 0; index < windowSize; index += 1) taperedSum += window[index] * taper[index];
+    const dcOffset = taperedSum / TAPER_SUM;
+    for (let index = 0; index < windowSize; index += 1) {
+      input[index] = (window[index] - dcOffset) * taper[index];
+    }
+
     fft.realTransform(output, input);
     for (let bin = 0; bin < binCount; bin += 1) {
       const real = output[2 * bin];

@@ -1,3 +1,4 @@
+import { computeVertexOffset } from './parabola';
 import type { SpectralPartial } from './partials';
 
 /** The search range: 45 Hz to 1 kHz, with a margin for vibrato. */
@@ -67,8 +68,7 @@ function findDips(differences: Float64Array): number[] {
     const depth = differences[lag];
     const right = differences[lag + 1];
     if (depth < left && depth <= right) {
-      const vertexOffset = (left - right) / (2 * (left - 2 * depth + right));
-      dips.push({ hz: LAG_RATE_HZ / (lag + vertexOffset), depth });
+      dips.push({ hz: LAG_RATE_HZ / (lag + computeVertexOffset(left, depth, right)), depth });
     }
   }
   const maxDepth = Math.min(...dips.map((dip) => dip.depth)) + DIP_TOLERANCE;
