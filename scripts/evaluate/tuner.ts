@@ -8,7 +8,7 @@ import { formatPercent, printTable, type TableRow } from '../support/table';
 import { listTunerReadings, type TimedReading } from '../support/tunerReadings';
 import type { MonoAudio } from '../support/wav';
 
-const FLAT_CENTS = 40;
+const FLAT_CENTS = 60;
 
 export function printEvaluation(directory: string): void {
   const recordings = listRecordings(directory);
@@ -23,15 +23,22 @@ export function printEvaluation(directory: string): void {
     Object.entries(distractors).flatMap(([sound, group]) => evaluateDistractors(sound, group)),
   );
   printTable(
-    `Tuner: open-string pitches lowered ${FLAT_CENTS} cents`,
-    evaluateFlatStrings(recordings.filter(isSustainedOpenPitch)),
+    `Tuner: bowed notes, ${FLAT_CENTS} cents below an open string`,
+    evaluateFlatStrings(recordings.filter(({ articulation }) => articulation === 'sustain')),
+  );
+  printTable(
+    `Tuner: plucked notes, ${FLAT_CENTS} cents below an open string`,
+    evaluateFlatStrings(recordings.filter(({ articulation }) => articulation === 'pizzicato')),
   );
 }
 
-function isSustainedOpenPitch({ midi, articulation }: Recording): boolean {
-  return (
-    articulation === 'sustain' && Object.values(OPEN_STRING_MIDI).some((open) => open === midi)
-  );
+/** Resamples a note to a flat open string. Returns null unless it is within a semitone of one. */
+function createFlatString({ filePath, midi }: Recording): MonoAudio | null {
+  if (midi === null) return null;
+  const openMidi = Object.values(OPEN_STRING_MIDI).find((open) => Math.abs(open - midi) <= 1);
+  if (openMidi === undefined) return null;
+  const shiftCents = 100 * (openMidi - midi) - FLAT_CENTS;
+  return applyEffects(decodeAudio(filePath), `gain -3 speed ${shiftCents}c`);
 }
 
 /** Returns one row per condition; `summarize` receives the readings of each clip. */
@@ -63,9 +70,7 @@ function evaluateDistractors(sound: string, recordings: Recording[]): TableRow[]
 }
 
 function evaluateFlatStrings(recordings: Recording[]): TableRow[] {
-  const clips = recordings.map(({ filePath }) =>
-    applyEffects(decodeAudio(filePath), `gain -3 speed -${FLAT_CENTS}c`),
-  );
+  const clips = recordings.flatMap((recording) => createFlatString(recording) ?? []);
   return summarizeConditions(clips, (readingsByClip) => {
     const delaysSec = readingsByClip.flatMap(
       (readings) => readings.find(({ hint }) => hint === 'pegUp')?.timeSec ?? [],

@@ -1,8 +1,9 @@
 import { DEFAULT_TUNING } from '@/utils/music/tuning';
 import type { StringName } from '@/utils/music/types';
 import { createPitchTracker } from '@/utils/pitch/createPitchTracker';
+import { INITIAL_TUNER_STATE } from '@/utils/tuner/initialState';
 import type { TunerHint } from '@/utils/tuner/types';
-import { INITIAL_TUNER_STATE, isMeasured, updateTunerState } from '@/utils/tuner/updateTunerState';
+import { isMeasured, updateTunerState } from '@/utils/tuner/updateTunerState';
 
 import type { MonoAudio } from './wav';
 

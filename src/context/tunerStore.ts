@@ -2,9 +2,10 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Tuning } from '@/utils/music/types';
 import type { PitchFrame } from '@/utils/pitch/types';
+import { INITIAL_TUNER_STATE } from '@/utils/tuner/initialState';
 import { computeDisplayedConfidence } from '@/utils/tuner/readout';
 import type { TunerEvent, TunerReading, TunerState } from '@/utils/tuner/types';
-import { INITIAL_TUNER_STATE, updateTunerState } from '@/utils/tuner/updateTunerState';
+import { updateTunerState } from '@/utils/tuner/updateTunerState';
 
 /** Digits that change faster than this cannot be read. */
 const READOUT_INTERVAL_SEC = 0.2;

@@ -4,22 +4,23 @@ import { MIN_LEVEL_DBFS } from '../pitch/thresholds';
 import type { PitchFrame } from '../pitch/types';
 import {
   advanceTimers,
-  HOLD_DURATION_SEC,
+  hasStayedOffPitch,
   INITIAL_TIMERS,
   selectHint,
   selectWarning,
 } from './guidance';
 import { identifyString } from './identifyString';
+import { clearReading } from './initialState';
 import { couldBeMainsHum } from './mainsHum';
 import {
-  getSmoothedHz,
+  getLastFrame,
   hasDominantString,
-  isLoneString,
+  isSingleString,
   MAX_DROPOUT_SEC,
   updatePitchTrack,
 } from './pitchTrack';
 import type {
-  MeasuredReading,
+  FollowedString,
   PitchTrack,
   TunerState,
   TunerTimers,
@@ -31,6 +32,8 @@ import type {
 const MAX_PAUSE_SEC = 2.5;
 /** The question outlasts the sound, because the player needs a hand to answer it. */
 const QUESTION_TIMEOUT_SEC = 15;
+/** Longer than a spoken syllable, whose question ends with it. */
+const MIN_STROKE_SEC = 0.4;
 
 const ADJUSTERS: Readonly<Partial<Record<TuningHint, TunerState['adjuster']>>> = {
   pegUp: 'peg',
@@ -53,37 +56,41 @@ export function applyFrame(
   }
   if (!track.isSmooth) return reportUnclear(state, 'waiting', timeSec);
 
-  const hz = getSmoothedHz(track);
-  const string = identifyString(state, hz, timeSec, tuning);
-  if (!string) {
-    return {
-      ...state,
-      reading: { hint: 'confirmString', hz },
-      readingTimeSec: timeSec,
-      timers: INITIAL_TIMERS,
-    };
-  }
-  const followingState = followString(state, string, hz, timeSec + MAX_PAUSE_SEC);
-  return measureString(followingState, string, track, timeSec, tuning);
+  const string = identifyString(state, track, tuning);
+  if (!string) return askForString(state, track);
+
+  const followed = {
+    string,
+    hz: track.hz,
+    trackStartTimeSec: track.startTimeSec,
+    expiresAtSec: timeSec + MAX_PAUSE_SEC,
+  };
+  return measureString(followString(state, followed), string, track, tuning);
 }
 
-export function followString(
-  state: TunerState,
-  string: StringName,
-  hz: number,
-  expiresAtSec: number,
-): TunerState {
-  const isSameString = string === state.followed?.string;
+function askForString(previousState: TunerState, track: PitchTrack): TunerState {
+  const { timeSec } = getLastFrame(track);
+  const state = { ...previousState, unidentified: { hz: track.hz, timeSec } };
+  if (!isSingleString(track)) return reportUnclear(state, 'noSinglePitch', timeSec);
+
+  const isStroke = track.isPlucked || timeSec - track.startTimeSec >= MIN_STROKE_SEC;
+  const expiresAtSec = timeSec + (isStroke ? QUESTION_TIMEOUT_SEC : MAX_DROPOUT_SEC);
   return {
     ...state,
-    followed: { string, hz, expiresAtSec },
-    lastHzByString: { ...state.lastHzByString, [string]: hz },
-    timers: isSameString ? state.timers : INITIAL_TIMERS,
-    adjuster: isSameString ? state.adjuster : 'peg',
-    reading:
-      isSameString && state.reading.hint !== 'confirmString'
-        ? state.reading
-        : { hint: 'lowConfidence', cause: 'waiting' },
+    reading: { hint: 'confirmString', hz: track.hz },
+    readingExpiresAtSec: Math.max(state.readingExpiresAtSec, expiresAtSec),
+    timers: INITIAL_TIMERS,
+  };
+}
+
+export function followString(state: TunerState, followed: FollowedString): TunerState {
+  const isSameString = followed.string === state.followed?.string;
+  const keepsReading = isSameString && state.reading.hint !== 'confirmString';
+  return {
+    ...(keepsReading ? state : clearReading(state)),
+    followed,
+    unidentified: null,
+    lastHzByString: { ...state.lastHzByString, [followed.string]: followed.hz },
   };
 }
 
@@ -91,64 +98,56 @@ function measureString(
   state: TunerState,
   string: StringName,
   track: PitchTrack,
-  timeSec: number,
   tuning: Tuning,
 ): TunerState {
-  const hz = getSmoothedHz(track);
-  const cents = computeCents(hz, getOpenStringHz(string, tuning));
+  const { timeSec } = getLastFrame(track);
+  const cents = computeCents(track.hz, getOpenStringHz(string, tuning));
   const wholeCents = Math.round(cents);
-  const timers = advanceTimers(state.timers, wholeCents);
+  const timers = advanceTimers(state.timers, wholeCents, track.isPlucked);
   const hint = selectHint(wholeCents, timers);
 
   const unclearCause = hint === 'pegUp' ? findReasonNotToTighten(track) : null;
   if (unclearCause) return reportUnclear(state, unclearCause, timeSec);
 
-  const reading: MeasuredReading = {
-    hint,
-    string,
-    hz,
-    cents,
-    warning: selectWarning(wholeCents, timers),
-  };
   return {
     ...state,
-    reading,
-    readingTimeSec: timeSec,
+    reading: { hint, string, hz: track.hz, cents, warning: selectWarning(wholeCents, timers) },
+    readingExpiresAtSec: timeSec + MAX_DROPOUT_SEC,
     timers,
     adjuster: ADJUSTERS[hint] ?? state.adjuster,
-    tunedStrings: updateTunedStrings(state.tunedStrings, string, timers),
+    tunedStrings: updateTunedStrings(state.tunedStrings, string, hint, timers),
   };
 }
 
 /** Tightening is the one instruction that can break a string, so it needs more evidence. */
 function findReasonNotToTighten(track: PitchTrack): UnclearCause | null {
-  if (!track.isSteady) return 'waiting';
-  if (!isLoneString(track)) return 'noSinglePitch';
-  return couldBeMainsHum(getSmoothedHz(track)) ? 'mainsHum' : null;
+  if (track.firstSteadyHz === null) return 'waiting';
+  if (!isSingleString(track)) return 'noSinglePitch';
+  return couldBeMainsHum(track) ? 'mainsHum' : null;
 }
 
 function updateTunedStrings(
   tunedStrings: readonly StringName[],
   string: StringName,
+  hint: TuningHint,
   timers: TunerTimers,
 ): readonly StringName[] {
   if (tunedStrings.includes(string)) {
-    return timers.offPitchSec >= HOLD_DURATION_SEC
+    return hasStayedOffPitch(timers)
       ? tunedStrings.filter((other) => other !== string)
       : tunedStrings;
   }
-  return timers.inTuneSec >= HOLD_DURATION_SEC ? [...tunedStrings, string] : tunedStrings;
+  return hint === 'inTune' ? [...tunedStrings, string] : tunedStrings;
 }
 
 /** Keeps the current reading through a short dropout, so that the screen does not flicker. */
 function reportUnclear(state: TunerState, cause: UnclearCause, timeSec: number): TunerState {
-  const holdSec = state.reading.hint === 'confirmString' ? QUESTION_TIMEOUT_SEC : MAX_DROPOUT_SEC;
   const isUnchanged = state.reading.hint === 'lowConfidence' && state.reading.cause === cause;
-  if (!isUnchanged && timeSec - state.readingTimeSec <= holdSec) return state;
+  if (!isUnchanged && timeSec <= state.readingExpiresAtSec) return state;
   return {
     ...state,
     reading: { hint: 'lowConfidence', cause },
-    readingTimeSec: timeSec,
-    timers: { ...INITIAL_TIMERS, stall: state.timers.stall },
+    readingExpiresAtSec: timeSec + MAX_DROPOUT_SEC,
+    timers: { ...state.timers, inTuneSec: 0 },
   };
 }

@@ -54,6 +54,12 @@ test('a bow change does not interrupt the instruction', () => {
   expect(tuner.playSignals(generatePause(0.2), generateStroke('G', -40))).toEqual(['pegUp']);
 });
 
+test.each([50, 60])('a C string loosened to %d Hz is not taken for mains hum', (hz) => {
+  tuner.playSignals(generateSound((timeSec) => Math.max(hz, 65.41 - 5 * timeSec), 4));
+
+  expect(tuner.getReading()).toMatchObject({ string: 'C', hint: 'pegUp' });
+});
+
 test('silence is reported as too quiet', () => {
   tuner.playSignals(generateStroke('G', -40), generatePause(1));
 
@@ -110,7 +116,7 @@ describe('in tune', () => {
     expect(tuner.getMessage().detail).toBe('All four strings are ready.');
   });
 
-  test('a tick survives a brief waver', () => {
+  test('a tick survives a brief deviation', () => {
     tuner.playSignals(generateStroke('A', 0, 1.5), generateStroke('A', -9, 0.5));
 
     expect(tuner.getState().tunedStrings).toEqual(['A']);
@@ -126,6 +132,14 @@ describe('in tune', () => {
 describe('the wrong peg', () => {
   test('10 s of "Turn peg up" with no change, over several strokes, asks for a check', () => {
     tuner.playSignals(generateStroke('A', -50, 6), generatePause(1), generateStroke('A', -50, 6));
+
+    expect(tuner.getMessage().title).toBe('Check the peg');
+  });
+
+  test('strokes that each start sharp do not count as a change', () => {
+    const stroke = [generateStroke('A', [-30, -50], 0.5), generateStroke('A', -50, 1.5)];
+
+    tuner.playSignals(...Array(7).fill(stroke).flat());
 
     expect(tuner.getMessage().title).toBe('Check the peg');
   });

@@ -58,7 +58,7 @@ function describeMeasurement(
     case 'fineTunerDown':
       return { title: 'Use fine tuner', detail: `Turn it anticlockwise to lower the ${string}.` };
     case 'inTunePending':
-      return { title: 'Hold it', detail: 'Keep the bow moving for a moment.' };
+      return { title: 'Hold it', detail: 'Keep bowing, or pluck it again.' };
     case 'inTune':
       return {
         title: 'In tune',

@@ -23,27 +23,44 @@ export type TunerReading =
   | { hint: 'confirmString'; hz: number }
   | { hint: 'lowConfidence'; cause: UnclearCause };
 
-/** A run of confident frames whose pitch moves continuously. */
+export type TrackFrame = PitchFrame & { hz: number };
+
+/** A run of confident frames whose pitch moves continuously. Its flags stay set until it ends. */
 export interface PitchTrack {
   /** The latest frames, oldest first. */
-  frames: readonly (PitchFrame & { hz: number })[];
-  /** Has moved smoothly for long enough to be a note, unlike most of speech. Stays set. */
+  frames: readonly TrackFrame[];
+  /** The current pitch, smoothed. */
+  hz: number;
+  startTimeSec: number;
+  peakLevelDbfs: number;
+  /** Has moved smoothly for long enough to be a note, unlike most of speech. */
   isSmooth: boolean;
-  /** Has been as steady as an open string, unlike a voice. Stays set. */
-  isSteady: boolean;
+  isPlucked: boolean;
+  /** The pitch at which it was first as steady as an open string, unlike a voice; else null. */
+  firstSteadyHz: number | null;
+}
+
+/** The latest detection of a sound. */
+export interface Detection {
+  hz: number;
+  timeSec: number;
 }
 
 /** The string that was last measured or confirmed. */
 export interface FollowedString {
   string: StringName;
   hz: number;
-  /** A sound near `hz` counts as this string until then. */
+  /** Identifies the track in which it was last measured, if any. */
+  trackStartTimeSec: number | null;
+  /** A new track near `hz` counts as this string until then. */
   expiresAtSec: number;
 }
 
 /** Seconds of measured sound for which each condition has held. */
 export interface TunerTimers {
   inTuneSec: number;
+  /** Summed over plucks, because one pluck may last less than a second and starts sharp. */
+  pluckedInTuneSec: number;
   offPitchSec: number;
   /** "Turn peg up" has shown while the pitch stayed near `cents`. */
   stall: { cents: number; durationSec: number } | null;
@@ -51,8 +68,8 @@ export interface TunerTimers {
 
 export interface TunerState {
   reading: TunerReading;
-  /** When `reading` was last supported by a frame. */
-  readingTimeSec: number;
+  /** `reading` stays until then if no frame gives a new one. */
+  readingExpiresAtSec: number;
   /** Null in Auto mode. */
   selectedString: StringName | null;
   tunedStrings: readonly StringName[];
@@ -60,6 +77,8 @@ export interface TunerState {
   adjuster: 'peg' | 'fineTuner';
   track: PitchTrack | null;
   followed: FollowedString | null;
+  /** The sound that last needed "Which string?"; null once a string is known. */
+  unidentified: Detection | null;
   lastHzByString: Readonly<Partial<Record<StringName, number>>>;
   timers: TunerTimers;
 }

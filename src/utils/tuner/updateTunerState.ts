@@ -1,23 +1,11 @@
 import { STRING_NAMES } from '../music/tuning';
 import type { StringName, Tuning } from '../music/types';
 import { applyFrame, followString } from './applyFrame';
-import { INITIAL_TIMERS } from './guidance';
+import { clearReading } from './initialState';
 import type { MeasuredReading, TunerEvent, TunerReading, TunerState } from './types';
 
 /** Cellists tune from the A string down. */
 const TUNING_ORDER = [...STRING_NAMES].reverse();
-
-export const INITIAL_TUNER_STATE: TunerState = {
-  reading: { hint: 'lowConfidence', cause: 'waiting' },
-  readingTimeSec: 0,
-  selectedString: null,
-  tunedStrings: [],
-  adjuster: 'peg',
-  track: null,
-  followed: null,
-  lastHzByString: {},
-  timers: INITIAL_TIMERS,
-};
 
 export function updateTunerState(state: TunerState, event: TunerEvent, tuning: Tuning): TunerState {
   switch (event.type) {
@@ -30,7 +18,7 @@ export function updateTunerState(state: TunerState, event: TunerEvent, tuning: T
     case 'clearTicks':
       return { ...clearMeasurement(state), tunedStrings: [] };
     case 'restartCapture':
-      return { ...clearMeasurement(state), readingTimeSec: 0, track: null };
+      return { ...clearMeasurement(state), track: null };
   }
 }
 
@@ -50,9 +38,12 @@ export function getTargetString(state: TunerState): StringName {
 
 /** The followed string stays on screen, but the next sound has to be identified afresh. */
 function clearMeasurement(state: TunerState): TunerState {
-  const { reading, adjuster, timers } = INITIAL_TUNER_STATE;
-  const followed = state.followed && { ...state.followed, expiresAtSec: 0 };
-  return { ...state, reading, adjuster, timers, followed };
+  const followed = state.followed && {
+    ...state.followed,
+    trackStartTimeSec: null,
+    expiresAtSec: 0,
+  };
+  return { ...clearReading(state), followed, unidentified: null };
 }
 
 function confirmString(state: TunerState, string: StringName): TunerState {
@@ -60,7 +51,7 @@ function confirmString(state: TunerState, string: StringName): TunerState {
   const { hz } = state.reading;
   // The answer does not expire while the player picks up the bow again.
   return {
-    ...followString(state, string, hz, Infinity),
+    ...followString(state, { string, hz, trackStartTimeSec: null, expiresAtSec: Infinity }),
     selectedString: state.selectedString && string,
   };
 }

@@ -1,9 +1,11 @@
 import { DEFAULT_TUNING, getOpenStringHz, shiftByCents } from '@/utils/music/tuning';
 import type { StringName, Tuning } from '@/utils/music/types';
 import { createPitchTracker } from '@/utils/pitch/createPitchTracker';
+import { convertDbToGain } from '@/utils/pitch/level';
+import { INITIAL_TUNER_STATE } from '@/utils/tuner/initialState';
 import { describeReading } from '@/utils/tuner/messages';
 import type { TunerEvent } from '@/utils/tuner/types';
-import { INITIAL_TUNER_STATE, updateTunerState } from '@/utils/tuner/updateTunerState';
+import { updateTunerState } from '@/utils/tuner/updateTunerState';
 
 import { generateSilence, generateTone, type ToneOptions } from './signals';
 
@@ -30,6 +32,27 @@ export function generateStroke(
   return generateSound(
     (timeSec) => shiftByCents(targetHz, startCents + centsPerSec * timeSec),
     durationSec,
+  );
+}
+
+const PLUCK_DECAY_DB_PER_SEC = 45;
+const PLUCK_ATTACK_CENTS = 18;
+const PLUCK_ATTACK_TIME_CONSTANT_SEC = 0.2;
+
+/** Starts sharp, as a real pluck does, and is too quiet to measure after 0.7 s. */
+export function generatePluck(string: StringName, cents = 0, durationSec = 1.2) {
+  const targetHz = getOpenStringHz(string, DEFAULT_TUNING);
+  const getHz = (timeSec: number) =>
+    shiftByCents(
+      targetHz,
+      cents + PLUCK_ATTACK_CENTS * Math.exp(-timeSec / PLUCK_ATTACK_TIME_CONSTANT_SEC),
+    );
+  return applyPluckDecay(generateSound(getHz, durationSec));
+}
+
+export function applyPluckDecay(samples: Float32Array) {
+  return samples.map(
+    (sample, index) => sample * convertDbToGain((-PLUCK_DECAY_DB_PER_SEC * index) / SAMPLE_RATE_HZ),
   );
 }
 
