@@ -70,6 +70,17 @@ test.each([
   expect(screen.getByRole('img')).toHaveAccessibleName(expectedLabel);
 });
 
+test.each([
+  [214, 'From the front, roll the peg’s top away from you'],
+  [226, 'From the front, roll the peg’s top towards you'],
+])('at %d Hz the caption gives the direction of the turn', async (hz, expectedCaption) => {
+  const app = await renderTuner();
+
+  await app.playTone(hz);
+
+  expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
+});
+
 test('a string button answers "Which string?"', async () => {
   const app = await renderTuner();
   await app.playTone(170);

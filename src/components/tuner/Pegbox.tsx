@@ -7,6 +7,7 @@ import type { StringName } from '@/utils/music/types';
 
 import { DrawingLayer, type DrawingProps, STRING_WIDTHS } from './DrawingLayer';
 import { HINT_STYLES } from './hintStyles';
+import { OutlinedArrow } from './OutlinedArrow';
 
 interface PegLayout {
   /** −1 for the left side, seen from the front. */
@@ -84,6 +85,9 @@ export function Pegbox({ isVisible, activeString, hint }: DrawingProps): ReactEl
             />
           ))}
           <Scroll varnishFill={varnishFill} />
+          {activeString && (hint === 'pegUp' || hint === 'pegDown') && (
+            <TurnArrow layout={PEGS[activeString]} isTightening={hint === 'pegUp'} />
+          )}
         </>
       )}
     </DrawingLayer>
@@ -112,6 +116,25 @@ function Peg({ layout, color }: { layout: PegLayout; color: string }): ReactElem
         strokeLinecap="round"
       />
     </G>
+  );
+}
+
+/** Rolling the top of any peg away from the viewer tightens it, so its near side moves up. */
+function TurnArrow({
+  layout,
+  isTightening,
+}: {
+  layout: PegLayout;
+  isTightening: boolean;
+}): ReactElement {
+  const { colors } = useUnistyles().theme;
+  return (
+    <OutlinedArrow
+      path="M66 21 C80 36 85 -14 70 -25 M70.5 -17.5 L70 -25 L77.5 -24.5"
+      transform={`translate(0 ${layout.y}) scale(${layout.side} ${isTightening ? 1 : -1})`}
+      color={colors.text}
+      outlineColor={colors.background}
+    />
   );
 }
 

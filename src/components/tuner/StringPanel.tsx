@@ -44,7 +44,7 @@ export function StringPanel({ store, onChooseString }: StringPanelProps): ReactE
 
   return (
     <View style={styles.panel}>
-      <ButtonColumn spaceAbove={0.7}>
+      <ButtonColumn topSpaceFraction={0.7}>
         {renderButton('G')}
         {renderButton('C')}
       </ButtonColumn>
@@ -52,7 +52,7 @@ export function StringPanel({ store, onChooseString }: StringPanelProps): ReactE
         <Pegbox isVisible={!showsTailpiece} activeString={activeString} hint={hint} />
         <Tailpiece isVisible={showsTailpiece} activeString={activeString} hint={hint} />
       </View>
-      <ButtonColumn spaceAbove={0.56}>
+      <ButtonColumn topSpaceFraction={0.56}>
         {renderButton('D')}
         {renderButton('A')}
       </ButtonColumn>
@@ -60,19 +60,19 @@ export function StringPanel({ store, onChooseString }: StringPanelProps): ReactE
   );
 }
 
-/** `spaceAbove` is the share of the spare height that levels the buttons with their pegs. */
+/** `topSpaceFraction` is the part of the free height that aligns the buttons with their pegs. */
 function ButtonColumn({
-  spaceAbove,
+  topSpaceFraction,
   children,
 }: {
-  spaceAbove: number;
+  topSpaceFraction: number;
   children: ReactNode;
 }): ReactElement {
   return (
     <View>
-      <View style={{ flexGrow: spaceAbove }} />
+      <View style={{ flexGrow: topSpaceFraction }} />
       <View style={styles.buttons}>{children}</View>
-      <View style={{ flexGrow: 1 - spaceAbove }} />
+      <View style={{ flexGrow: 1 - topSpaceFraction }} />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import type { StringName } from '@/utils/music/types';
 
 import { DrawingLayer, type DrawingProps, STRING_WIDTHS } from './DrawingLayer';
 import { HINT_STYLES } from './hintStyles';
+import { OutlinedArrow } from './OutlinedArrow';
 
 const SCREW_X: Readonly<Record<StringName, number>> = { C: -33, G: -11, D: 11, A: 33 };
 const SCREW_Y = 112;
@@ -137,20 +138,16 @@ function FineTuner({
   );
 }
 
-/** An arc over the screw, outlined so that it stands clear of the strings behind it. */
+/** An arc over the screw. */
 function TurnArrow({ x, isClockwise }: { x: number; isClockwise: boolean }): ReactElement {
   const { colors } = useUnistyles().theme;
-  const path = 'M-16 -14 A21 21 0 0 1 16 -14 M15.5 -22 L16 -14 L8 -14.5';
   return (
-    <G
+    <OutlinedArrow
+      path="M-16 -14 A21 21 0 0 1 16 -14 M15.5 -22 L16 -14 L8 -14.5"
       transform={`translate(${x} ${SCREW_Y}) scale(${isClockwise ? 1 : -1} 1)`}
-      fill="none"
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    >
-      <Path d={path} stroke={colors.ebony} strokeWidth={7} />
-      <Path d={path} stroke={colors.onEbony} strokeWidth={2.6} />
-    </G>
+      color={colors.onEbony}
+      outlineColor={colors.ebony}
+    />
   );
 }
 

@@ -18,6 +18,7 @@ import { ModeChips } from './ModeChips';
 import { Readout } from './Readout';
 import { ReferenceToneChip } from './ReferenceToneChip';
 import { StringPanel } from './StringPanel';
+import { TurnCaption } from './TurnCaption';
 
 /** Below this window height the gauge shrinks, so that the string buttons stay in view. */
 const COMPACT_WINDOW_HEIGHT = 720;
@@ -62,6 +63,7 @@ export function TunerScreen({ isTab }: { isTab: boolean }): ReactElement {
       </View>
       <View style={[sectionStyle, styles.controls]}>
         <StringPanel store={store} onChooseString={tuner.chooseString} />
+        {!isCompact && <TurnCaption store={store} />}
         <View style={styles.footer}>
           <ConfidenceBar store={store} />
           <ReferenceToneChip store={store} isPlaying={isTonePlaying} onPress={tuner.toggleTone} />
