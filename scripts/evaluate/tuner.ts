@@ -8,7 +8,7 @@ import { formatPercent, printTable, type TableRow } from '../support/table';
 import { listTunerReadings, type TimedReading } from '../support/tunerReadings';
 import type { MonoAudio } from '../support/wav';
 
-const FLAT_CENTS = 60;
+const FLAT_CENTS = 65;
 
 export function printEvaluation(directory: string): void {
   const recordings = listRecordings(directory);

@@ -11,7 +11,7 @@ const BAND_RADIUS = 184;
 const BAND_WIDTH = 32;
 const LABEL_RADIUS = 209;
 /** Keeps the outer labels clear of the slanted needle. */
-const LABEL_LIFT_PER_CENT = 0.12;
+const LABEL_LIFT_PER_CENT = 0.18;
 const TICK_STEP_CENTS = 2.5;
 
 const TICK_CENTS = Array.from(

@@ -20,11 +20,11 @@ const MATCH_COUNT_DECAY = 0.8;
 /** Average match counts that give no evidence and full evidence. */
 const MIN_MATCH_COUNT = 0.15;
 const FULL_MATCH_COUNT = 0.4;
-/** Midpoint partials with less of the total weight than this (−34 dB) count in proportion. */
-const FULL_WEIGHT_FRACTION = 0.02;
+/** Midpoint partials with less of the total weight than this (−30 dB) count in proportion. */
+const FULL_WEIGHT_FRACTION = 0.03;
 
 /** Enough for the lower octave to win although some of its weak odd harmonics are absent. */
-const MAX_PENALTY = 0.27;
+const MAX_PENALTY = 0.25;
 
 /** The partials that lie midway between the harmonics of a candidate. */
 interface MidpointMatches {

@@ -1,10 +1,6 @@
-import {
-  BOWED_HARMONICS,
-  mixSignals,
-  shiftByCents,
-  SINE_HARMONICS,
-} from '../../../test/support/audio/signals';
+import { BOWED_HARMONICS, mixSignals, SINE_HARMONICS } from '../../../test/support/audio/signals';
 import { createTestTuner, generateSound, generateStroke } from '../../../test/support/audio/tuner';
+import { shiftByCents } from '../music/tuning';
 
 let tuner;
 
