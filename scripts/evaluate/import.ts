@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { groupBy } from '@/utils/math/groupBy';
+
 import { findFiles, readJson } from '../support/files';
 import { printTable, type TableRow } from '../support/table';
 import { listIdeaFailures } from './import/checkIdeas';
@@ -24,14 +26,9 @@ export async function printEvaluation(directory: string): Promise<void> {
   }
   if (results.length === 0) return;
 
-  const sources = [...new Set(results.map((result) => result.source))];
+  const resultsBySource = groupBy(results, (result) => result.source);
   printTable('Import', [
-    ...sources.map((source) =>
-      summarizeResults(
-        source,
-        results.filter((result) => result.source === source),
-      ),
-    ),
+    ...Array.from(resultsBySource, ([source, group]) => summarizeResults(source, group)),
     summarizeResults('All', results),
   ]);
   printTable('Import differences', results.flatMap(listDifferences));

@@ -24,7 +24,7 @@ export function DrillCard({ drill }: { drill: Score | null }): ReactElement {
 
 function DrillOffer({ drill }: { drill: Score }): ReactElement {
   const isPro = useIsPro();
-  const { status, startDrill } = useStartDrill(drill);
+  const { isSaving, hasFailed, startDrill } = useStartDrill(drill);
   return (
     <>
       <HeroCard
@@ -36,11 +36,11 @@ function DrillOffer({ drill }: { drill: Score }): ReactElement {
           variant="onHero"
           label={isPro ? 'Start drill' : 'Unlock with Pro'}
           icon={isPro ? undefined : Lock}
-          isLoading={status === 'saving'}
+          isLoading={isSaving}
           onPress={startDrill}
         />
       </HeroCard>
-      {status === 'failed' && (
+      {hasFailed && (
         <Notice
           tone="error"
           message="Couldn’t save today’s drill. Free some space on your phone, then try again."

@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import { formatNoteName, formatSpokenName } from '@/utils/music/spelling';
-import { formatBarName } from '@/utils/practice/labels';
 import { getResultSpelling } from '@/utils/summary/faultGroups';
 import { describePitch, describeTiming, type Finding } from '@/utils/summary/faultText';
 import type { SessionReview } from '@/utils/summary/sessionReview';
+import { formatBarName } from '@/utils/text/formatBarName';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

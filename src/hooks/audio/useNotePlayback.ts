@@ -8,14 +8,14 @@ import { PLAYBACK_DELAY_SEC } from '@/utils/synthesis/tone';
 import { usePrefs } from '../settings/usePrefs';
 import { useTonePlayback } from './useTonePlayback';
 
-type Melody = Pick<Score, 'notes' | 'tempo' | 'beatUnit'>;
+type PlayableScore = Pick<Score, 'notes' | 'tempo' | 'beatUnit'>;
 
 export interface NotePlayback {
   isPlaying: boolean;
   isOutputBusy: boolean;
   /** Index of the sounding note, for a cursor. */
   noteIndex: number | null;
-  play: (melody: Melody) => void;
+  play: (score: PlayableScore) => void;
   stop: () => void;
 }
 
@@ -25,7 +25,7 @@ export function useNotePlayback(): NotePlayback {
   const { isPlaying, isOutputBusy, toneIndex, play: playTones, stop } = useTonePlayback();
 
   const play = useCallback(
-    ({ notes, tempo, beatUnit }: Melody) => {
+    ({ notes, tempo, beatUnit }: PlayableScore) => {
       const timing = {
         secondsPerQuarter: getSecondsPerQuarter(tempo, beatUnit),
         firstBeat: notes[0]?.startBeat ?? 0,

@@ -15,7 +15,7 @@ import {
   type PracticeState,
   reducePracticeState,
 } from '@/utils/practice/practiceState';
-import type { Activity } from '@/utils/practice/types';
+import type { RunActivity } from '@/utils/practice/types';
 
 import { usePrefs } from '../settings/usePrefs';
 import { useForegroundEffect } from '../shell/useForegroundEffect';
@@ -50,7 +50,7 @@ export function usePracticeSession(
     [store],
   );
 
-  const startRun = useEffectEvent((activity: Activity): PracticeRun => {
+  const startRun = useEffectEvent((activity: RunActivity): PracticeRun => {
     const startedAt = new Date();
     const { confidenceThreshold } = prefs;
     const settings = {

@@ -1,11 +1,13 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 
 import { useServices } from '@/context/ServicesProvider';
 import type { Score } from '@/utils/music/types';
 
+import { useMutation } from '../async/useMutation';
+
 interface DrillStarter {
-  status: 'idle' | 'saving' | 'failed';
+  isSaving: boolean;
+  hasFailed: boolean;
   startDrill: () => Promise<void>;
 }
 
@@ -16,22 +18,15 @@ interface DrillStarter {
 export function useStartDrill(drill: Score): DrillStarter {
   const { repositories } = useServices();
   const router = useRouter();
-  const [status, setStatus] = useState<DrillStarter['status']>('idle');
+  const { isRunning, hasFailed, runMutation } = useMutation();
 
-  async function startDrill(): Promise<void> {
-    setStatus('saving');
-    try {
-      const storedDrill = await repositories.drill.load();
-      if (storedDrill?.id !== drill.id) {
-        await repositories.drill.save(drill);
-      }
-    } catch {
-      setStatus('failed');
-      return;
+  async function saveAndOpen(): Promise<void> {
+    const storedDrill = await repositories.drill.load();
+    if (storedDrill?.id !== drill.id) {
+      await repositories.drill.save(drill);
     }
-    setStatus('idle');
     router.navigate(`/practice/${drill.id}`);
   }
 
-  return { status, startDrill };
+  return { isSaving: isRunning, hasFailed, startDrill: () => runMutation(saveAndOpen) };
 }

@@ -2,13 +2,13 @@ import { getActiveRange, selectPassage } from '@/utils/practice/barRange';
 import type { Pass, PassProgress } from '@/utils/practice/pass';
 import { type PassPlan, planPass } from '@/utils/practice/passPlan';
 import { createTimedPass } from '@/utils/practice/timedPass';
-import type { Activity, PassResult, RunSettings } from '@/utils/practice/types';
+import type { RunActivity, PassResult, RunSettings } from '@/utils/practice/types';
 import { createWaitPass } from '@/utils/practice/waitPass';
 
 import { createSilentAudioService } from './silentAudioService';
 import type { AudioService, AudioStream, StreamMode, StreamStopReason } from './types';
 
-const STREAM_MODES: Readonly<Record<Activity, StreamMode>> = {
+const STREAM_MODES: Readonly<Record<RunActivity, StreamMode>> = {
   metronome: 'duplex',
   wait: 'capture',
   reading: 'playback',

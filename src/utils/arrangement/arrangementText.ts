@@ -1,7 +1,8 @@
-import { findBarIndex, listBars } from '../music/bars';
+import { findBar, listBars } from '../music/bars';
 import { formatKeyName } from '../music/keys';
 import { MIN_CELLO_MIDI } from '../music/limits';
 import type { Note, Score } from '../music/types';
+import { formatBarName } from '../text/formatBarName';
 import { formatCount } from '../text/formatCount';
 import {
   canApplyRangeFix,
@@ -48,9 +49,7 @@ export function describeChanges(changes: ArrangementChanges): string {
 /** `melody` must have at least one note out of range. */
 export function describeRangeProblem(melody: Melody): string {
   const notes = listOutOfRangeNotes(melody);
-  const bars = listBars(melody);
-  const { number } = bars[findBarIndex(bars, notes[0].startBeat)];
-  const location = number === 0 ? 'the upbeat' : `bar ${number}`;
+  const location = formatBarName(findBar(listBars(melody), notes[0].startBeat).number);
   const direction = describeDirection(notes);
   return notes.length === 1
     ? `1 note is ${direction} the cello’s range, in ${location}.`

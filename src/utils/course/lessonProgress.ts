@@ -4,7 +4,7 @@ import type { LessonProgress } from './types';
 export const PASS_SCORE_PERCENT = 80;
 
 /** Attempts after which "Move on for now" is offered, so that the pass mark blocks nobody. */
-export const MIN_ATTEMPT_COUNT_TO_DEFER = 2;
+const MIN_ATTEMPT_COUNT_TO_DEFER = 2;
 
 /** Absorbs floating-point error, such as 0.58 * 100 = 57.999…, before rounding down. */
 const PERCENT_EPSILON = 1e-6;

@@ -5,7 +5,7 @@ import {
   isSameNote,
 } from '../assessment/targetPitch';
 import { PITCH_TOLERANCE_CENTS } from '../assessment/verdict';
-import { formatFingerName, formatPlacementLabel } from '../fingering/labels';
+import { formatCorrection, formatFingerName, formatPlacementLabel } from '../fingering/labels';
 import { isOpenString } from '../music/score';
 import { formatSpokenName, getNoteSpelling, spellMidi } from '../music/spelling';
 import { convertHzToMidi } from '../music/tuning';
@@ -130,7 +130,7 @@ function getPitchAdvice(note: Note, centsOff: number): string {
   if (isOpenString(note) || note.harmonicOffset !== undefined) {
     return `Check the ${note.string} string with the tuner.`;
   }
-  return `Move your ${formatFingerName(note)} toward the ${centsOff < 0 ? 'bridge' : 'scroll'}.`;
+  return `Move your ${formatFingerName(note)} ${formatCorrection(centsOff < 0 ? 'flat' : 'sharp')}.`;
 }
 
 function formatDeviation(centsOff: number): string {

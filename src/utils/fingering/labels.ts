@@ -52,6 +52,11 @@ export function formatPlacementLabel(note: FingeredNote, noteName?: string): str
   return [subject, formatFingerLabel(note)].filter(Boolean).join(' · ');
 }
 
+/** Returns the way to move a finger whose note has `fault`. */
+export function formatCorrection(fault: 'flat' | 'sharp'): string {
+  return fault === 'flat' ? 'toward the bridge' : 'toward the scroll';
+}
+
 /** Returns "Down-bow" or "Up-bow"; empty for "none". */
 export function formatBowLabel(bow: BowDirection): string {
   return BOW_LABELS[bow];

@@ -1,7 +1,12 @@
 import * as TonalNote from '@tonaljs/note';
 
-import { convertKeySigToFifths, formatAccidentals, getKeySigAtBeat, parseKeySig } from './keys';
-import type { KeyMode } from './keys';
+import {
+  convertKeySigToFifths,
+  formatAccidentals,
+  getKeySigAtBeat,
+  type KeyMode,
+  parseKeySig,
+} from './keys';
 import type { Note, Score } from './types';
 
 /**

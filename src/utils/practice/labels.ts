@@ -1,6 +1,7 @@
 import { computeAccuracy } from '../assessment/accuracy';
 import { SAME_NOTE_CENTS } from '../assessment/targetPitch';
 import { PITCH_TOLERANCE_CENTS } from '../assessment/verdict';
+import { formatBarName } from '../text/formatBarName';
 import { formatSignedInteger } from '../text/formatSignedInteger';
 import { getActiveRange, getFullRange } from './barRange';
 import type { PracticeAttempt } from './practiceAttempt';
@@ -31,11 +32,6 @@ const BEAT_UNIT_NAMES: Readonly<Record<number, string>> = {
 
 export function formatTempoUnit(beatUnit: number): string {
   return `${BEAT_UNIT_NAMES[beatUnit]} notes a minute`;
-}
-
-/** Returns text for the middle of a sentence. */
-export function formatBarName(barNumber: number): string {
-  return barNumber === 0 ? 'the upbeat' : `bar ${barNumber}`;
 }
 
 export function formatBarRange({ fromBar, toBar }: BarRange): string {

@@ -11,7 +11,7 @@ import {
 } from './barRange';
 import { addPass, type PracticeAttempt } from './practiceAttempt';
 import type {
-  Activity,
+  RunActivity,
   BarRange,
   BarredScore,
   MicrophoneProblem,
@@ -29,7 +29,7 @@ export interface PracticeState extends BarredScore {
   startBar: number;
   loopRange: BarRange | null;
   /** Null between runs. */
-  activity: Activity | null;
+  activity: RunActivity | null;
   attempt: PracticeAttempt | null;
   /** True once the end was reached, or the player chose to finish. */
   isFinished: boolean;

@@ -12,7 +12,7 @@ export type MicrophoneProblem = 'denied' | 'busy' | 'interrupted';
 export type PracticeMode = 'metronome' | 'wait' | 'reading';
 
 /** What a run does: practise in one of the modes, or play the score to the player. */
-export type Activity = PracticeMode | 'listen';
+export type RunActivity = PracticeMode | 'listen';
 
 /** Printed bar numbers, inclusive. */
 export interface BarRange {
@@ -28,7 +28,7 @@ export interface BarredScore {
 
 /** Everything that stays the same from pressing Play until the next pause. */
 export interface RunSettings extends BarredScore {
-  activity: Activity;
+  activity: RunActivity;
   tempo: number;
   hasClicks: boolean;
   startBar: number;

@@ -1,6 +1,7 @@
-import { formatFingerLabel, formatFingerName } from '../fingering/labels';
+import { formatCorrection, formatFingerLabel, formatFingerName } from '../fingering/labels';
 import { formatPitchClass, formatSpokenName } from '../music/spelling';
 import { STRING_NAMES } from '../music/tuning';
+import { formatList } from '../text/formatList';
 import { formatSignedInteger } from '../text/formatSignedInteger';
 import {
   hasEnoughNotes,
@@ -17,8 +18,6 @@ export interface Finding {
   title: string;
   detail: string;
 }
-
-const CORRECTIONS = { flat: 'toward the bridge', sharp: 'toward the scroll' };
 
 /** Returns "F♯ on the D string". */
 export function formatLocationName(location: LocationStatistics): string {
@@ -46,7 +45,7 @@ export function formatSpokenLocation(location: LocationStatistics): string {
 export function describeLocation(location: LocationStatistics): string {
   const { status, medianCents, noteCount, sessionCount } = location;
   if (status === 'sharp' || status === 'flat') {
-    return `Typically ${Math.abs(medianCents)} cents ${status}. Aim a little further ${CORRECTIONS[status]}.`;
+    return `Typically ${Math.abs(medianCents)} cents ${status}. Aim a little further ${formatCorrection(status)}.`;
   }
   if (status === 'inTune') {
     return 'Typically in tune.';
@@ -75,7 +74,7 @@ export function describeDrillTargets(
     };
   }
   const direction = bias.medianCents < 0 ? 'flat' : 'sharp';
-  const detail = `Aim a little further ${CORRECTIONS[direction]}.`;
+  const detail = `Aim a little further ${formatCorrection(direction)}.`;
   const biasedStrings = STRING_NAMES.filter((string) => {
     const isSameFinger = (other: LocationStatistics): boolean =>
       other.string === string && other.finger === bias.finger;
@@ -83,7 +82,7 @@ export function describeDrillTargets(
   });
   if (bias.finger !== null && biasedStrings.length > 1) {
     const strings =
-      biasedStrings.length === STRING_NAMES.length ? 'every string' : joinNames(biasedStrings);
+      biasedStrings.length === STRING_NAMES.length ? 'every string' : formatList(biasedStrings);
     return { title: `Your ${formatFingerName(bias)} runs ${direction} on ${strings}`, detail };
   }
   const height = direction === 'flat' ? 'low' : 'high';
@@ -95,7 +94,7 @@ export function describeMistunedStrings(strings: readonly MistunedString[]): str
     ({ string, medianCents }) =>
       `open ${string} was usually ${Math.abs(medianCents)} cents ${medianCents < 0 ? 'flat' : 'sharp'}`,
   );
-  return `Your ${joinNames(findings)}. That is tuning, so it is not counted against your fingers.`;
+  return `Your ${formatList(findings)}. That is tuning, so it is not counted against your fingers.`;
 }
 
 export function describeTimingTendency(tendency: TimingTendency): Finding {
@@ -127,8 +126,4 @@ export function describeTimingTendency(tendency: TimingTendency): Finding {
 /** True when no well-measured location contradicts `bias`. */
 function isBiasShared(locations: readonly LocationStatistics[], bias: LocationStatistics): boolean {
   return locations.every(({ status }) => status === bias.status || status === 'undetermined');
-}
-
-function joinNames(names: readonly string[]): string {
-  return [names.slice(0, -1).join(', '), names[names.length - 1]].filter(Boolean).join(' and ');
 }

@@ -1,5 +1,6 @@
 import { SAME_NOTE_CENTS } from '../assessment/targetPitch';
 import type { SessionNoteResult } from '../assessment/types';
+import { groupBy } from '../math/groupBy';
 import { computeMedian } from '../math/statistics';
 import { OPEN_STRING_MIDI } from '../music/tuning';
 import type { StringName } from '../music/types';
@@ -59,14 +60,10 @@ function measureOpenCents(results: readonly ClearResult[]): number {
 export function collectStringSamples(session: SessionResults, string: StringName): StringSamples {
   const clearResults = session.noteResults.filter((result) => isClearResult(result, string));
   const openCents = measureOpenCents(clearResults);
-  const samples: StringSamples = new Map();
-  for (const result of clearResults) {
-    if (isWithinQuarterTone(result) || isWithinQuarterTone(result, openCents)) {
-      const offset = getLocationOffset(result);
-      const results = samples.get(offset) ?? [];
-      results.push(result);
-      samples.set(offset, results);
-    }
-  }
-  return samples;
+  return groupBy(
+    clearResults.filter(
+      (result) => isWithinQuarterTone(result) || isWithinQuarterTone(result, openCents),
+    ),
+    getLocationOffset,
+  );
 }

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { SessionSummary } from '../assessment/types';
@@ -42,8 +43,5 @@ function formatDay(localDate: string, today: string): string {
     return 'Yesterday';
   }
   const date = parseISO(localDate);
-  return format(
-    date,
-    date.getFullYear() === parseISO(today).getFullYear() ? 'EEE d MMM' : 'd MMM yyyy',
-  );
+  return format(date, isSameYear(date, parseISO(today)) ? 'EEE d MMM' : 'd MMM yyyy');
 }

@@ -3,8 +3,8 @@ import { formatFingerLabel } from '../fingering/labels';
 import { computeMedian } from '../math/statistics';
 import { isOpenString } from '../music/score';
 import { formatSpokenName, spellMidi } from '../music/spelling';
-import { formatBarName } from '../practice/labels';
 import { capitalizeText } from '../text/capitalizeText';
+import { formatBarName } from '../text/formatBarName';
 import { formatSignedInteger } from '../text/formatSignedInteger';
 import {
   type Fault,

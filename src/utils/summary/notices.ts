@@ -1,7 +1,7 @@
 import { computeAccuracy, hasEnoughAssessedNotes } from '../assessment/accuracy';
 import type { PracticeSession } from '../assessment/types';
 import { STRING_NAMES } from '../music/tuning';
-import { formatBarName } from '../practice/labels';
+import { formatBarName } from '../text/formatBarName';
 import { type FaultGroup, needsTuning } from './faultGroups';
 import { findTooShortNotes, type TooShortNotes } from './practiceLoop';
 import type { SessionReview } from './sessionReview';

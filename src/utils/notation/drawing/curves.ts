@@ -1,7 +1,6 @@
 import { clampValue } from '../../math/statistics';
 import type { Drawing } from '../types';
-import { recordPoint } from './paths';
-import type { Point } from './paths';
+import { type Point, recordPoint } from './paths';
 import type { Side } from './types';
 
 /** A slur or tie. `height` is the distance of its middle from the line between its ends. */

@@ -1,8 +1,7 @@
 import type { Note } from '../../music/types';
 import { STAFF_HEIGHT, STAFF_SPACE } from '../metrics';
 import { extendEdge, findOuterEdge, getOppositeSide } from './edges';
-import { drawCenteredGlyph, getGlyphHeight } from './glyphs';
-import type { GlyphSpec } from './glyphs';
+import { drawCenteredGlyph, getGlyphHeight, type GlyphSpec } from './glyphs';
 import type { DrawnNote, Side } from './types';
 
 const ARTICULATION_GLYPHS: Readonly<Record<NonNullable<Note['articulation']>, GlyphSpec>> = {

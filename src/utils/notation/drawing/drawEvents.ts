@@ -4,11 +4,11 @@ import {
   Beam,
   Dot,
   ModifierContext,
+  type Stave,
   StaveNote,
   Stem,
   TickContext,
 } from 'vexflow/bravura';
-import type { Stave } from 'vexflow/bravura';
 
 import { groupAdjacent } from '../../math/groupAdjacent';
 import { STAFF_SPACE } from '../metrics';
@@ -20,8 +20,7 @@ import { getOppositeSide } from './edges';
 import { createStave } from './glyphs';
 import { appendDrawing, createDrawing } from './paths';
 import { RecordingContext } from './recordingContext';
-import { ABOVE, BELOW } from './types';
-import type { BarEvent, DrawnEvent } from './types';
+import { ABOVE, type BarEvent, BELOW, type DrawnEvent } from './types';
 
 /** VexFlow's default of 0.25 looks steep at phone spacing. */
 const MAX_BEAM_SLOPE = 0.12;

@@ -5,8 +5,7 @@ import { getLabelHeight } from '../metrics';
 import type { Drawing } from '../types';
 import { hasSlurFromPreviousHead } from '../writing/eventLinks';
 import { formatFingerMark } from '../writing/fingerMarks';
-import { drawCenteredGlyph, getGlyphHeight } from './glyphs';
-import type { GlyphSpec } from './glyphs';
+import { drawCenteredGlyph, getGlyphHeight, type GlyphSpec } from './glyphs';
 import { recordCircle, strokePolyline } from './paths';
 import type { DrawnEvent, DrawnNote } from './types';
 

@@ -1,8 +1,7 @@
 import { formatPitchClass } from '../../music/spelling';
 import { estimateLabelWidth, getLabelHeight, STAFF_HEIGHT } from '../metrics';
 import type { Bounds, EngravedSign } from '../types';
-import { BELOW } from './types';
-import type { DrawnEvent, DrawnNote } from './types';
+import { BELOW, type DrawnEvent, type DrawnNote } from './types';
 
 const ROW_GAP = 5;
 const POSITION_MARK_GAP = 3;

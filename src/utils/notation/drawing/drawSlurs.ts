@@ -1,13 +1,12 @@
-import { clampValue } from '../../math/statistics';
 import { groupAdjacent } from '../../math/groupAdjacent';
+import { clampValue } from '../../math/statistics';
 import { NOTEHEAD_WIDTH } from '../metrics';
 import type { EngravedSign } from '../types';
 import { hasSlurFromPreviousHead, hasSlurToNextHead } from '../writing/eventLinks';
 import { drawCurve, fitCurve, getCurveY } from './curves';
 import { extendEdge } from './edges';
 import type { Point } from './paths';
-import { ABOVE, BELOW } from './types';
-import type { DrawnNote, Side } from './types';
+import { ABOVE, BELOW, type DrawnNote, type Side } from './types';
 
 const SLUR_CLEARANCE = 4;
 

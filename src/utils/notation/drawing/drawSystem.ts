@@ -1,6 +1,5 @@
 import { groupAdjacent } from '../../math/groupAdjacent';
-import { spaceSystem } from '../layout/spaceSystem';
-import type { PlacedEvent } from '../layout/spaceSystem';
+import { type PlacedEvent, spaceSystem } from '../layout/spaceSystem';
 import type { SystemPlan } from '../layout/types';
 import { estimateLabelWidth, getLabelHeight, STAFF_HEIGHT, STAFF_SPACE } from '../metrics';
 import type { Drawing, EngravedBar, EngravedSign, EngravedSystem, NotationOptions } from '../types';

@@ -4,8 +4,7 @@ import { isSameBeam, isSameTuplet } from '../writing/eventLinks';
 import { extendEdge, findOuterEdge } from './edges';
 import { drawNumber } from './glyphs';
 import { strokePolyline } from './paths';
-import { BELOW } from './types';
-import type { DrawnEvent } from './types';
+import { BELOW, type DrawnEvent } from './types';
 
 const NUMBER_SIZE = 19;
 const NUMBER_HALF_HEIGHT = 5;

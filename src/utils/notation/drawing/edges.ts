@@ -1,6 +1,5 @@
 import { STAFF_HEIGHT } from '../metrics';
-import { ABOVE, BELOW } from './types';
-import type { DrawnEvent, Side } from './types';
+import { ABOVE, BELOW, type DrawnEvent, type Side } from './types';
 
 export function getOppositeSide(side: Side): Side {
   return side === ABOVE ? BELOW : ABOVE;

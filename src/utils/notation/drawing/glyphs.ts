@@ -1,8 +1,7 @@
 import { Glyph, Stave } from 'vexflow/bravura';
 
 import type { Bounds, Drawing } from '../types';
-import { createDrawing } from './paths';
-import type { Point } from './paths';
+import { createDrawing, type Point } from './paths';
 import { RecordingContext } from './recordingContext';
 
 /** A Bravura glyph by its SMuFL name. Size 39 matches the staff. */

@@ -1,5 +1,4 @@
-import { RenderContext } from 'vexflow/bravura';
-import type { TextMeasure } from 'vexflow/bravura';
+import { RenderContext, type TextMeasure } from 'vexflow/bravura';
 
 import type { Drawing } from '../types';
 import { fillRectangle, recordCircle, recordPoint } from './paths';

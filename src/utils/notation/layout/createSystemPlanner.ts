@@ -60,7 +60,7 @@ export function createSystemPlanner(
     if (pendingColumns.length === 0) {
       return null;
     }
-    const headerSigns = listHeaderSigns(previousStaff, pendingColumns[0].event.staff, options);
+    const headerSigns = listHeaderSigns(previousStaff, pendingColumns[0].event.staff);
     const headerWidth = HEADER_INDENT + measureSigns(headerSigns);
     const columns = takeColumns(headerWidth);
     previousStaff = columns[columns.length - 1].event.staff;

@@ -46,7 +46,7 @@ export function measureColumns(
     const nextEvent = events[index + 1];
     const signs = nextEvent
       ? listClefChange(event.staff, nextEvent.staff)
-      : listBarEndSigns(event.staff, nextStaff, options);
+      : listBarEndSigns(event.staff, nextStaff);
     const accidentalWidth = event.note?.accidental ? ACCIDENTAL_WIDTHS[event.note.accidental] : 0;
     const labelOverhang = measureLabelOverhang(event, options);
     const spacedBeats = clampValue(event.durationBeats, MIN_VALUE_BEATS, MAX_SPACED_BEATS);

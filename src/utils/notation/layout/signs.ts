@@ -1,18 +1,13 @@
-import type { NotationOptions } from '../types';
 import type { StaffState } from '../writing/types';
 import type { Sign } from './types';
 
 /** Lists the signs that open a system. `previous` is the state at the end of the system before. */
-export function listHeaderSigns(
-  previous: StaffState | null,
-  staff: StaffState,
-  options: NotationOptions,
-): Sign[] {
+export function listHeaderSigns(previous: StaffState | null, staff: StaffState): Sign[] {
   const signs: Sign[] = [{ kind: 'clef', clef: staff.clef, isChange: false }];
   if (staff.keyFifths !== 0) {
     signs.push({ kind: 'key', clef: staff.clef, fifths: staff.keyFifths, previousFifths: 0 });
   }
-  return [...signs, ...listMeterChange(previous, staff, options)];
+  return [...signs, ...listMeterChange(previous, staff)];
 }
 
 export function listClefChange(staff: StaffState, next: StaffState): Sign[] {
@@ -20,11 +15,7 @@ export function listClefChange(staff: StaffState, next: StaffState): Sign[] {
 }
 
 /** A new clef precedes the barline; a new key and meter follow it. */
-export function listBarEndSigns(
-  staff: StaffState,
-  next: StaffState | null,
-  options: NotationOptions,
-): Sign[] {
+export function listBarEndSigns(staff: StaffState, next: StaffState | null): Sign[] {
   if (next === null) {
     return [{ kind: 'barline', style: 'final' }];
   }
@@ -37,14 +28,9 @@ export function listBarEndSigns(
       { kind: 'key', clef: next.clef, fifths: next.keyFifths, previousFifths: staff.keyFifths },
     );
   }
-  return [...signs, ...listMeterChange(staff, next, options)];
+  return [...signs, ...listMeterChange(staff, next)];
 }
 
-function listMeterChange(
-  staff: StaffState | null,
-  next: StaffState,
-  options: NotationOptions,
-): Sign[] {
-  const isVisible = next.timeSig !== staff?.timeSig;
-  return isVisible ? [{ kind: 'meter', timeSig: next.timeSig }] : [];
+function listMeterChange(staff: StaffState | null, next: StaffState): Sign[] {
+  return next.timeSig === staff?.timeSig ? [] : [{ kind: 'meter', timeSig: next.timeSig }];
 }

@@ -1,6 +1,5 @@
 import { groupAdjacent } from '../../math/groupAdjacent';
-import { getChildCells } from './meterTree';
-import type { MeterCell } from './meterTree';
+import { getChildCells, type MeterCell } from './meterTree';
 import { getDurationBeats, RHYTHM_TOLERANCE_BEATS } from './noteValues';
 import type { RhythmEvent } from './types';
 

@@ -1,6 +1,5 @@
 import { findPartitionIndex } from '../../math/search';
-import { getEndBeat } from '../../music/bars';
-import type { Bar } from '../../music/bars';
+import { type Bar, getEndBeat } from '../../music/bars';
 import { getKeySigAtBeat } from '../../music/keys';
 import { BEAT_EPSILON } from '../../music/limits';
 import type { Note, Score } from '../../music/types';

@@ -1,5 +1,4 @@
-import { getEndBeat, listBars } from '../../music/bars';
-import type { Bar } from '../../music/bars';
+import { type Bar, getEndBeat, listBars } from '../../music/bars';
 import { convertKeySigToFifths, getClefAtBeat, getKeySigAtBeat } from '../../music/keys';
 import { getNoteSpelling } from '../../music/spelling';
 import type { Score } from '../../music/types';

@@ -1,5 +1,4 @@
-import { getChildCells } from './meterTree';
-import type { MeterCell } from './meterTree';
+import { getChildCells, type MeterCell } from './meterTree';
 import {
   findNoteValue,
   getDurationBeats,

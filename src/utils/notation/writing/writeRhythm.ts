@@ -1,6 +1,5 @@
 import { findTuplets, getTupletRatio } from './findTuplets';
-import { divideEvenly, getChildCells } from './meterTree';
-import type { MeterCell } from './meterTree';
+import { divideEvenly, getChildCells, type MeterCell } from './meterTree';
 import {
   findNoteValue,
   getDurationBeats,
