@@ -34,7 +34,7 @@ export function loadCellos(
   const noteRecordings = recordings.filter(
     ({ kind, articulation }) => kind === 'note' && articulation.startsWith(articulationPrefix),
   );
-  return [...new Set(noteRecordings.map(({ source }) => source))].map((name) => ({
+  const cellos = [...new Set(noteRecordings.map(({ source }) => source))].map((name) => ({
     name,
     sources: noteRecordings
       .flatMap(({ source, filePath, midi }) =>
@@ -42,6 +42,7 @@ export function loadCellos(
       )
       .filter(({ contour }) => contour.length > 0),
   }));
+  return cellos.filter(({ sources }) => sources.length > 0);
 }
 
 function loadSourceNote(filePath: string, midi: number): SourceNote {
