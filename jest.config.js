@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@exodus/bytes',
   '@shopify/flash-list',
+  'pitchy',
   'standard-navigation',
 ];
 
