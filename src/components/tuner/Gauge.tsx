@@ -21,7 +21,7 @@ export function Gauge({ store, isCompact }: GaugeProps): ReactElement {
   return (
     <View aria-hidden style={styles.frame(isCompact)}>
       <View style={styles.gauge}>
-        <Dial labelSize={isCompact ? 14 : 11} />
+        <Dial labelSize={isCompact ? 15 : 11} />
         <Needle store={store} />
         <TargetName store={store} isCompact={isCompact} />
       </View>
@@ -38,7 +38,7 @@ function TargetName({ store, isCompact }: GaugeProps): ReactElement {
     <View style={styles.targetName}>
       <StringLabel
         string={string}
-        size={isCompact ? 54 : 80}
+        size={isCompact ? 50 : 80}
         octaveSize={isCompact ? 22 : 30}
         color={hasMeasurement ? 'text' : 'unsure'}
         octaveColor="textSecondary"
@@ -50,7 +50,7 @@ function TargetName({ store, isCompact }: GaugeProps): ReactElement {
 const styles = StyleSheet.create({
   frame: (isCompact: boolean) => ({
     width: '100%',
-    maxWidth: isCompact ? 250 : 420,
+    maxWidth: isCompact ? 230 : 420,
     alignSelf: 'center',
     marginBottom: isCompact ? 0 : 6,
   }),

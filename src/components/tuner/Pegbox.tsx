@@ -130,7 +130,7 @@ function TurnArrow({
   const { colors } = useUnistyles().theme;
   return (
     <OutlinedArrow
-      path="M66 21 C80 36 85 -14 70 -25 M70.5 -17.5 L70 -25 L77.5 -24.5"
+      path="M88 19 Q102 0 88 -19 M87.5 -11 L88 -19 L95.8 -17"
       transform={`translate(0 ${layout.y}) scale(${layout.side} ${isTightening ? 1 : -1})`}
       color={colors.text}
       outlineColor={colors.background}

@@ -80,7 +80,7 @@ function ButtonColumn({
 const styles = StyleSheet.create((theme) => ({
   panel: {
     flexGrow: 1,
-    minHeight: 124,
+    minHeight: 116,
     maxHeight: 380,
     width: '100%',
     maxWidth: 460,
