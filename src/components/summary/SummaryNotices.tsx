@@ -14,8 +14,8 @@ import {
   describeTuning,
   describeUnsureNotes,
 } from '@/utils/summary/notices';
-import { findTooShortNotes } from '@/utils/summary/practiceLoop';
 import type { SessionReview } from '@/utils/summary/sessionReview';
+import { findTooShortNotes } from '@/utils/summary/tooShortNotes';
 
 import { Notice } from '../ui/Notice';
 

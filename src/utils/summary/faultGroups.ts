@@ -1,12 +1,16 @@
 import { isSameNote } from '../assessment/targetPitch';
 import type { SessionNoteResult } from '../assessment/types';
-import { hasWavered, isInTune, isOnTime } from '../assessment/verdict';
+import { hasWavered, isInTune, isOnTime, PITCH_TOLERANCE_CENTS } from '../assessment/verdict';
+import { groupBy } from '../math/groupBy';
 import { isOpenString } from '../music/score';
 import { getNoteSpelling, spellMidi } from '../music/spelling';
 import type { SessionReview } from './sessionReview';
 
-export type PitchFault = 'missed' | 'wrongNote' | 'sharp' | 'flat' | 'wavered';
-export type TimingFault = 'early' | 'late';
+/** An unstopped string that is further off than this is more likely another note. */
+const MAX_MISTUNING_CENTS = 150;
+
+type PitchFault = 'missed' | 'wrongNote' | 'sharp' | 'flat' | 'wavered';
+type TimingFault = 'early' | 'late';
 export type Fault = PitchFault | TimingFault;
 
 /** The occurrences of one fault on one note, string and finger. */
@@ -16,7 +20,7 @@ export interface FaultGroup {
   /** In score order; never empty. */
   results: SessionNoteResult[];
   /** Assessed occurrences of the note, with or without the fault. */
-  occurrenceCount: number;
+  occurrences: SessionNoteResult[];
 }
 
 export function getPitchFault(result: SessionNoteResult): PitchFault | null {
@@ -48,30 +52,41 @@ export function getResultSpelling(result: SessionNoteResult, review: SessionRevi
     : spellMidi(result.midi, review.session.keySig);
 }
 
-/** True when a string's tuning explains the fault: no finger stops it, and it is mostly off. */
-export function needsTuning({ fault, results, occurrenceCount }: FaultGroup): boolean {
-  return (
-    (fault === 'sharp' || fault === 'flat') &&
-    (isOpenString(results[0]) || results[0].isHarmonic) &&
-    results.length >= occurrenceCount / 2
-  );
+/** True when a string's tuning can explain the fault: no finger stops it, and it mostly errs that way. */
+export function needsTuning({ fault, results, occurrences }: FaultGroup): boolean {
+  const [result] = results;
+  const isUnstopped = result.string !== null && (isOpenString(result) || result.isHarmonic);
+  const direction = getMistuningDirection(result);
+  if (isTimingFault(fault) || !isUnstopped || direction === null) {
+    return false;
+  }
+  const mistunedResults = occurrences.filter((other) => getMistuningDirection(other) === direction);
+  return mistunedResults.length > occurrences.length / 2;
+}
+
+function getMistuningDirection({ centsOff }: SessionNoteResult): 'sharp' | 'flat' | null {
+  const cents = centsOff ?? 0;
+  if (Math.abs(cents) <= PITCH_TOLERANCE_CENTS || Math.abs(cents) >= MAX_MISTUNING_CENTS) {
+    return null;
+  }
+  return cents < 0 ? 'flat' : 'sharp';
 }
 
 /** Groups a session's faults, the most frequent first; pitch precedes timing in a tie. */
 export function listFaultGroups(review: SessionReview): FaultGroup[] {
   const assessedResults = review.session.noteResults.filter(({ verdict }) => verdict !== 'unsure');
-  const resultsByLocation = groupResults(
+  const resultsByLocation = groupBy(
     assessedResults,
     ({ midi, string, finger, isThumb, isHarmonic }) =>
       [midi, string, finger, isThumb, isHarmonic].join(),
   );
   return [...resultsByLocation.values()]
     .flatMap((occurrences) =>
-      splitByFault(occurrences).map(([fault, results]) => ({
+      splitByFault(occurrences).map(({ fault, results }) => ({
         fault,
         results,
         spelling: getResultSpelling(results[0], review),
-        occurrenceCount: occurrences.length,
+        occurrences,
       })),
     )
     .sort(
@@ -83,31 +98,12 @@ export function listFaultGroups(review: SessionReview): FaultGroup[] {
 }
 
 /** A note can have a pitch and a timing fault. Each different wrong note is a fault of its own. */
-function splitByFault(occurrences: SessionNoteResult[]): [Fault, SessionNoteResult[]][] {
-  const entries = [
-    ...groupResults(occurrences, getPitchFault),
-    ...groupResults(occurrences, getTimingFault),
-  ];
-  return entries.flatMap(([fault, results]) => {
+function splitByFault(occurrences: SessionNoteResult[]): Pick<FaultGroup, 'fault' | 'results'>[] {
+  const entries = [...groupBy(occurrences, getPitchFault), ...groupBy(occurrences, getTimingFault)];
+  return entries.flatMap(([fault, faultResults]) => {
+    if (fault === null) return [];
     const parts =
-      fault === 'wrongNote' ? [...groupResults(results, getPlayedMidi).values()] : [results];
-    return parts.map((part): [Fault, SessionNoteResult[]] => [fault, part]);
+      fault === 'wrongNote' ? [...groupBy(faultResults, getPlayedMidi).values()] : [faultResults];
+    return parts.map((results) => ({ fault, results }));
   });
-}
-
-/** Results whose key is null are left out. */
-function groupResults<Key>(
-  results: readonly SessionNoteResult[],
-  getKey: (result: SessionNoteResult) => Key | null,
-): Map<Key, SessionNoteResult[]> {
-  const groups = new Map<Key, SessionNoteResult[]>();
-  for (const result of results) {
-    const key = getKey(result);
-    if (key !== null) {
-      const group = groups.get(key) ?? [];
-      group.push(result);
-      groups.set(key, group);
-    }
-  }
-  return groups;
 }

@@ -1,8 +1,11 @@
 import type { SessionNoteResult } from '../assessment/types';
-import { formatFingerLabel } from '../fingering/labels';
+import { formatCorrection, formatFingerLabel } from '../fingering/labels';
 import { computeMedian } from '../math/statistics';
+import { getEndBeat } from '../music/bars';
+import { BEAT_EPSILON } from '../music/limits';
 import { isOpenString } from '../music/score';
 import { formatSpokenName, spellMidi } from '../music/spelling';
+import type { Note } from '../music/types';
 import { capitalizeText } from '../text/capitalizeText';
 import { formatBarName } from '../text/formatBarName';
 import { formatSignedInteger } from '../text/formatSignedInteger';
@@ -11,13 +14,14 @@ import {
   type FaultGroup,
   getPitchFault,
   getPlayedMidi,
+  getResultSpelling,
   getTimingFault,
   isTimingFault,
   needsTuning,
 } from './faultGroups';
 import type { SessionReview } from './sessionReview';
 
-export interface FaultText {
+interface FaultText {
   /** What was heard: "Flat 6 times". */
   title: string;
   /** What to change: "3rd finger: toward the bridge". */
@@ -36,9 +40,8 @@ export interface Finding {
 export function describeFaultGroup(group: FaultGroup, review: SessionReview): FaultText {
   const { fault, results } = group;
   const label = formatFaultLabel(fault, results[0], review);
-  const frequencies = [`in ${formatBarName(results[0].barNumber)}`, 'twice'];
   return {
-    title: `${label} ${frequencies[results.length - 1] ?? `${results.length} times`}`,
+    title: `${label} ${formatOccurrences(results)}`,
     advice: getAdvice(group, review),
     amount: formatAmount(fault, results),
   };
@@ -65,10 +68,15 @@ export function describeTiming(result: SessionNoteResult, review: SessionReview)
 }
 
 /** Names a wrong note, with "natural" where only the accidental differs from the written one. */
-export function formatPlayedName(result: SessionNoteResult, { session }: SessionReview): string {
-  const playedName = formatSpokenName(spellMidi(getPlayedMidi(result), session.keySig));
-  const writtenLetter = spellMidi(result.midi, session.keySig)[0];
+export function formatPlayedName(result: SessionNoteResult, review: SessionReview): string {
+  const playedName = formatSpokenName(spellMidi(getPlayedMidi(result), review.session.keySig));
+  const [writtenLetter] = getResultSpelling(result, review);
   return playedName === writtenLetter ? `${playedName} natural` : playedName;
+}
+
+function formatOccurrences(results: readonly SessionNoteResult[]): string {
+  if (results.length === 1) return `in ${formatBarName(results[0].barNumber)}`;
+  return results.length === 2 ? 'twice' : `${results.length} times`;
 }
 
 function describeFault(fault: Fault, result: SessionNoteResult, review: SessionReview): Finding {
@@ -83,10 +91,13 @@ function formatFaultLabel(fault: Fault, result: SessionNoteResult, review: Sessi
 }
 
 function getAdvice(group: FaultGroup, review: SessionReview): string {
+  if (needsTuning(group)) {
+    return `Check the ${group.results[0].string} string’s tuning`;
+  }
   switch (group.fault) {
     case 'sharp':
     case 'flat':
-      return getIntonationAdvice(group);
+      return getIntonationAdvice(group.results[0], group.fault);
     case 'wrongNote':
       return getLocationAdvice(group.results[0]);
     case 'wavered':
@@ -94,22 +105,17 @@ function getAdvice(group: FaultGroup, review: SessionReview): string {
     case 'missed':
       return 'The note before it was held on';
     case 'early':
-      return 'Count on, and wait for its beat';
+      return 'Keep counting and wait for its beat';
     case 'late':
-      return getLatenessAdvice(group.results[0], review);
+      return getLatenessAdvice(group.results, review);
   }
 }
 
-function getIntonationAdvice(group: FaultGroup): string {
-  const [result] = group.results;
-  if (needsTuning(group)) {
-    return `Tune the ${result.string} string`;
-  }
+function getIntonationAdvice(result: SessionNoteResult, fault: 'sharp' | 'flat'): string {
   if (isOpenString(result) || result.isHarmonic) {
     return 'Uneven bow weight can bend the pitch';
   }
-  const direction = group.fault === 'flat' ? 'toward the bridge' : 'toward the scroll';
-  return `${capitalizeText(formatFingerLabel(result) || 'finger')}: ${direction}`;
+  return `${capitalizeText(formatFingerLabel(result) || 'finger')}: ${formatCorrection(fault)}`;
 }
 
 function getLocationAdvice(result: SessionNoteResult): string {
@@ -121,16 +127,32 @@ function getLocationAdvice(result: SessionNoteResult): string {
     : `It is ${formatFingerLabel(result)} on the ${result.string} string`;
 }
 
-function getLatenessAdvice({ noteIndex }: SessionNoteResult, { score }: SessionReview): string {
-  const previousNote = score?.notes[noteIndex - 1];
-  const note = score?.notes[noteIndex];
-  if (previousNote?.position && note?.position && previousNote.position !== note.position) {
+/** Names a shift or a string crossing only when it precedes every late occurrence. */
+function getLatenessAdvice(
+  results: readonly SessionNoteResult[],
+  { score }: SessionReview,
+): string {
+  const notes = score?.notes ?? [];
+  const [advice, ...otherAdvice] = results.map(({ noteIndex }) =>
+    getMovementAdvice(notes[noteIndex - 1], notes[noteIndex]),
+  );
+  return advice !== null && otherAdvice.every((other) => other === advice)
+    ? advice
+    : 'Have it ready just before the beat';
+}
+
+/** Returns null when the hand and bow stay where they are, or a rest leaves time to move them. */
+function getMovementAdvice(previousNote?: Note, note?: Note): string | null {
+  if (!previousNote || !note || note.startBeat > getEndBeat(previousNote) + BEAT_EPSILON) {
+    return null;
+  }
+  const changesPosition =
+    previousNote.position && note.position && previousNote.position !== note.position;
+  if (changesPosition && !isOpenString(note)) {
     return 'Start the shift sooner';
   }
-  if (previousNote?.string && note?.string && previousNote.string !== note.string) {
-    return `Cross to the ${note.string} string sooner`;
-  }
-  return 'Have it ready just before the beat';
+  const changesString = previousNote.string && note.string && previousNote.string !== note.string;
+  return changesString ? `Cross to the ${note.string} string sooner` : null;
 }
 
 function formatAmount(fault: Fault, results: readonly SessionNoteResult[]): string {

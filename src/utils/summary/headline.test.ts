@@ -24,13 +24,21 @@ test.each([
   ['Steady pulse. 2 notes were off pitch.', { 0: FLAT, 2: SHARP }],
   ['Steady pulse. You played F natural instead of F sharp.', { 0: { centsOff: -104 } }],
   ['Steady pulse. Your D string sounds flat.', { 8: FLAT, 9: FLAT }],
-  ['Steady pulse. Your E wavered.', { 7: { inTuneFraction: 0.5 } }],
+  ['Steady pulse. One E wavered.', { 7: { inTuneFraction: 0.5 } }],
   ['Steady pulse. One G was missed.', { 2: 'missed' }],
   ['Well in tune. 2 notes were late.', { 2: LATE, 3: LATE }],
   ['Well in tune. 2 notes were off the beat.', { 2: LATE, 3: { onsetErrorMs: -130 } }],
   ['Too little was heard to score this attempt.', [{}, ...Array(9).fill('unsure')]],
 ])('%s', (headline, outcomes) => {
   expect(getHeadline(outcomes)).toBe(headline);
+});
+
+test('the pulse is not praised when most notes were not timed', () => {
+  expect(getHeadline(Array(6).fill({ onsetErrorMs: null }))).toBe('Every note was in tune.');
+});
+
+test('one flat open string out of two is not blamed on the string', () => {
+  expect(getHeadline({ 8: FLAT })).toBe('Steady pulse. One D was low.');
 });
 
 test('steadiness alone is not called being on time', () => {

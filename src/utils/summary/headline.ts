@@ -34,20 +34,18 @@ export function composeHeadline(review: SessionReview, groups: readonly FaultGro
   }
   const timingGroups = groups.filter(({ fault }) => isTimingFault(fault));
   const pitchGroups = groups.filter(({ fault }) => !isTimingFault(fault));
-  const mixedPredicate = groups.some(({ fault }) => fault === 'missed')
-    ? 'missed or off pitch'
-    : 'off pitch';
-  const sentences =
-    countResults(pitchGroups) >= countResults(timingGroups)
-      ? [
-          isPraised(accuracy.onTimeCount, accuracy.timedCount) && 'Steady pulse.',
-          describeNotePattern(pitchGroups, review) ?? describeFaults(pitchGroups, mixedPredicate),
-        ]
-      : [
-          isPraised(accuracy.inTuneCount, accuracy.assessedCount) && 'Well in tune.',
-          describeFaults(timingGroups, 'off the beat'),
-        ];
-  return sentences.filter(Boolean).join(' ');
+  if (countResults(timingGroups) > countResults(pitchGroups)) {
+    const praise = isPraised(accuracy.inTuneCount, accuracy.assessedCount) ? 'Well in tune. ' : '';
+    return praise + describeFaults(timingGroups);
+  }
+  const pattern = describeNotePattern(pitchGroups, review) ?? describeFaults(pitchGroups);
+  return getTimingPraise(accuracy) + pattern;
+}
+
+/** A few timed notes among many untimed ones say nothing about the pulse. */
+function getTimingPraise({ onTimeCount, timedCount, assessedCount }: Accuracy): string {
+  const isMostlyTimed = timedCount > assessedCount / 2;
+  return isMostlyTimed && isPraised(onTimeCount, timedCount) ? 'Steady pulse. ' : '';
 }
 
 function describeFaultlessAttempt({ session }: SessionReview, accuracy: Accuracy): string {
@@ -55,15 +53,14 @@ function describeFaultlessAttempt({ session }: SessionReview, accuracy: Accuracy
   if (accuracy.timedCount === accuracy.assessedCount && session.timingMode === 'measured') {
     return `${subject} was in tune and on time.`;
   }
-  const praise = isPraised(accuracy.onTimeCount, accuracy.timedCount) ? 'Steady pulse. ' : '';
-  return `${praise}${subject} was in tune.`;
+  return `${getTimingPraise(accuracy)}${subject} was in tune.`;
 }
 
 /** Returns null unless one note's fault is the only one, or is usual and a large share of them. */
 function describeNotePattern(groups: readonly FaultGroup[], review: SessionReview): string | null {
   const [group] = groups;
-  const { fault, results, occurrenceCount } = group;
-  const isUsual = results.length > 1 && results.length >= occurrenceCount / 2;
+  const { fault, results, occurrences } = group;
+  const isUsual = results.length > 1 && results.length > occurrences.length / 2;
   if (groups.length > 1 && !(isUsual && results.length >= countResults(groups) / 2)) {
     return null;
   }
@@ -71,11 +68,11 @@ function describeNotePattern(groups: readonly FaultGroup[], review: SessionRevie
   if (fault === 'wrongNote') {
     return `You played ${formatPlayedName(results[0], review)} instead of ${name}.`;
   }
-  if (needsTuning(group)) {
+  if (isUsual && needsTuning(group)) {
     return `Your ${results[0].string} string sounds ${fault}.`;
   }
   if (fault === 'wavered') {
-    return `Your ${name} wavered.`;
+    return results.length === 1 ? `One ${name} wavered.` : `Your ${name} wavered.`;
   }
   if (isUsual && fault !== 'missed') {
     const errorCents = Math.abs(computeMedian(results.map(({ centsOff }) => centsOff ?? 0)));
@@ -85,8 +82,8 @@ function describeNotePattern(groups: readonly FaultGroup[], review: SessionRevie
   return results.length === 1 ? `One ${name} was ${FAULT_PREDICATES[fault]}.` : null;
 }
 
-/** Counts the prevailing fault, or all of them under `mixedPredicate` when none prevails. */
-function describeFaults(groups: readonly FaultGroup[], mixedPredicate: string): string {
+/** Counts the prevailing fault, or all of them when none prevails. */
+function describeFaults(groups: readonly FaultGroup[]): string {
   const totalCount = countResults(groups);
   for (const fault of new Set(groups.map((group) => group.fault))) {
     const count = countResults(groups.filter((group) => group.fault === fault));
@@ -94,7 +91,12 @@ function describeFaults(groups: readonly FaultGroup[], mixedPredicate: string): 
       return `${formatNoteSubject(count)} ${FAULT_PREDICATES[fault]}.`;
     }
   }
-  return `${formatNoteSubject(totalCount)} ${mixedPredicate}.`;
+  return `${formatNoteSubject(totalCount)} ${getMixedPredicate(groups)}.`;
+}
+
+function getMixedPredicate(groups: readonly FaultGroup[]): string {
+  if (isTimingFault(groups[0].fault)) return 'off the beat';
+  return groups.some(({ fault }) => fault === 'missed') ? 'missed or off pitch' : 'off pitch';
 }
 
 function isPraised(correctCount: number, totalCount: number): boolean {

@@ -2,10 +2,11 @@ import { computeAccuracy, hasEnoughAssessedNotes } from '../assessment/accuracy'
 import type { PracticeSession } from '../assessment/types';
 import { STRING_NAMES } from '../music/tuning';
 import { formatBarName } from '../text/formatBarName';
+import { formatList } from '../text/formatList';
 import { type FaultGroup, needsTuning } from './faultGroups';
-import { findTooShortNotes, type TooShortNotes } from './practiceLoop';
 import type { SessionReview } from './sessionReview';
 import { formatNoteSubject } from './text';
+import { findTooShortNotes, type TooShortNotes } from './tooShortNotes';
 
 export function describePartialAttempt({ noteResults }: PracticeSession): string {
   const lastResult = noteResults[noteResults.length - 1];
@@ -33,16 +34,11 @@ export function describeTooShortNotes(shortNotes: TooShortNotes, session: Practi
   return shortNotes.tempo < session.tempo ? `${message} A slower tempo will help.` : message;
 }
 
-/** Names the strings whose tuning explains a fault; null when there are none. */
+/** Names the strings whose tuning can explain a fault; null when there are none. */
 export function describeTuning(groups: readonly FaultGroup[]): string | null {
   const strings = STRING_NAMES.filter((string) =>
     groups.some((group) => needsTuning(group) && group.results[0].string === string),
   );
-  const lastString = strings.pop();
-  if (lastString === undefined) {
-    return null;
-  }
-  return strings.length === 0
-    ? `Your ${lastString} string needs tuning.`
-    : `Your ${strings.join(', ')} and ${lastString} strings need tuning.`;
+  const noun = strings.length === 1 ? 'string' : 'strings';
+  return strings.length > 0 ? `Your ${formatList(strings)} ${noun} may need tuning.` : null;
 }

@@ -1,5 +1,5 @@
 import type { PracticeSession } from '../assessment/types';
-import { findBarIndex, listBars } from '../music/bars';
+import { findBar, listBars } from '../music/bars';
 import type { Score } from '../music/types';
 
 export interface SessionReview {
@@ -25,6 +25,6 @@ function containsPlayedNotes(score: Score, session: PracticeSession): boolean {
   const bars = listBars(score);
   return session.noteResults.every(({ noteIndex, midi, barNumber }) => {
     const note = score.notes[noteIndex];
-    return note?.midi === midi && bars[findBarIndex(bars, note.startBeat)].number === barNumber;
+    return note?.midi === midi && findBar(bars, note.startBeat).number === barNumber;
   });
 }
