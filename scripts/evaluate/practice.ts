@@ -9,6 +9,7 @@ import { assessRecording } from '../../test/support/audio/assessRecording';
 import { listRecordings, readAnnotations, type Recording } from '../support/recordings';
 import { decodeAudio } from '../support/sox';
 import { formatPercent, printTable, type TableRow } from '../support/table';
+import { countFalseOnsets } from './practice/heldNotes';
 import { assessOverRingingString, compareCaptures } from './practice/robustness';
 import { loadCellos } from './practice/sourceNotes';
 import { runSplicedTrials, type Trial } from './practice/splicedTrials';
@@ -20,6 +21,7 @@ export function printEvaluation(directory: string): void {
   const recordings = listRecordings(directory);
   const cellos = loadCellos(recordings);
   printTable('Assessment of spliced performances', summarizeTrials(runSplicedTrials(cellos)));
+  printTable('Held notes assessed as two repeated notes', cellos.map(countFalseOnsets));
   printTable('Exercise score of one performance, by capture', cellos.map(compareCaptures));
   printTable('Correct notes over a string ringing 6 dB lower', cellos.map(assessOverRingingString));
   printTable('Assessment of recorded phrases', recordings.flatMap(summarizePhrase));

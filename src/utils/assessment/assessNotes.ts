@@ -1,34 +1,23 @@
 import { clampValue, computeMedian } from '../math/statistics';
-import { measureNote } from './measureNote';
 import {
-  createNoteContext,
-  type ExpectedNote,
-  type PreviousSound,
-  type SignalHistory,
-  sliceByTime,
-} from './noteContext';
+  type EntryInput,
+  estimateEntryOffset,
+  MAX_FOLLOWED_OFFSET_SEC,
+  MAX_REMOVED_OFFSET_SEC,
+} from './entryOffset';
+import { measureNote } from './measureNote';
+import { createNoteContext, type ExpectedNote, type PreviousSound } from './noteContext';
 import { computeInTuneFraction } from './sustainedPitch';
-import { computeUnambiguousCents, isSameNote } from './targetPitch';
 import type { NoteResult } from './types';
 import { selectVerdict } from './verdict';
 
-/** Without a measured latency, a constant onset offset up to this size is not counted as an error. */
-const MAX_REMOVED_OFFSET_SEC = 0.4;
-/** A larger offset is still followed, so that late notes are not taken for wrong ones. */
-const MAX_FOLLOWED_OFFSET_SEC = 0.7;
-/** Assumed until a note is heard. The search margin around it covers any removable offset. */
-const DEFAULT_OFFSET_SEC = 0.2;
 /** Notes whose onsets make up the running median. */
 const RUNNING_MEDIAN_NOTE_COUNT = 32;
 
-export interface AssessmentInput {
-  /** Timed as if the latency were 0. */
-  notes: readonly ExpectedNote[];
-  history: SignalHistory;
+export interface AssessmentInput extends EntryInput {
   /** Null until measured. */
   latencySec: number | null;
   isSustained: boolean;
-  isHarmonyChart: boolean;
 }
 
 /** What is retained of a note. Its verdict follows once the offset to remove is known. */
@@ -82,12 +71,7 @@ export function estimateOffsetSec(
   );
   return offsetsSec.length > 0
     ? clampValue(computeMedian(offsetsSec), -MAX_REMOVED_OFFSET_SEC, MAX_FOLLOWED_OFFSET_SEC)
-    : estimateEntryOffsetSec(input);
-}
-
-/** Returns the part of `offsetSec` that does not count as the player's lateness. */
-export function limitRemovedOffsetSec({ latencySec }: AssessmentInput, offsetSec: number): number {
-  return latencySec ?? Math.min(offsetSec, MAX_REMOVED_OFFSET_SEC);
+    : estimateEntryOffset(input).offsetSec;
 }
 
 export function createNoteResult(
@@ -122,7 +106,7 @@ function assessNote(
   );
   if (measurement.kind !== 'played') {
     const hz = measurement.kind === 'missed' && previous ? previous.hz : note.targetHz;
-    return { kind: measurement.kind, sound: { hz, startSec: note.startSec } };
+    return { kind: measurement.kind, sound: { hz, startSec: note.startSec, isTimed: false } };
   }
   const { cents, frameCents, onsetSec } = measurement;
   const centsOff = roundToInteger(cents);
@@ -132,28 +116,14 @@ function assessNote(
       ? { centsOff, inTuneFraction: Number(computeInTuneFraction(frameCents).toFixed(2)) }
       : { centsOff },
     onsetOffsetSec: onsetSec === null ? null : onsetSec - note.writtenStartSec,
-    sound: { hz: note.targetHz * 2 ** (cents / 1200), startSec: onsetSec ?? note.startSec },
+    sound: {
+      hz: note.targetHz * 2 ** (cents / 1200),
+      startSec: onsetSec ?? note.startSec,
+      isTimed: onsetSec !== null,
+    },
   };
 }
 
 function shiftNote(note: ExpectedNote, offsetSec: number): ExpectedNote {
   return { ...note, startSec: note.startSec + offsetSec, endSec: note.endSec + offsetSec };
-}
-
-/** Before any onset is timed, the first frame at the first note's pitch gives the offset. */
-function estimateEntryOffsetSec({ notes, history, isHarmonyChart }: AssessmentInput): number {
-  const [note, next] = notes;
-  if (note === undefined) {
-    return 0;
-  }
-  // A longer search could take a repetition of the first note for the note itself.
-  const maxOffsetSec =
-    next?.targetHz === note.targetHz ? MAX_REMOVED_OFFSET_SEC : MAX_FOLLOWED_OFFSET_SEC;
-  const firstFrame = sliceByTime(history.frames, note.startSec, note.startSec + maxOffsetSec).find(
-    ({ hz }) => {
-      const cents = hz === null ? null : computeUnambiguousCents(hz, note.targetHz, isHarmonyChart);
-      return cents !== null && isSameNote(cents, 0);
-    },
-  );
-  return firstFrame ? firstFrame.timeSec - note.startSec : DEFAULT_OFFSET_SEC;
 }

@@ -98,16 +98,24 @@ describe('with headphones', () => {
     expect(listVerdicts(assessSignal('D3 E3 F#3', samples, OPTIONS))).toBe('late late late');
   });
 
-  test('a late first note passes while playing and is reassessed as late at the end', () => {
-    const assessor = createPracticeAssessor(createAssessorOptions(MELODY, OPTIONS));
+  describe('a late first note', () => {
     const samples = recordWithHeadphones(0.1, {
       deviations: { 0: { onsetErrorMs: 150 }, 1: { onsetErrorMs: 0 } },
     });
-    const liveResults = splitSignal(samples, 1024).flatMap(
-      (buffer) => assessor.pushSamples(buffer).noteResults,
-    );
-    expect(liveResults[0].verdict).toBe('inTune');
-    expect(listVerdicts(assessor.getAssessment())).toBe('late inTune inTune inTune inTune inTune');
+
+    test('passes while playing', () => {
+      const assessor = createPracticeAssessor(createAssessorOptions(MELODY, OPTIONS));
+      const liveResults = splitSignal(samples, 1024).flatMap(
+        (buffer) => assessor.pushSamples(buffer).noteResults,
+      );
+      expect(liveResults[0].verdict).toBe('inTune');
+    });
+
+    test('is reassessed as late at the end', () => {
+      expect(listVerdicts(assessSignal(MELODY, samples, OPTIONS))).toBe(
+        'late inTune inTune inTune inTune inTune',
+      );
+    });
   });
 
   test('noise is not taken for the count-in', () => {

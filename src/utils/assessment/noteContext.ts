@@ -1,6 +1,7 @@
+import { findPartitionIndex } from '../math/search';
 import { computeCents } from '../music/tuning';
 import type { PitchFrame } from '../pitch/types';
-import type { Onset } from './detectOnsets';
+import { isDetectedBy, type Onset } from './detectOnsets';
 import { computeUnambiguousCents, isSameNote } from './targetPitch';
 
 /** A note's sound is searched for this far before its start and after its end. */
@@ -26,10 +27,13 @@ export interface ExpectedNote {
 export interface PreviousSound {
   hz: number;
   startSec: number;
+  /** True when `startSec` is a detected onset. */
+  isTimed: boolean;
 }
 
 export interface SignalHistory {
   frames: PitchFrame[];
+  /** In order of detection, which is not the order of `timeSec`. */
   onsets: Onset[];
 }
 
@@ -58,6 +62,7 @@ export interface NoteContext {
   /** Null without such a note, or when it is an octave or more away. */
   previousCents: number | null;
   nextCents: number | null;
+  isPreviousTimed: boolean;
 }
 
 export function createNoteContext(
@@ -93,8 +98,9 @@ export function createNoteContext(
         isPreviousPitch: isPreviousPitch(hz),
       };
     }),
-    onsets: sliceByTime(history.onsets, searchStartSec, searchEndSec),
+    onsets: history.onsets.filter((onset) => isDetectedBy(onset, searchEndSec)),
     searchStartSec,
+    isPreviousTimed: previous?.isTimed ?? false,
     previousCents: convertToCents(previous?.hz),
     nextCents: convertToCents(next?.targetHz),
   };
@@ -118,15 +124,5 @@ export function sliceByTime<Event extends { timeSec: number }>(
 }
 
 function countEventsBefore(events: readonly { timeSec: number }[], timeSec: number): number {
-  let lowIndex = 0;
-  let highIndex = events.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (events[middleIndex].timeSec < timeSec) {
-      lowIndex = middleIndex + 1;
-    } else {
-      highIndex = middleIndex;
-    }
-  }
-  return lowIndex;
+  return findPartitionIndex(events, (event) => event.timeSec < timeSec);
 }

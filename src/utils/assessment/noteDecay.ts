@@ -2,7 +2,7 @@ import { FRAME_DURATION_SEC } from '../pitch/createPitchTracker';
 import { type NoteContext, sliceByTime } from './noteContext';
 import type { NoteSegment } from './noteSegment';
 import { isSameNote } from './targetPitch';
-import { TIMING_TOLERANCE_MS } from './verdict';
+import { TIMING_TOLERANCE_SEC } from './verdict';
 
 /** The previous note may be released this long into the time of a note that was left out. */
 const MAX_RELEASE_DELAY_SEC = 0.16;
@@ -39,8 +39,10 @@ export function isDecayOfEarlierNote(context: NoteContext, segment: NoteSegment)
   });
 }
 
-/** An early onset on a repeated pitch may be the previous note's, played late. */
-function mayBePreviousOnset({ note, previousCents }: NoteContext, onsetSec: number): boolean {
+/** An early onset on a repeated pitch may be the previous note's, if that has none of its own. */
+function mayBePreviousOnset(context: NoteContext, onsetSec: number): boolean {
+  const { note, previousCents, isPreviousTimed } = context;
   const isRepeated = previousCents !== null && isSameNote(previousCents, 0);
-  return isRepeated && !note.isStaccato && onsetSec < note.startSec - TIMING_TOLERANCE_MS / 1000;
+  const isEarly = onsetSec < note.startSec - TIMING_TOLERANCE_SEC;
+  return isRepeated && isEarly && !isPreviousTimed && !note.isStaccato;
 }

@@ -3,7 +3,6 @@ import type { PitchFrame } from '../pitch/types';
 import { roundToInteger } from './assessNotes';
 import type { Assessor, AssessorOptions } from './assessor';
 import { createOnsetDetector, isClearAttack, type Onset } from './detectOnsets';
-import { MIN_UNCONFIRMED_FLUX_DB } from './noteOnset';
 import { computeCentreCents } from './sustainedPitch';
 import { computeCentsOff, isSameNote } from './targetPitch';
 import type { NoteResult } from './types';
@@ -17,6 +16,8 @@ const ATTACK_FRAME_COUNT = 3;
 const RELEASE_FRAME_COUNT = 4;
 /** A string that is only ringing loses more than this during a match. */
 const MAX_BOWED_DECAY_DB = 2;
+/** A held note's spectral flux rarely reaches this. Boundaries are detected too late to use. */
+const MIN_BOW_CHANGE_FLUX_DB = 1.4;
 /** A tone held for this multiple of its written length may hide a smooth bow change. */
 const MAX_HELD_LENGTH_RATIO = 1.25;
 
@@ -61,7 +62,7 @@ export function createNoteMatcher(options: NoteMatcherOptions): Assessor {
       // The new tone may decay, as a plucked one does.
       previousTone = null;
       toneFrames = [];
-    } else if (onset.strengthDb >= MIN_UNCONFIRMED_FLUX_DB) {
+    } else if (onset.kind !== 'boundary' && onset.strengthDb >= MIN_BOW_CHANGE_FLUX_DB) {
       previousTone.endSec = Math.min(previousTone.endSec, onset.timeSec);
     }
   }

@@ -1,5 +1,6 @@
 import { computeMedian } from '../math/statistics';
 import { FRAME_DURATION_SEC } from '../pitch/createPitchTracker';
+import { findBowChange } from './bowChange';
 import {
   isPitched,
   MIN_FRAME_COUNT,
@@ -10,14 +11,13 @@ import {
   SEARCH_MARGIN_SEC,
   sliceByTime,
 } from './noteContext';
+import type { NoteOnset } from './onsetCues';
 import {
-  findBowChange,
   findPitchChangeOnset,
   findToneStartSec,
   isPitchChange,
   MAX_SLIDE_CENTS,
-  type NoteOnset,
-} from './noteOnset';
+} from './pitchChange';
 import { isSameNote } from './targetPitch';
 
 /** A pitch must fill this share of the note's confident frames to be taken as the one played. */
@@ -74,13 +74,13 @@ function estimatePlayedCents(context: NoteContext): number | null {
   );
   const isRepeatedPitch =
     !isPitchChange(context.previousCents, 0) || !isPitchChange(context.nextCents, 0);
-  const frames = [
+  const minFrameCount = Math.max(MIN_FRAME_COUNT, MIN_PLAYED_FRACTION * writtenFrames.length);
+  const candidates = [
     excludeNeighbours(writtenFrames, context, 0),
     isRepeatedPitch ? [] : nearbyFrames.filter(({ cents }) => isSameNote(cents, 0)),
     writtenFrames,
-  ].find(
-    ({ length }) => length >= Math.max(MIN_FRAME_COUNT, MIN_PLAYED_FRACTION * writtenFrames.length),
-  );
+  ];
+  const frames = candidates.find((candidate) => candidate.length >= minFrameCount);
   return frames ? computeMedian(frames.map(({ cents }) => cents)) : null;
 }
 

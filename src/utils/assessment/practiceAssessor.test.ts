@@ -70,13 +70,13 @@ describe('for any performance', () => {
     late: { onsetErrorMs: 150 },
     unsure: { gain: 0 },
   };
-  const toMelody = (midis) => midis.map((midi) => spellMidi(midi, 'C')).join(' ');
+  const formatMelody = (midis) => midis.map((midi) => spellMidi(midi, 'C')).join(' ');
   const melodyArbitrary = fc
     .tuple(
       fc.integer({ min: MIN_CELLO_MIDI, max: MAX_CELLO_MIDI - 12 }),
       fc.array(fc.constantFrom(0, 0, 1, 2, 5, 7, 12), { minLength: 5, maxLength: 5 }),
     )
-    .map(([rootMidi, intervals]) => toMelody(intervals.map((interval) => rootMidi + interval)));
+    .map(([rootMidi, intervals]) => formatMelody(intervals.map((interval) => rootMidi + interval)));
   const tempoArbitrary = fc.integer({ min: 60, max: 110 });
 
   test('each note gets the verdict of its own fault', () => {

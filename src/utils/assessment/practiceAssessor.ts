@@ -7,11 +7,11 @@ import {
   createNoteResult,
   estimateOffsetSec,
   estimateRunningOffsetSec,
-  limitRemovedOffsetSec,
   type AssessmentInput,
 } from './assessNotes';
 import type { Assessor, AssessorOptions } from './assessor';
 import { createOnsetDetector } from './detectOnsets';
+import { estimateEntryOffset, MAX_REMOVED_OFFSET_SEC } from './entryOffset';
 import { createLatencyMeter } from './latency';
 import { type ExpectedNote, SEARCH_MARGIN_SEC, sliceByTime } from './noteContext';
 import { getTargetHz } from './targetPitch';
@@ -65,26 +65,40 @@ export function createPracticeAssessor(options: PracticeAssessorOptions): Assess
     const onsets = delayEvents(onsetDetector.detectOnsets(samples), firstSampleTimeSec);
     const oldestSec = (notes[assessedNotes.length]?.startSec ?? Infinity) - HISTORY_MARGIN_SEC;
     history.frames = sliceByTime(history.frames, oldestSec, Infinity).concat(frames);
-    history.onsets = sliceByTime(history.onsets, oldestSec, Infinity).concat(onsets);
+    history.onsets = history.onsets.filter(({ timeSec }) => timeSec >= oldestSec).concat(onsets);
     return frames;
+  }
+
+  function isEntryAmbiguous(): boolean {
+    const isAtEntry = input.latencySec === null && assessedNotes.length === 0;
+    return isAtEntry && getTimeSec() < estimateEntryOffset(input).ambiguousUntilSec;
   }
 
   function assessEndedNotes(): NoteResult[] {
     const firstIndex = assessedNotes.length;
     assessNotes(input, assessedNotes, (note) => note.endSec + SEARCH_MARGIN_SEC <= getTimeSec());
-    return assessedNotes.slice(firstIndex).map((note, index) => {
-      const offsetSec = limitRemovedOffsetSec(
-        input,
-        estimateRunningOffsetSec(input, assessedNotes),
+    return assessedNotes.length > firstIndex
+      ? listResults(assessedNotes, firstIndex, estimateRunningOffsetSec(input, assessedNotes))
+      : [];
+  }
+
+  function listResults(
+    allNotes: AssessedNote[],
+    firstIndex: number,
+    offsetSec: number,
+  ): NoteResult[] {
+    const removedOffsetSec = input.latencySec ?? Math.min(offsetSec, MAX_REMOVED_OFFSET_SEC);
+    return allNotes
+      .slice(firstIndex)
+      .map((note, index) =>
+        createNoteResult(note, firstNoteIndex + firstIndex + index, removedOffsetSec),
       );
-      return createNoteResult(note, firstNoteIndex + firstIndex + index, offsetSec);
-    });
   }
 
   return {
     pushSamples(samples) {
       const frames = analyzeSamples(samples);
-      const noteResults = assessEndedNotes();
+      const noteResults = isEntryAmbiguous() ? [] : assessEndedNotes();
       return { frames, noteResults, isComplete: assessedNotes.length === notes.length };
     },
 
@@ -92,11 +106,8 @@ export function createPracticeAssessor(options: PracticeAssessorOptions): Assess
       // An attempt that stops inside a note includes it once half of it has arrived.
       const finalNotes = [...assessedNotes];
       assessNotes(input, finalNotes, (note) => (note.startSec + note.endSec) / 2 <= getTimeSec());
-      const offsetSec = limitRemovedOffsetSec(input, estimateOffsetSec(input, finalNotes));
       return {
-        noteResults: finalNotes.map((note, index) =>
-          createNoteResult(note, firstNoteIndex + index, offsetSec),
-        ),
+        noteResults: listResults(finalNotes, 0, estimateOffsetSec(input, finalNotes)),
         timingMode: input.latencySec === null ? 'steadiness' : 'measured',
         latencySec: input.latencySec,
       };

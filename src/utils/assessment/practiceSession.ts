@@ -1,4 +1,4 @@
-import { findBarIndex, listBars } from '../music/bars';
+import { findBar, listBars } from '../music/bars';
 import type { Score } from '../music/types';
 import { formatLocalDate } from '../time/localDate';
 import { computeAccuracy, computeExerciseScore, hasEnoughAssessedNotes } from './accuracy';
@@ -65,7 +65,7 @@ function addNoteFacts(noteResults: readonly NoteResult[], score: Score): Session
       finger: note.finger,
       isThumb: note.isThumb ?? false,
       isHarmonic: note.harmonicOffset !== undefined,
-      barNumber: bars[findBarIndex(bars, note.startBeat)].number,
+      barNumber: findBar(bars, note.startBeat).number,
     };
   });
 }

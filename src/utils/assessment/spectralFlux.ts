@@ -1,8 +1,5 @@
 import { convertDbToGain } from '../pitch/level';
 
-/** Bins of 21.5 Hz, from 170 Hz, below which a phone's microphone is weak, to 2.2 kHz. */
-const FIRST_BIN = 8;
-const BIN_COUNT = 97;
 /** A bowed note changes gradually, so a spectrum is compared with those from this many hops back. */
 const FLUX_LAG_HOP_COUNT = 2;
 /** One vibrato cycle. */
@@ -21,20 +18,16 @@ export interface SpectralFlux {
   change: number;
 }
 
-/** Returns a function that takes the magnitude spectrum of each successive hop. */
-export function createFluxMeter(): (magnitudes: ArrayLike<number>) => SpectralFlux {
+/** Returns a function that takes the `binCount` magnitudes of each successive hop, and keeps them. */
+export function createFluxMeter(binCount: number): (spectrum: number[]) => SpectralFlux {
+  const silence = new Array<number>(binCount).fill(0);
   // Oldest first.
-  const spectra = Array.from({ length: RANGE_HOP_COUNT + FLUX_LAG_HOP_COUNT }, () =>
-    new Array<number>(BIN_COUNT).fill(0),
-  );
+  const spectra = new Array<number[]>(RANGE_HOP_COUNT + FLUX_LAG_HOP_COUNT).fill(silence);
   let peakMagnitude = 0;
 
-  return (magnitudes) => {
-    const [spectrum] = spectra.splice(0, 1);
+  return (spectrum) => {
+    spectra.shift();
     spectra.push(spectrum);
-    for (let bin = 0; bin < BIN_COUNT; bin += 1) {
-      spectrum[bin] = magnitudes[FIRST_BIN + bin];
-    }
     peakMagnitude = Math.max(peakMagnitude * PEAK_DECAY_PER_HOP, ...spectrum);
     const floor = Math.max(ABSOLUTE_FLOOR, peakMagnitude * RELATIVE_FLOOR);
     const riseDb = measureRiseDb(spectrum, spectra[RANGE_HOP_COUNT - 1], floor);
@@ -49,8 +42,9 @@ export function createFluxMeter(): (magnitudes: ArrayLike<number>) => SpectralFl
 
 /** Comparing with the largest neighbouring bin discounts vibrato. */
 function measureRiseDb(spectrum: number[], earlierSpectrum: number[], floor: number): number {
+  const binCount = spectrum.length;
   let sumNepers = 0;
-  for (let bin = 1; bin < BIN_COUNT - 1; bin += 1) {
+  for (let bin = 1; bin < binCount - 1; bin += 1) {
     if (spectrum[bin] > earlierSpectrum[bin]) {
       const reference = Math.max(
         earlierSpectrum[bin - 1],
@@ -60,7 +54,7 @@ function measureRiseDb(spectrum: number[], earlierSpectrum: number[], floor: num
       sumNepers += Math.max(0, Math.log((spectrum[bin] + floor) / (reference + floor)));
     }
   }
-  return convertSumToMeanDb(sumNepers);
+  return (DB_PER_NEPER * sumNepers) / binCount;
 }
 
 function measureDeparture(
@@ -68,10 +62,11 @@ function measureDeparture(
   earlierSpectra: number[][],
   floor: number,
 ): { aboveDb: number; belowDb: number } {
+  const binCount = spectrum.length;
   const spectrumCount = earlierSpectra.length;
   let aboveNepers = 0;
   let belowNepers = 0;
-  for (let bin = 0; bin < BIN_COUNT; bin += 1) {
+  for (let bin = 0; bin < binCount; bin += 1) {
     let min = earlierSpectra[0][bin];
     let max = min;
     for (let index = 1; index < spectrumCount; index += 1) {
@@ -83,9 +78,8 @@ function measureDeparture(
     if (magnitude > max) aboveNepers += Math.log((magnitude + floor) / (max + floor));
     if (magnitude < min) belowNepers += Math.log((min + floor) / (magnitude + floor));
   }
-  return { aboveDb: convertSumToMeanDb(aboveNepers), belowDb: convertSumToMeanDb(belowNepers) };
-}
-
-function convertSumToMeanDb(sumNepers: number): number {
-  return (DB_PER_NEPER * sumNepers) / BIN_COUNT;
+  return {
+    aboveDb: (DB_PER_NEPER * aboveNepers) / binCount,
+    belowDb: (DB_PER_NEPER * belowNepers) / binCount,
+  };
 }

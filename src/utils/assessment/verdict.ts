@@ -2,6 +2,7 @@ import type { NoteResult, Verdict } from './types';
 
 export const PITCH_TOLERANCE_CENTS = 10;
 export const TIMING_TOLERANCE_MS = 80;
+export const TIMING_TOLERANCE_SEC = TIMING_TOLERANCE_MS / 1000;
 
 /** Share of a note that a sustained-intonation lesson requires within the pitch tolerance. */
 export const MIN_IN_TUNE_FRACTION = 0.7;
