@@ -19,10 +19,12 @@ export default function IdeasScreen(): ReactElement {
   const { values: ideas, unreadableCount } =
     state.status === 'loaded' ? state.value : { values: [], unreadableCount: 0 };
 
+  const hasFailed = state.status === 'failed' || (ideas.length === 0 && unreadableCount > 0);
+
   const notices = (
     <>
       {!canImport && <QuotaNotice />}
-      {unreadableCount > 0 && (
+      {unreadableCount > 0 && !hasFailed && (
         <Notice
           tone="error"
           message={`Couldn’t open ${formatCount(unreadableCount, 'saved idea')}.`}
@@ -40,10 +42,9 @@ export default function IdeasScreen(): ReactElement {
     >
       {ideas.length === 0 && notices}
       {state.status === 'loading' && <LoadingState label="Opening your ideas" />}
-      {state.status === 'failed' && (
-        <ErrorState title="Couldn’t open your ideas" onRetry={state.retry} />
-      )}
+      {hasFailed && <ErrorState title="Couldn’t open your ideas" onRetry={state.retry} />}
       {state.status === 'loaded' &&
+        !hasFailed &&
         (ideas.length > 0 ? <IdeaList ideas={ideas} header={notices} /> : <EmptyIdeas />)}
     </Screen>
   );

@@ -8,8 +8,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { Icon } from '@/components/ui/Icon';
+import { useIsLandscape } from '@/hooks/shell/useIsLandscape';
 
 const TAB_BAR_HEIGHT = 58;
+/** In landscape each label stands beside its icon. */
+const LANDSCAPE_TAB_BAR_HEIGHT = 45;
 
 const TABS = [
   { name: 'index', title: 'Home', icon: House },
@@ -21,6 +24,8 @@ const TABS = [
 export default function TabLayout(): ReactElement {
   const { theme } = useUnistyles();
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
+  const barHeight = isLandscape ? LANDSCAPE_TAB_BAR_HEIGHT : TAB_BAR_HEIGHT;
   return (
     <Tabs
       screenOptions={{
@@ -28,7 +33,11 @@ export default function TabLayout(): ReactElement {
         tabBarInactiveTintColor: theme.colors.textSecondary,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: theme.fonts.medium, fontWeight: 'normal', fontSize: 11 },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: theme.spacing.xs },
+        tabBarLabelPosition: isLandscape ? 'beside-icon' : 'below-icon',
+        tabBarStyle: {
+          height: barHeight + insets.bottom,
+          paddingTop: isLandscape ? 0 : theme.spacing.xs,
+        },
       }}
     >
       {TABS.map(({ name, title, icon }) => (

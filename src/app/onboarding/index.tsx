@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { ArtworkFrame } from '@/components/onboarding/ArtworkFrame';
 import { BackupOutcomeNotice } from '@/components/settings/BackupOutcomeNotice';
+import { ArtworkFrame } from '@/components/ui/ArtworkFrame';
 import { Button } from '@/components/ui/Button';
 import { FeatureList } from '@/components/ui/FeatureList';
 import { HeroScreen } from '@/components/ui/HeroScreen';

@@ -1,17 +1,19 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useLiveHumStore } from '@/context/liveHumStore';
 import { useImportQuota } from '@/hooks/entitlement/useImportQuota';
 import { type RecordedHum, useHumRecorder } from '@/hooks/hum/useHumRecorder';
+import { useIsLandscape } from '@/hooks/shell/useIsLandscape';
 import { MIN_HUM_NOTE_COUNT } from '@/utils/hum/limits';
 import { formatImportQuota } from '@/utils/ideas/ideaText';
 
 import { MicrophoneProblemCard } from '../audio/MicrophoneProblemCard';
 import { DiscardGuard } from '../ideas/DiscardGuard';
 import { AppText } from '../ui/AppText';
+import { ArtworkFrame } from '../ui/ArtworkFrame';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Screen } from '../ui/Screen';
@@ -31,12 +33,14 @@ export function HumRecorderScreen({ onRecorded }: HumRecorderScreenProps): React
   const quotaText = formatImportQuota(useImportQuota().remainingImportCount);
   const header = <ScreenHeader exitKind="close" title="Hum an idea" subtitle={quotaText} />;
   const isRecording = phase === 'recording';
-  const { width, height } = useWindowDimensions();
-  const hasSidePanel = width > height;
+  const hasSidePanel = useIsLandscape();
 
   if (problem) {
     return (
-      <Screen header={header} contentStyle={styles.problem}>
+      <Screen header={header}>
+        <ArtworkFrame>
+          <MelodyIllustration isFaint />
+        </ArtworkFrame>
         <MicrophoneProblemCard problem={problem} onRetry={startRecording} />
       </Screen>
     );
@@ -77,7 +81,6 @@ export function HumRecorderScreen({ onRecorded }: HumRecorderScreenProps): React
 }
 
 const styles = StyleSheet.create((theme) => ({
-  problem: { justifyContent: 'center' },
   columns: { flexDirection: 'row' },
   mainPanel: (hasSidePanel: boolean) => ({
     flexGrow: 1,

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '../ui/AppText';
+import { ArtworkFrame } from '../ui/ArtworkFrame';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { StepIndicator } from '../ui/StepIndicator';
-import { ArtworkFrame } from './ArtworkFrame';
 
 interface SetupStepProps {
   stepNumber: number;

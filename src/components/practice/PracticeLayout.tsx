@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useIsLandscape } from '@/hooks/shell/useIsLandscape';
+
 import { Card } from '../ui/Card';
 import { Screen } from '../ui/Screen';
 
@@ -27,8 +29,7 @@ export function PracticeLayout({
   helper,
   transport,
 }: PracticeLayoutProps): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const hasSidePanel = width > height;
+  const hasSidePanel = useIsLandscape();
 
   // Both arrangements share one tree, so that rotating the phone keeps the scroll position.
   return (

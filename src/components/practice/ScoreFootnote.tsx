@@ -33,7 +33,7 @@ export function ScoreFootnote({ state, onPress }: ScoreFootnoteProps): ReactElem
       <StripText
         variant="caption"
         color="textSecondary"
-        numberOfLines={isCompact ? 2 : 4}
+        numberOfLines={isCompact ? 2 : 3}
         style={styles.text}
       >
         {text}

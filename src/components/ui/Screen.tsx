@@ -3,6 +3,7 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   type StyleProp,
+  useWindowDimensions,
   View,
   type ViewStyle,
 } from 'react-native';
@@ -24,6 +25,9 @@ interface ScreenProps {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
+/** Below this window height the header and footer give their padding to the content. */
+const SHORT_WINDOW_HEIGHT = 600;
+
 export function Screen({
   header,
   footer,
@@ -34,6 +38,7 @@ export function Screen({
   contentStyle,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingRight: insets.right,
@@ -44,7 +49,9 @@ export function Screen({
   return (
     <View style={[styles.screen, safeAreaPadding]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header && <View style={[styles.column(isFullWidth), styles.header]}>{header}</View>}
+        {header && (
+          <View style={[styles.column(isFullWidth), styles.header(isShort)]}>{header}</View>
+        )}
         {isScrollable ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
             <View style={[styles.column(isFullWidth), styles.scrollContent, contentStyle]}>
@@ -54,7 +61,9 @@ export function Screen({
         ) : (
           <View style={[styles.column(isFullWidth), styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer && <View style={[styles.column(isFullWidth), styles.footer]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.column(isFullWidth), styles.footer(isShort)]}>{footer}</View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -70,7 +79,13 @@ const styles = StyleSheet.create((theme) => ({
     gap: theme.spacing.md,
     paddingHorizontal: theme.sizes.screenMargin,
   }),
-  header: { paddingVertical: theme.spacing.md },
+  header: (isShort: boolean) => ({
+    paddingTop: isShort ? theme.spacing.xs : theme.spacing.md,
+    paddingBottom: isShort ? theme.spacing.sm : theme.spacing.md,
+  }),
   scrollContent: { flexGrow: 1, paddingBottom: theme.spacing.lg },
-  footer: { paddingTop: theme.spacing.sm, paddingBottom: theme.spacing.lg },
+  footer: (isShort: boolean) => ({
+    paddingTop: theme.spacing.sm,
+    paddingBottom: isShort ? theme.spacing.sm : theme.spacing.lg,
+  }),
 }));
