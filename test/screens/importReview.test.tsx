@@ -136,12 +136,20 @@ test('a picker failure is reported', async () => {
   expect(screen.getByText(/^The file wouldn’t open/)).toBeOnTheScreen();
 });
 
+test('a failed save is reported', async () => {
+  const app = await importFile(TUNE);
+  app.storage.shouldFailWrite = () => true;
+
+  await pressSave();
+
+  expect(screen.getByText(/^Couldn’t save this idea/)).toBeOnTheScreen();
+});
+
 test('a failed save can be retried with the typed title', async () => {
   const app = await importFile(TUNE);
   fireEvent.changeText(screen.getByLabelText('Title'), 'Slow air');
   app.storage.shouldFailWrite = () => true;
   await pressSave();
-  expect(screen.getByText(/^Couldn’t save this idea/)).toBeOnTheScreen();
 
   app.storage.shouldFailWrite = () => false;
   await pressSave();

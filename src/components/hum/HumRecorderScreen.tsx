@@ -20,6 +20,7 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { HumPrompt } from './HumPrompt';
 import { HumTimer } from './HumTimer';
+import { MelodyIllustration } from './MelodyIllustration';
 import { PianoRoll } from './PianoRoll';
 import { RecordButton } from './RecordButton';
 

@@ -42,35 +42,14 @@ export function IdeaRow({
     }
   }
 
-  function renderActions(swipeable: SwipeableMethods): ReactElement {
-    const openSheet = (page: IdeaSheetPage): void => {
-      swipeable.close();
-      onOpenSheet(page);
-    };
-    // Screen readers reach the same actions through the row's menu button.
-    return (
-      <View aria-hidden style={styles.actions}>
-        <SwipeAction
-          icon={canEdit ? Pencil : Lock}
-          label="Rename"
-          onPress={() => openSheet('rename')}
-        />
-        <SwipeAction
-          icon={Trash}
-          label="Delete"
-          isDestructive
-          onPress={() => openSheet('delete')}
-        />
-      </View>
-    );
-  }
-
   return (
     <Swipeable
       overshootRight={false}
       onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
       onSwipeableClose={() => (isSwipedRef.current = false)}
-      renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
+      renderRightActions={(_progress, _translation, swipeable) => (
+        <SwipeActions swipeable={swipeable} canEdit={canEdit} onOpenSheet={onOpenSheet} />
+      )}
     >
       <View style={styles.row}>
         <View style={styles.summary}>
@@ -90,6 +69,28 @@ export function IdeaRow({
         />
       </View>
     </Swipeable>
+  );
+}
+
+interface SwipeActionsProps extends Pick<IdeaRowProps, 'canEdit' | 'onOpenSheet'> {
+  swipeable: SwipeableMethods;
+}
+
+function SwipeActions({ swipeable, canEdit, onOpenSheet }: SwipeActionsProps): ReactElement {
+  const openSheet = (page: IdeaSheetPage): void => {
+    swipeable.close();
+    onOpenSheet(page);
+  };
+  // Screen readers reach the same actions through the row's menu button.
+  return (
+    <View aria-hidden style={styles.actions}>
+      <SwipeAction
+        icon={canEdit ? Pencil : Lock}
+        label="Rename"
+        onPress={() => openSheet('rename')}
+      />
+      <SwipeAction icon={Trash} label="Delete" isDestructive onPress={() => openSheet('delete')} />
+    </View>
   );
 }
 

@@ -70,7 +70,7 @@ export function ReviewScreen({ fileName, file }: ReviewScreenProps): ReactElemen
       {state.status === 'failed' && (
         <StateMessage
           icon={FileX}
-          title="Couldn't read this file"
+          title="Couldn’t use this part"
           message={`${describeImportProblem(state.problem)} Or choose another part above.`}
         />
       )}

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { type Frame, getBarTouchFrame, listNoteTouchFrames } from '@/utils/notation/frames';
 import type { EngravedBar, EngravedSystem } from '@/utils/notation/types';
+import { formatBarTitle } from '@/utils/text/formatBarName';
 
-import { describeBar, describeNote, formatBarName } from './describeNotation';
+import { describeBar, describeNote } from './describeNotation';
 import type { ScoreOverlayProps } from './types';
 
 interface TouchTargetsProps extends Pick<
@@ -46,7 +47,7 @@ export function TouchTargets({
         <TouchTarget
           key={index}
           frame={frames[index]}
-          label={`${formatBarName(bar.barNumber)}, note ${index + 1}: ${describeNote(note, verdicts)}`}
+          label={`${formatBarTitle(bar.barNumber)}, note ${index + 1}: ${describeNote(note, verdicts)}`}
           onPress={() => onNotePress(note.noteIndex)}
         />
       ))}

@@ -1,5 +1,6 @@
 import { formatSpokenName } from '@/utils/music/spelling';
 import type { EngravedBar, EngravedNote } from '@/utils/notation/types';
+import { formatBarTitle } from '@/utils/text/formatBarName';
 
 import type { ScoreOverlayProps } from './types';
 import { VERDICT_STYLES } from './verdictStyles';
@@ -16,12 +17,8 @@ export function describeNote(note: EngravedNote, verdicts: Verdicts): string {
   return verdict ? `${name} ${VERDICT_STYLES[verdict].label}` : name;
 }
 
-export function formatBarName(barNumber: number): string {
-  return barNumber === 0 ? 'Upbeat' : `Bar ${barNumber}`;
-}
-
 /** Returns a screen-reader label such as "Bar 3: D, E, F sharp". */
 export function describeBar(bar: EngravedBar, verdicts: Verdicts): string {
   const noteLabels = bar.notes.map((note) => describeNote(note, verdicts));
-  return `${formatBarName(bar.barNumber)}: ${noteLabels.length > 0 ? noteLabels.join(', ') : 'rest'}`;
+  return `${formatBarTitle(bar.barNumber)}: ${noteLabels.length > 0 ? noteLabels.join(', ') : 'rest'}`;
 }

@@ -1,5 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { usePlans } from '@/hooks/entitlement/usePlans';
 import type { SubscriptionActions } from '@/hooks/entitlement/useSubscriptionActions';
@@ -10,6 +11,9 @@ import { LoadingState, StateMessage } from '../ui/StateMessage';
 import { PlanPicker } from './PlanPicker';
 import { StoreOutcomeNotice } from './StoreOutcomeNotice';
 
+/** Reserved while prices load, so that the benefits above do not move when they arrive. */
+const PLAN_PICKER_HEIGHT = 258;
+
 export function PurchaseSection({ actions }: { actions: SubscriptionActions }): ReactElement {
   const plans = usePlans();
 
@@ -19,7 +23,9 @@ export function PurchaseSection({ actions }: { actions: SubscriptionActions }): 
   return (
     <>
       {plans.status === 'loading' ? (
-        <LoadingState label="Loading prices" />
+        <View style={{ minHeight: PLAN_PICKER_HEIGHT }}>
+          <LoadingState label="Loading prices" />
+        </View>
       ) : (
         <StateMessage
           icon={CloudOff}

@@ -27,6 +27,12 @@ function DrillOffer({ drill }: { drill: Score }): ReactElement {
   const { isSaving, hasFailed, startDrill } = useStartDrill(drill);
   return (
     <>
+      {hasFailed && (
+        <Notice
+          tone="error"
+          message="Couldn’t save today’s drill. Free some space on your phone, then try again."
+        />
+      )}
       <HeroCard
         overline="Today’s drill · 2 min"
         title={drill.description ?? drill.title}
@@ -40,12 +46,6 @@ function DrillOffer({ drill }: { drill: Score }): ReactElement {
           onPress={startDrill}
         />
       </HeroCard>
-      {hasFailed && (
-        <Notice
-          tone="error"
-          message="Couldn’t save today’s drill. Free some space on your phone, then try again."
-        />
-      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { computeAccuracy } from '../assessment/accuracy';
 import { SAME_NOTE_CENTS } from '../assessment/targetPitch';
 import { PITCH_TOLERANCE_CENTS } from '../assessment/verdict';
-import { formatBarName } from '../text/formatBarName';
+import { formatBarName, formatBarTitle } from '../text/formatBarName';
 import { formatSignedInteger } from '../text/formatSignedInteger';
 import { getActiveRange, getFullRange } from './barRange';
 import type { PracticeAttempt } from './practiceAttempt';
@@ -42,7 +42,7 @@ export function formatBarRange({ fromBar, toBar }: BarRange): string {
 }
 
 export function formatBarPosition(barNumber: number, { bars, loopRange }: PracticeState): string {
-  const position = barNumber === 0 ? 'Upbeat' : `Bar ${barNumber}`;
+  const position = formatBarTitle(barNumber);
   if (loopRange) {
     return `${position} · Looping ${formatBarRange(loopRange)}`;
   }

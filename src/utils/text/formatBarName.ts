@@ -2,3 +2,8 @@
 export function formatBarName(barNumber: number): string {
   return barNumber === 0 ? 'the upbeat' : `bar ${barNumber}`;
 }
+
+/** Returns text that stands alone or starts a sentence. */
+export function formatBarTitle(barNumber: number): string {
+  return barNumber === 0 ? 'Upbeat' : `Bar ${barNumber}`;
+}

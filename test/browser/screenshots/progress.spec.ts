@@ -30,6 +30,9 @@ test('progress with five weeks of practice', async ({ page }) => {
   await clickButton(page, '4th to 7th');
   await failStorageWrites(page);
   await clickButton(page, 'Start drill');
+  await page
+    .getByText(/^Couldn’t save today’s drill/)
+    .evaluate((notice) => notice.scrollIntoView());
   await captureScreen(page, 'progress-drill-failed');
 
   await page.getByText('Pitch accuracy').evaluate((heading) => heading.scrollIntoView());
@@ -90,11 +93,12 @@ test('the summary of a drill', async ({ page }) => {
     },
     { scores: [drill], sessionCount: 1, seed: 2 },
   );
-  await openApp(
-    page,
-    `/summary/${attempt.id}?subscription=pro`,
-    seedSessions([...sessions, attempt]),
-  );
+  await openApp(page, `/summary/${attempt.id}?subscription=pro`, {
+    async seedStorage(repositories) {
+      await repositories.drill.save(drill);
+      await repositories.sessions.saveSessions([...sessions, attempt]);
+    },
+  });
   await page.getByText(/^Typical cents off/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'progress-drill-summary');
 });

@@ -18,7 +18,7 @@ async function openWithFaultyReads(page: Page, url: string, fault: 'rejected' | 
     const { getItem } = Storage.prototype;
     Object.assign(Storage.prototype, {
       getItem(key: string) {
-        if (!/idea|session/.test(key)) {
+        if (!/(idea|session)-1/.test(key)) {
           return getItem.call(localStorage, key);
         }
         return new Promise((_, reject) => shouldReject && reject(new Error(`Cannot read ${key}`)));
