@@ -1,5 +1,6 @@
 import { PitchDetector } from 'pitchy';
 
+import { groupBy } from '@/utils/math/groupBy';
 import { convertHzToMidi, DEFAULT_TUNING } from '@/utils/music/tuning';
 import { createPitchTracker, FRAME_DURATION_SEC } from '@/utils/pitch/createPitchTracker';
 import { measureLevelDbfs } from '@/utils/pitch/level';
@@ -102,17 +103,16 @@ function summarizeFrames(
   frames: ScoredFrame[],
   getLabel: (frame: ScoredFrame) => string,
 ): TableRow[] {
-  return [...new Set(frames.map(getLabel))].map((label) => {
-    const group = frames.filter((frame) => getLabel(frame) === label);
-    const formatShare = (detector: keyof FrameOutcomes, outcome: Outcome): string =>
+  return [...groupBy(frames, getLabel)].map(([label, group]) => {
+    const formatRate = (detector: keyof FrameOutcomes, outcome: Outcome): string =>
       formatPercent(group.filter((frame) => frame[detector] === outcome).length, group.length, 2);
     return {
       Input: label,
       Frames: group.length,
-      Correct: formatShare('tracker', 'correct'),
-      'Gross errors': formatShare('tracker', 'gross'),
-      'pitchy correct': formatShare('pitchy', 'correct'),
-      'pitchy gross errors': formatShare('pitchy', 'gross'),
+      Correct: formatRate('tracker', 'correct'),
+      'Gross errors': formatRate('tracker', 'gross'),
+      'pitchy correct': formatRate('pitchy', 'correct'),
+      'pitchy gross errors': formatRate('pitchy', 'gross'),
     };
   });
 }

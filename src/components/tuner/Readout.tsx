@@ -13,7 +13,7 @@ import { HINT_STYLES } from './hintStyles';
 
 export function Readout({ store }: { store: TunerStore }): ReactElement {
   const color = useStore(store, (state) => HINT_STYLES[state.readout.hint].textColor);
-  const { deviation, frequencies, spokenText } = useStore(
+  const { deviation, frequencies, accessibilityLabel } = useStore(
     store,
     useShallow(({ readout, tuner, tuning }) =>
       formatReadout(readout, getTargetString(tuner), tuning),
@@ -21,7 +21,7 @@ export function Readout({ store }: { store: TunerStore }): ReactElement {
   );
 
   return (
-    <View accessible accessibilityLabel={spokenText}>
+    <View accessible accessibilityLabel={accessibilityLabel}>
       <AppText variant="bodyStrong" color={color} isCentered isTabular style={styles.deviation}>
         {deviation}
       </AppText>

@@ -146,11 +146,11 @@ describe('changes of note', () => {
     const names = ['G2', 'D3', 'B3', 'A3', 'C4', 'C3', 'E3', 'F3'];
     const hz = (timeSec) => Note.freq(names[Math.floor(10 * timeSec)]);
     const frames = trackPitch(generateTone({ hz, durationSec: 0.8 }));
-    const centreFrames = frames.filter(
+    const centerFrames = frames.filter(
       ({ timeSec }) => Math.abs((timeSec % 0.1) - 0.05) < FRAME_HOP_SEC / 2,
     );
 
-    expect(listNoteNames(centreFrames)).toEqual(names);
+    expect(listNoteNames(centerFrames)).toEqual(names);
   });
 
   test('vibrato of ±30 cents averages to its centre', () => {

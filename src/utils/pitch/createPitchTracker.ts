@@ -37,13 +37,13 @@ export function createPitchTracker({
   let frameIndex = 0;
 
   function analyzeWindow(window: Float32Array): PitchFrame {
-    const centreIndex = frameIndex * hopSize + windowSize / 2;
+    const centerIndex = frameIndex * hopSize + windowSize / 2;
     frameIndex += 1;
     const levelDbfs = measureLevelDbfs(window);
     const { hz, confidence, purity, secondNoteFraction } = estimatePitch(window);
     const isConfident = confidence >= confidenceThreshold && levelDbfs >= MIN_LEVEL_DBFS;
     return {
-      timeSec: (centreIndex * factor + decimator.delaySampleCount) / sampleRateHz,
+      timeSec: (centerIndex * factor + decimator.delaySampleCount) / sampleRateHz,
       hz: isConfident ? hz : null,
       confidence,
       levelDbfs,

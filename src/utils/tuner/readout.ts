@@ -9,7 +9,7 @@ import type { TunerReading } from './types';
 interface ReadoutText {
   deviation: string;
   frequencies: string;
-  spokenText: string;
+  accessibilityLabel: string;
 }
 
 const NO_DEVIATION = '–';
@@ -35,7 +35,11 @@ export function formatReadout(
 ): ReadoutText {
   if (reading.hint === 'confirmString') {
     const frequencies = formatHz(reading.hz);
-    return { deviation: NO_DEVIATION, frequencies, spokenText: `Unknown string, ${frequencies}` };
+    return {
+      deviation: NO_DEVIATION,
+      frequencies,
+      accessibilityLabel: `Unknown string, ${frequencies}`,
+    };
   }
 
   const target = `target ${formatHz(getOpenStringHz(string, tuning))}`;
@@ -43,7 +47,7 @@ export function formatReadout(
     return {
       deviation: NO_DEVIATION,
       frequencies: target,
-      spokenText: `${string} string, ${target}`,
+      accessibilityLabel: `${string} string, ${target}`,
     };
   }
 
@@ -52,7 +56,7 @@ export function formatReadout(
   return {
     deviation,
     frequencies: `${formatHz(reading.hz)} · ${target}`,
-    spokenText: `${string} string, ${deviation}`,
+    accessibilityLabel: `${string} string, ${deviation}`,
   };
 }
 
