@@ -2,6 +2,7 @@ import { computeAccuracy } from '@/utils/assessment/accuracy';
 import { isSameNote } from '@/utils/assessment/targetPitch';
 import type { Verdict } from '@/utils/assessment/types';
 import { isInTune } from '@/utils/assessment/verdict';
+import { groupBy } from '@/utils/math/groupBy';
 import { computeMedian } from '@/utils/math/statistics';
 import { createNote } from '@/utils/music/score';
 
@@ -36,12 +37,7 @@ function summarizeTrials(trials: readonly Trial[]): TableRow[] {
     (trial: Trial) => (trial.isRepeated ? 'repeated pitch' : 'new pitch'),
   ];
   return groupings.flatMap((getLabel) =>
-    [...new Set(trials.map(getLabel))].map((label) =>
-      summarizeGroup(
-        label,
-        trials.filter((trial) => getLabel(trial) === label),
-      ),
-    ),
+    [...groupBy(trials, getLabel)].map(([label, group]) => summarizeGroup(label, group)),
   );
 }
 

@@ -4,7 +4,7 @@ import { isInCelloRange } from '@/utils/music/limits';
 import { createNote } from '@/utils/music/score';
 import type { Note } from '@/utils/music/types';
 
-import { createSeededRandom, type RandomGenerator } from '../../../dev/random';
+import { createSeededRandom, pickRandom, type RandomGenerator } from '../../../dev/random';
 import { generateSilence, scaleToLevel } from '../../../test/support/audio/signals';
 import { measureMedianCents, type SourceNote } from './sourceNotes';
 
@@ -136,8 +136,4 @@ function interpolateSample({ samples, sampleRateHz }: SourceNote, timeSec: numbe
 
 export function listNearbySources(sources: readonly SourceNote[], midi: number): SourceNote[] {
   return sources.filter((source) => Math.abs(source.midi - midi) <= MAX_TRANSPOSITION_SEMITONES);
-}
-
-function pickRandom<Value>(values: readonly Value[], getRandom: RandomGenerator): Value {
-  return values[Math.floor(getRandom() * values.length)];
 }

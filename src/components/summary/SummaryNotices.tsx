@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import type { FaultGroup } from '@/utils/summary/faultGroups';
 import {
   describePartialAttempt,
+  describeScoreStatus,
   describeTooShortNotes,
   describeTuning,
   describeUnsureNotes,
@@ -21,11 +22,6 @@ import { Notice } from '../ui/Notice';
 
 const STEADINESS_MESSAGE =
   'The count-in didn’t reach the microphone, as with headphones, so timing was assessed for steadiness only.';
-
-const SCORE_STATUS_MESSAGES = {
-  deleted: 'This music is no longer on your phone. Your results are kept.',
-  changed: 'This score has been corrected since you played it, so your notes can’t be shown on it.',
-};
 
 interface SummaryNoticesProps {
   review: SessionReview;
@@ -40,7 +36,8 @@ export function SummaryNotices({
   onTempoPress,
 }: SummaryNoticesProps): ReactElement {
   const router = useRouter();
-  const { session, scoreStatus } = review;
+  const { session } = review;
+  const scoreMessage = describeScoreStatus(review);
   const unsureMessage = describeUnsureNotes(review);
   const tuningMessage = describeTuning(groups);
   const shortNotes = findTooShortNotes(review);
@@ -72,9 +69,7 @@ export function SummaryNotices({
       {session.timingMode === 'steadiness' && session.timingAccuracy !== null && (
         <Notice icon={Headphones} message={STEADINESS_MESSAGE} />
       )}
-      {scoreStatus !== 'unchanged' && (
-        <Notice icon={FileMusic} message={SCORE_STATUS_MESSAGES[scoreStatus]} />
-      )}
+      {scoreMessage && <Notice icon={FileMusic} message={scoreMessage} />}
     </>
   );
 }

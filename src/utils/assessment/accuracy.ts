@@ -2,7 +2,7 @@ import type { NoteResult, TimingMode } from './types';
 import { isInTune, isOnTime } from './verdict';
 
 /** Share of the notes that must be assessed for pitch before an attempt gets a score. */
-export const MIN_ASSESSED_FRACTION = 0.7;
+const MIN_ASSESSED_FRACTION = 0.7;
 
 export interface Accuracy {
   /** Notes that are not unsure. */

@@ -1,4 +1,6 @@
+import { roundToInteger } from '../math/roundToInteger';
 import { clampValue, computeMedian } from '../math/statistics';
+import { shiftByCents } from '../music/tuning';
 import {
   type EntryInput,
   estimateEntryOffset,
@@ -90,11 +92,6 @@ export function createNoteResult(
   return { noteIndex, ...measurements, verdict: selectVerdict(measurements) };
 }
 
-/** Never returns −0, which JSON would not preserve. */
-export function roundToInteger(value: number): number {
-  return Math.round(value) + 0;
-}
-
 function assessNote(
   { history, isSustained, isHarmonyChart }: AssessmentInput,
   previous: PreviousSound | undefined,
@@ -117,7 +114,7 @@ function assessNote(
       : { centsOff },
     onsetOffsetSec: onsetSec === null ? null : onsetSec - note.writtenStartSec,
     sound: {
-      hz: note.targetHz * 2 ** (cents / 1200),
+      hz: shiftByCents(note.targetHz, cents),
       startSec: onsetSec ?? note.startSec,
       isTimed: onsetSec !== null,
     },

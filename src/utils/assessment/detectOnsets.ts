@@ -71,11 +71,11 @@ export function createOnsetDetector(sampleRateHz: number): OnsetDetector {
   const pickAttack = createPeakPicker('attack', hopSec);
   const pickChange = createPeakPicker('change', hopSec);
   const pickBoundary = createPeakPicker('boundary', hopSec);
-  let centreIndex = WINDOW_SIZE / 2;
+  let centerIndex = WINDOW_SIZE / 2;
 
   function analyzeWindow(window: Float32Array): Onset[] {
-    const timeSec = (centreIndex * factor + decimator.delaySampleCount) / sampleRateHz;
-    centreIndex += HOP_SIZE;
+    const timeSec = (centerIndex * factor + decimator.delaySampleCount) / sampleRateHz;
+    centerIndex += HOP_SIZE;
     const spectrum = Array.from(computeSpectrum(window).subarray(FIRST_BIN, FIRST_BIN + BIN_COUNT));
     const flux = measureFlux(spectrum);
     return [

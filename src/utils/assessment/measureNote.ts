@@ -3,7 +3,7 @@ import { FRAME_DURATION_SEC, FRAME_HOP_SEC } from '../pitch/createPitchTracker';
 import { MIN_FRAME_COUNT, type NoteContext, sliceByTime } from './noteContext';
 import { isDecayOfEarlierNote } from './noteDecay';
 import { findNoteSegment, type NoteSegment } from './noteSegment';
-import { computeCentreCents } from './sustainedPitch';
+import { computeCenterCents } from './sustainedPitch';
 import { isSameNote } from './targetPitch';
 
 /** A shorter note often leaves too few frames that hold nothing of its neighbours. */
@@ -35,7 +35,7 @@ export function measureNote(context: NoteContext): NoteMeasurement {
     return UNSURE;
   }
   const frameCents = segment.toneFrames.map((frame) => frame.cents);
-  const cents = computeCentreCents(frameCents);
+  const cents = computeCenterCents(frameCents);
   if (!isSameNote(cents, 0)) {
     if (!isClearlyOtherNote(context, segment)) return UNSURE;
     if (!segment.onset?.hasNewSound) return { kind: 'missed' };

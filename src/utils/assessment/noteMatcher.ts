@@ -1,9 +1,9 @@
+import { roundToInteger } from '../math/roundToInteger';
 import { createPitchTracker, FRAME_HOP_SEC } from '../pitch/createPitchTracker';
 import type { PitchFrame } from '../pitch/types';
-import { roundToInteger } from './assessNotes';
 import type { Assessor, AssessorOptions } from './assessor';
 import { createOnsetDetector, isClearAttack, type Onset } from './detectOnsets';
-import { computeCentreCents } from './sustainedPitch';
+import { computeCenterCents } from './sustainedPitch';
 import { computeCentsOff, isSameNote } from './targetPitch';
 import type { NoteResult } from './types';
 import { selectVerdict } from './verdict';
@@ -127,7 +127,7 @@ function isDecaying(frames: readonly ToneFrame[]): boolean {
 function createUntimedResult(noteIndex: number, frames: readonly ToneFrame[]): NoteResult {
   const frameCents = frames.slice(ATTACK_FRAME_COUNT).map(({ cents }) => cents);
   const measurements = {
-    centsOff: roundToInteger(computeCentreCents(frameCents)),
+    centsOff: roundToInteger(computeCenterCents(frameCents)),
     onsetErrorMs: null,
   };
   return { noteIndex, ...measurements, verdict: selectVerdict(measurements) };

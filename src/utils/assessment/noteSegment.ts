@@ -52,7 +52,7 @@ export function findNoteSegment(context: NoteContext): NoteSegment | null {
     Math.max(startSec + FRAME_DURATION_SEC / 2, toneStartSec ?? -Infinity),
     findEndSec(context, playedCents, startSec),
   );
-  const pitchedFrames = excludeNeighbours(frames.filter(isPitched), context, playedCents);
+  const pitchedFrames = excludeNeighbors(frames.filter(isPitched), context, playedCents);
   const toneFrames = pitchedFrames.filter(
     ({ cents }) => Math.abs(cents - playedCents) < MAX_SLIDE_CENTS,
   );
@@ -76,7 +76,7 @@ function estimatePlayedCents(context: NoteContext): number | null {
     !isPitchChange(context.previousCents, 0) || !isPitchChange(context.nextCents, 0);
   const minFrameCount = Math.max(MIN_FRAME_COUNT, MIN_PLAYED_FRACTION * writtenFrames.length);
   const candidates = [
-    excludeNeighbours(writtenFrames, context, 0),
+    excludeNeighbors(writtenFrames, context, 0),
     isRepeatedPitch ? [] : nearbyFrames.filter(({ cents }) => isSameNote(cents, 0)),
     writtenFrames,
   ];
@@ -108,22 +108,22 @@ function findEndSec(context: NoteContext, playedCents: number, startSec: number)
 }
 
 /** Drops the previous note's pitch, and the next note's unless `ownCents` still follows it. */
-function excludeNeighbours(
+function excludeNeighbors(
   frames: PitchedFrame[],
   context: NoteContext,
   ownCents: number,
 ): PitchedFrame[] {
-  const isNeighbour = (cents: number, neighbourCents: number | null): boolean =>
-    neighbourCents !== null &&
-    isPitchChange(neighbourCents, ownCents) &&
-    isSameNote(cents, neighbourCents) &&
-    Math.abs(cents - neighbourCents) < Math.abs(cents - ownCents);
+  const isNeighbor = (cents: number, neighborCents: number | null): boolean =>
+    neighborCents !== null &&
+    isPitchChange(neighborCents, ownCents) &&
+    isSameNote(cents, neighborCents) &&
+    Math.abs(cents - neighborCents) < Math.abs(cents - ownCents);
   const lastOwnIndex = frames
-    .map(({ cents }) => isSameNote(cents, ownCents) && !isNeighbour(cents, context.nextCents))
+    .map(({ cents }) => isSameNote(cents, ownCents) && !isNeighbor(cents, context.nextCents))
     .lastIndexOf(true);
   return frames.filter(
     ({ cents }, index) =>
-      !isNeighbour(cents, context.previousCents) &&
-      (index < lastOwnIndex || !isNeighbour(cents, context.nextCents)),
+      !isNeighbor(cents, context.previousCents) &&
+      (index < lastOwnIndex || !isNeighbor(cents, context.nextCents)),
   );
 }

@@ -8,8 +8,8 @@ function assessContour(getCents, { durationSec = 3, isSustained = true } = {}) {
   return assessSignal(`E3:${durationSec}`, samples, { isSustained }).noteResults[0];
 }
 
-function createVibrato(rateHz, centreCents = 0) {
-  return (timeSec) => centreCents + 30 * Math.sin(2 * Math.PI * rateHz * timeSec);
+function createVibrato(rateHz, centerCents = 0) {
+  return (timeSec) => centerCents + 30 * Math.sin(2 * Math.PI * rateHz * timeSec);
 }
 
 test.each([0.3, 0.5, 2])('vibrato of ±30 cents on a note of %f s is in tune', (durationSec) => {

@@ -9,7 +9,7 @@ const VIBRATO_CYCLE_FRAME_COUNT = Math.round(0.18 / FRAME_HOP_SEC);
 const MOVING_MEDIAN_FRAME_COUNT = Math.round(0.5 / FRAME_HOP_SEC);
 
 /** The median after averaging over each vibrato cycle, which keeps a part cycle from biasing it. */
-export function computeCentreCents(frameCents: readonly number[]): number {
+export function computeCenterCents(frameCents: readonly number[]): number {
   return computeMedian(mapWindows(frameCents, VIBRATO_CYCLE_FRAME_COUNT, computeMean));
 }
 

@@ -5,17 +5,17 @@ export const TIMING_TOLERANCE_MS = 80;
 export const TIMING_TOLERANCE_SEC = TIMING_TOLERANCE_MS / 1000;
 
 /** Share of a note that a sustained-intonation lesson requires within the pitch tolerance. */
-export const MIN_IN_TUNE_FRACTION = 0.7;
+const MIN_IN_TUNE_FRACTION = 0.7;
 
 type Measurements = Pick<NoteResult, 'centsOff' | 'onsetErrorMs' | 'inTuneFraction'>;
 
 export function isInTune(result: Measurements): boolean {
-  return isCentredInTune(result) && !hasWavered(result);
+  return isCenteredInTune(result) && !hasWavered(result);
 }
 
 /** True for a sustained note that is in tune at its centre but for too little of its length. */
 export function hasWavered(result: Measurements): boolean {
-  return isCentredInTune(result) && (result.inTuneFraction ?? 1) < MIN_IN_TUNE_FRACTION;
+  return isCenteredInTune(result) && (result.inTuneFraction ?? 1) < MIN_IN_TUNE_FRACTION;
 }
 
 export function isOnTime({ onsetErrorMs }: Measurements): boolean {
@@ -33,6 +33,6 @@ export function selectVerdict(result: Measurements & { centsOff: number }): Verd
   return result.onsetErrorMs < 0 ? 'early' : 'late';
 }
 
-function isCentredInTune({ centsOff }: Measurements): boolean {
+function isCenteredInTune({ centsOff }: Measurements): boolean {
   return centsOff !== null && Math.abs(centsOff) <= PITCH_TOLERANCE_CENTS;
 }

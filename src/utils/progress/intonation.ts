@@ -1,4 +1,5 @@
 import { PITCH_TOLERANCE_CENTS } from '../assessment/verdict';
+import { roundToInteger } from '../math/roundToInteger';
 import { computeMedian, computeQuantile } from '../math/statistics';
 import { OPEN_STRING_MIDI, STRING_NAMES } from '../music/tuning';
 import type { Finger, StringName } from '../music/types';
@@ -91,7 +92,7 @@ function summarizeLocation(
   meanError: number | null,
 ): LocationStatistics {
   const errors = series.flat();
-  const medianCents = roundCents(computeMedian(errors));
+  const medianCents = roundToInteger(computeMedian(errors));
   const { finger, isThumb } = findUsualFinger(results);
   const inTuneErrors = errors.filter((cents) => Math.abs(cents) <= PITCH_TOLERANCE_CENTS);
   return {
@@ -102,8 +103,8 @@ function summarizeLocation(
     noteCount: errors.length,
     sessionCount: series.length,
     medianCents,
-    lowerQuartileCents: roundCents(computeQuantile(errors, 0.25)),
-    upperQuartileCents: roundCents(computeQuantile(errors, 0.75)),
+    lowerQuartileCents: roundToInteger(computeQuantile(errors, 0.25)),
+    upperQuartileCents: roundToInteger(computeQuantile(errors, 0.75)),
     inTuneFraction: inTuneErrors.length / errors.length,
     status: meanError === null ? 'undetermined' : selectStatus(medianCents, meanError),
   };
@@ -133,9 +134,4 @@ function findUsualFinger(results: readonly ClearResult[]): ClearResult {
     }
   }
   return usualResult;
-}
-
-/** Never returns negative zero. */
-function roundCents(cents: number): number {
-  return Math.round(cents) || 0;
 }

@@ -74,7 +74,8 @@ export function formatPlayedName(result: SessionNoteResult, review: SessionRevie
   return playedName === writtenLetter ? `${playedName} natural` : playedName;
 }
 
-function formatOccurrences(results: readonly SessionNoteResult[]): string {
+/** Returns "in bar 5", "twice" or "3 times". */
+export function formatOccurrences(results: readonly SessionNoteResult[]): string {
   if (results.length === 1) return `in ${formatBarName(results[0].barNumber)}`;
   return results.length === 2 ? 'twice' : `${results.length} times`;
 }

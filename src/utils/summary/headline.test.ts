@@ -19,13 +19,13 @@ test.each([
   ['Steady pulse. Your F sharp sits a little low.', { 0: FLAT, 1: FLAT }],
   ['Steady pulse. Your F sharp sits high.', { 0: { centsOff: 40 }, 1: { centsOff: 35 } }],
   ['Your F sharp sits a little low.', { 0: FLAT, 1: FLAT, 2: LATE, 3: LATE }],
-  ['Steady pulse. One F sharp was low.', { 0: FLAT }],
+  ['Steady pulse. Your F sharp was low in bar 1.', { 0: FLAT }],
   ['Steady pulse. 3 notes were low.', { 0: FLAT, 2: FLAT, 7: FLAT }],
   ['Steady pulse. 2 notes were off pitch.', { 0: FLAT, 2: SHARP }],
   ['Steady pulse. You played F natural instead of F sharp.', { 0: { centsOff: -104 } }],
   ['Steady pulse. Your D string sounds flat.', { 8: FLAT, 9: FLAT }],
-  ['Steady pulse. One E wavered.', { 7: { inTuneFraction: 0.5 } }],
-  ['Steady pulse. One G was missed.', { 2: 'missed' }],
+  ['Steady pulse. Your E wavered in bar 2.', { 7: { inTuneFraction: 0.5 } }],
+  ['Steady pulse. Your G was missed in bar 1.', { 2: 'missed' }],
   ['Well in tune. 2 notes were late.', { 2: LATE, 3: LATE }],
   ['Well in tune. 2 notes were off the beat.', { 2: LATE, 3: { onsetErrorMs: -130 } }],
   ['Too little was heard to score this attempt.', [{}, ...Array(9).fill('unsure')]],
@@ -33,12 +33,19 @@ test.each([
   expect(getHeadline(outcomes)).toBe(headline);
 });
 
+test('a note that is only sometimes low is counted, not said to sit low', () => {
+  const review = createTestReview('E3 E3 E3 E3 E3', [FLAT, FLAT]);
+  expect(composeHeadline(review, listFaultGroups(review))).toBe(
+    'Steady pulse. Your E was low twice.',
+  );
+});
+
 test('the pulse is not praised when most notes were not timed', () => {
   expect(getHeadline(Array(6).fill({ onsetErrorMs: null }))).toBe('Every note was in tune.');
 });
 
 test('one flat open string out of two is not blamed on the string', () => {
-  expect(getHeadline({ 8: FLAT })).toBe('Steady pulse. One D was low.');
+  expect(getHeadline({ 8: FLAT })).toBe('Steady pulse. Your D was low in bar 3.');
 });
 
 test('steadiness alone is not called being on time', () => {

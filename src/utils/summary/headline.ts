@@ -2,7 +2,7 @@ import { type Accuracy, computeAccuracy, hasEnoughAssessedNotes } from '../asses
 import { computeMedian, computeSum } from '../math/statistics';
 import { formatSpokenName } from '../music/spelling';
 import { type Fault, type FaultGroup, isTimingFault, needsTuning } from './faultGroups';
-import { formatPlayedName } from './faultText';
+import { formatOccurrences, formatPlayedName } from './faultText';
 import type { SessionReview } from './sessionReview';
 import { formatNoteSubject } from './text';
 
@@ -56,30 +56,33 @@ function describeFaultlessAttempt({ session }: SessionReview, accuracy: Accuracy
   return `${getTimingPraise(accuracy)}${subject} was in tune.`;
 }
 
-/** Returns null unless one note's fault is the only one, or is usual and a large share of them. */
+/** Returns null unless one fault on one note makes up most of the pitch faults. */
 function describeNotePattern(groups: readonly FaultGroup[], review: SessionReview): string | null {
   const [group] = groups;
   const { fault, results, occurrences } = group;
-  const isUsual = results.length > 1 && results.length > occurrences.length / 2;
-  if (groups.length > 1 && !(isUsual && results.length >= countResults(groups) / 2)) {
+  if (results.length <= countResults(groups) / 2) {
     return null;
   }
   const name = formatSpokenName(group.spelling);
   if (fault === 'wrongNote') {
     return `You played ${formatPlayedName(results[0], review)} instead of ${name}.`;
   }
-  if (isUsual && needsTuning(group)) {
+  const isUsual = results.length > 1 && results.length > occurrences.length / 2;
+  if (isUsual && (fault === 'sharp' || fault === 'flat')) {
+    return describeIntonationBias(group, name);
+  }
+  const predicate = fault === 'wavered' ? 'wavered' : `was ${FAULT_PREDICATES[fault]}`;
+  return `Your ${name} ${predicate} ${formatOccurrences(results)}.`;
+}
+
+function describeIntonationBias(group: FaultGroup, name: string): string {
+  const { fault, results } = group;
+  if (needsTuning(group)) {
     return `Your ${results[0].string} string sounds ${fault}.`;
   }
-  if (fault === 'wavered') {
-    return results.length === 1 ? `One ${name} wavered.` : `Your ${name} wavered.`;
-  }
-  if (isUsual && fault !== 'missed') {
-    const errorCents = Math.abs(computeMedian(results.map(({ centsOff }) => centsOff ?? 0)));
-    const degree = errorCents <= MAX_SLIGHT_ERROR_CENTS ? 'a little ' : '';
-    return `Your ${name} sits ${degree}${FAULT_PREDICATES[fault]}.`;
-  }
-  return results.length === 1 ? `One ${name} was ${FAULT_PREDICATES[fault]}.` : null;
+  const errorCents = Math.abs(computeMedian(results.map(({ centsOff }) => centsOff ?? 0)));
+  const degree = errorCents <= MAX_SLIGHT_ERROR_CENTS ? 'a little ' : '';
+  return `Your ${name} sits ${degree}${FAULT_PREDICATES[fault]}.`;
 }
 
 /** Counts the prevailing fault, or all of them when none prevails. */

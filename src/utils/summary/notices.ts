@@ -1,6 +1,7 @@
 import { computeAccuracy, hasEnoughAssessedNotes } from '../assessment/accuracy';
 import type { PracticeSession } from '../assessment/types';
 import { STRING_NAMES } from '../music/tuning';
+import { isDrillId } from '../progress/generateDrill';
 import { formatBarName } from '../text/formatBarName';
 import { formatList } from '../text/formatList';
 import { type FaultGroup, needsTuning } from './faultGroups';
@@ -29,9 +30,26 @@ export function describeUnsureNotes(review: SessionReview): string | null {
     : `${message} Bring the phone closer, or find a quieter room.`;
 }
 
+/** Follows the message of `describeUnsureNotes`. */
 export function describeTooShortNotes(shortNotes: TooShortNotes, session: PracticeSession): string {
-  const message = `${formatNoteSubject(shortNotes.noteCount)} too quick to measure.`;
+  const { noteCount } = shortNotes;
+  const subject = noteCount === 1 ? '1 unclear note was' : `${noteCount} of them were`;
+  const message = `${subject} too quick to measure.`;
   return shortNotes.tempo < session.tempo ? `${message} A slower tempo will help.` : message;
+}
+
+/** Explains why the score cannot be shown; null when it can. */
+export function describeScoreStatus({ session, scoreStatus }: SessionReview): string | null {
+  switch (scoreStatus) {
+    case 'unchanged':
+      return null;
+    case 'changed':
+      return 'This score has been corrected since you played it, so your notes can’t be shown on it.';
+    case 'deleted':
+      return isDrillId(session.scoreId)
+        ? 'Only your latest drill can be played again. Your results are kept.'
+        : 'This music is no longer on your phone. Your results are kept.';
+  }
 }
 
 /** Names the strings whose tuning can explain a fault; null when there are none. */
