@@ -94,7 +94,7 @@ test('an open string that is off offers the tuner', async () => {
 
   await pressButton('Open tuner');
 
-  expect(app.getPathname()).toBe('/tuner');
+  expect(app.getPathname()).toBe('/tune');
 });
 
 describe('the coloured score', () => {

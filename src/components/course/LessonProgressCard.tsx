@@ -1,12 +1,11 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useCourse } from '@/hooks/course/useCourse';
 import { useMoveOn } from '@/hooks/course/useMoveOn';
-import { findFollowingLesson } from '@/services/catalog/lessonCatalog';
 import { canDeferLesson, PASS_SCORE_PERCENT } from '@/utils/course/lessonProgress';
 import { formatScoreSummary } from '@/utils/course/lessonText';
 import type { LessonEntry } from '@/utils/course/types';
@@ -15,22 +14,25 @@ import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
 import { RowContent } from '../ui/ListRow';
+import { NextLessonButton } from './NextLessonButton';
 
 interface LessonProgressCardProps {
   lesson: LessonEntry;
   /** The score of the attempt on screen, if it has one. */
   attemptScore?: number | null;
+  /** False where the screen's footer leads on from a completed lesson. */
+  hasNextButton?: boolean;
 }
 
 /** Shows how a lesson stands against the pass mark, with the way on once there is one. */
 export function LessonProgressCard({
   lesson,
   attemptScore = null,
+  hasNextButton = true,
 }: LessonProgressCardProps): ReactElement {
   const progress = useCourse().progressByLessonId[lesson.id];
   const moveOn = useMoveOn(lesson);
   const isCompleted = progress?.status === 'completed';
-  const completedLabel = findFollowingLesson(lesson) ? 'Next lesson' : 'Go to Home';
 
   return (
     <ListCard>
@@ -45,11 +47,15 @@ export function LessonProgressCard({
           )
         }
       />
-      {(isCompleted || canDeferLesson(progress)) && (
+      {isCompleted && hasNextButton && (
+        <View style={styles.button}>
+          <NextLessonButton lesson={lesson} variant="secondary" />
+        </View>
+      )}
+      {canDeferLesson(progress) && (
         <Button
-          label={isCompleted ? completedLabel : 'Move on for now'}
+          label="Move on for now"
           variant="secondary"
-          trailingIcon={ArrowRight}
           onPress={moveOn}
           style={styles.button}
         />

@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -13,7 +11,7 @@ import { formatBarName } from '@/utils/text/formatBarName';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { IconButton } from '../ui/IconButton';
+import { NoteStepper } from '../ui/NoteStepper';
 import type { ColorName } from '../ui/theme';
 
 const STATUS_COLORS: Record<Finding['status'], ColorName> = {
@@ -29,7 +27,6 @@ interface NoteDetailCardProps {
   onSelect: (resultIndex: number) => void;
 }
 
-/** The arrows reach each note without a precise tap, and with a screen reader. */
 export function NoteDetailCard({
   review,
   resultIndex,
@@ -47,24 +44,15 @@ export function NoteDetailCard({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <IconButton
-          icon={ChevronLeft}
-          accessibilityLabel="Previous note"
-          isDisabled={resultIndex === 0}
-          onPress={() => onSelect(resultIndex - 1)}
-        />
-        <AppText variant="subheading" isCentered style={styles.cell}>
-          {`${formatNoteName(spelling)} in ${barName}`}
-        </AppText>
-        <IconButton
-          icon={ChevronRight}
-          accessibilityLabel="Next note"
-          isDisabled={resultIndex === noteResults.length - 1}
-          onPress={() => onSelect(resultIndex + 1)}
-        />
+      <View style={styles.section}>
+        <NoteStepper selectedIndex={resultIndex} noteCount={noteResults.length} onSelect={onSelect}>
+          <AppText
+            variant="subheading"
+            isCentered
+          >{`${formatNoteName(spelling)} in ${barName}`}</AppText>
+        </NoteStepper>
       </View>
-      <View style={styles.row}>
+      <View style={[styles.section, styles.findings]}>
         <FindingCell aspect="Pitch" finding={pitch} />
         <FindingCell aspect="Timing" finding={timing} />
       </View>
@@ -97,6 +85,7 @@ const styles = StyleSheet.create((theme) => ({
     gap: theme.spacing.sm,
     padding: theme.spacing.md,
   },
-  row: { flexGrow: 1, flexBasis: 240, flexDirection: 'row', alignItems: 'center' },
+  section: { flexGrow: 1, flexBasis: 240, justifyContent: 'center' },
+  findings: { flexDirection: 'row' },
   cell: { flex: 1 },
 }));

@@ -1,27 +1,26 @@
 import { useRouter } from 'expo-router';
 import Music from 'lucide-react-native/icons/music';
 import { type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { useCurrentDate } from '@/hooks/shell/useCurrentDate';
+import { findLessonByScoreId } from '@/services/catalog/lessonCatalog';
 import { type FaultGroup, listFaultGroups } from '@/utils/summary/faultGroups';
 import { composeHeadline } from '@/utils/summary/headline';
 import { type PracticeLoop, selectPracticeLoop } from '@/utils/summary/practiceLoop';
 import type { SessionReview } from '@/utils/summary/sessionReview';
 import { formatSessionCaption, joinNoteNames } from '@/utils/summary/text';
 
-import { LessonOutcome } from '../course/LessonOutcome';
+import { LessonProgressCard } from '../course/LessonProgressCard';
 import { DrillComparison } from '../progress/DrillComparison';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
+import { ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { AccuracyCards } from './AccuracyCards';
 import { MAIN_FAULT_COUNT, NotesToRepeat } from './NotesToRepeat';
+import { SummaryActions } from './SummaryActions';
 import { SummaryNotices } from './SummaryNotices';
 
 export function SessionSummary({ review }: { review: SessionReview }): ReactElement {
@@ -29,6 +28,7 @@ export function SessionSummary({ review }: { review: SessionReview }): ReactElem
   const now = useCurrentDate();
   const { session, score, scoreStatus } = review;
   const groups = useMemo(() => listFaultGroups(review), [review]);
+  const lesson = findLessonByScoreId(session.scoreId);
   const canLoop = score !== null && groups.length > 0;
 
   function openPractice(loop: Partial<PracticeLoop>): void {
@@ -51,21 +51,11 @@ export function SessionSummary({ review }: { review: SessionReview }): ReactElem
     />
   );
   const footer = scoreStatus !== 'deleted' && (
-    <View style={styles.actions}>
-      <Button
-        label="Play again"
-        variant={canLoop ? 'secondary' : 'primary'}
-        onPress={() => openPractice({ tempo: session.tempo })}
-        style={styles.action}
-      />
-      {canLoop && (
-        <Button
-          label="Practise these notes"
-          onPress={() => loopFaults(groups.slice(0, MAIN_FAULT_COUNT))}
-          style={styles.action}
-        />
-      )}
-    </View>
+    <SummaryActions
+      lesson={lesson}
+      onPlayAgain={() => openPractice({ tempo: session.tempo })}
+      onLoopFaults={canLoop ? () => loopFaults(groups.slice(0, MAIN_FAULT_COUNT)) : undefined}
+    />
   );
 
   return (
@@ -74,7 +64,13 @@ export function SessionSummary({ review }: { review: SessionReview }): ReactElem
         {joinNoteNames(composeHeadline(review, groups))}
       </AppText>
       <AccuracyCards session={session} />
-      <LessonOutcome session={session} />
+      {lesson && (
+        <LessonProgressCard
+          lesson={lesson}
+          attemptScore={session.exerciseScore}
+          hasNextButton={false}
+        />
+      )}
       <SummaryNotices
         review={review}
         groups={groups}
@@ -88,22 +84,21 @@ export function SessionSummary({ review }: { review: SessionReview }): ReactElem
           onGroupPress={(group) => loopFaults([group])}
         />
       )}
-      {score && session.noteResults.length > 0 && (
-        <Card style={styles.scoreCard}>
-          <ListRow
-            title="See your notes on the score"
-            subtitle="Tap any note for its pitch and timing"
-            leading={<IconBadge icon={Music} size={36} />}
-            onPress={() => router.push(`/review/${session.id}`)}
-          />
-        </Card>
-      )}
+      {score && session.noteResults.length > 0 && <ScoreReviewLink sessionId={session.id} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },
-  action: { flexGrow: 1, maxWidth: '100%' },
-  scoreCard: { paddingVertical: 0 },
-}));
+function ScoreReviewLink({ sessionId }: { sessionId: string }): ReactElement {
+  const router = useRouter();
+  return (
+    <ListCard>
+      <ListRow
+        title="See your notes on the score"
+        subtitle="Tap any note for its pitch and timing"
+        leading={<IconBadge icon={Music} size={36} />}
+        onPress={() => router.navigate(`/review/${sessionId}`)}
+      />
+    </ListCard>
+  );
+}

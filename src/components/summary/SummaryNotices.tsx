@@ -63,7 +63,7 @@ export function SummaryNotices({
         <Notice
           icon={Gauge}
           message={tuningMessage}
-          action={{ label: 'Open tuner', onPress: () => router.dismissTo('/tuner') }}
+          action={{ label: 'Open tuner', onPress: () => router.navigate('/tune') }}
         />
       )}
       {session.timingMode === 'steadiness' && session.timingAccuracy !== null && (
