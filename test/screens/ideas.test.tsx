@@ -97,6 +97,15 @@ test('an idea that could not be read appears after a retry', async () => {
   expect(screen.getByText('Air')).toBeOnTheScreen();
 });
 
+test('a list whose only idea is unreadable is not called empty', async () => {
+  const { storage, relaunch } = await renderIdeas(['Air']);
+  storage.shouldFailRead = (key) => key.includes('idea-');
+
+  await relaunch('/ideas');
+
+  expect(screen.queryByText('No ideas yet')).toBeNull();
+});
+
 describe('an idea beyond the free limit', () => {
   test('can be played without Pro', async () => {
     const app = await renderIdeas(FOUR_TITLES);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { listLessons, loadExerciseScore } from '@/services/catalog/lessonCatalog';
@@ -72,4 +72,18 @@ test('going back from the tuner returns to the summary that opened it', async ()
   await pressButton('Back');
 
   expect(app.getPathname()).toBe(`/summary/${SESSION_ID}`);
+});
+
+test('a double tap on Back goes back one screen', async () => {
+  const app = await renderApp('/');
+  await pressButton('Settings');
+  await pressButton('Terms of use');
+  const backButton = screen.getByRole('button', { name: 'Back' });
+
+  await act(async () => {
+    fireEvent.press(backButton);
+    fireEvent.press(backButton);
+  });
+
+  expect(app.getPathname()).toBe('/settings');
 });

@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { formatScoreFootnote } from '@/utils/practice/labels';
 import type { PracticeState } from '@/utils/practice/practiceState';
 
 import { Icon } from '../ui/Icon';
@@ -17,9 +18,7 @@ interface ScoreFootnoteProps {
 /** What the score trains and how it differs from the original, shown until playing starts. */
 export function ScoreFootnote({ state, onPress }: ScoreFootnoteProps): ReactElement | null {
   const isCompact = useIsCompactLayout();
-  const { advice, description, editionNote } = state.score;
-  // The edition note comes first, because a short screen truncates the text.
-  const text = [editionNote, advice ?? description].filter(Boolean).join(' ');
+  const text = formatScoreFootnote(state.score);
 
   if (text === '' || state.activity !== null || state.attempt !== null) {
     return null;

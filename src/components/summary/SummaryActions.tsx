@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useCourse } from '@/hooks/course/useCourse';
 import type { LessonEntry } from '@/utils/course/types';
@@ -15,6 +16,9 @@ interface SummaryActionsProps {
   onLoopFaults?: () => void;
 }
 
+/** Window width, in points, from which the full label fits beside "Play again". */
+const MIN_FULL_LABEL_WIDTH = 360;
+
 /** The primary action is the next lesson once this one is completed, or else the notes to repeat. */
 export function SummaryActions({
   lesson,
@@ -22,11 +26,13 @@ export function SummaryActions({
   onLoopFaults,
 }: SummaryActionsProps): ReactElement {
   const { progressByLessonId } = useCourse();
+  const hasRoom = useWindowDimensions().width >= MIN_FULL_LABEL_WIDTH;
+  const loopLabel = hasRoom ? 'Practise these notes' : 'Practise notes';
   const nextButton =
     lesson && progressByLessonId[lesson.id]?.status === 'completed' ? (
       <NextLessonButton lesson={lesson} variant="primary" />
     ) : (
-      onLoopFaults && <Button label="Practise these notes" onPress={onLoopFaults} />
+      onLoopFaults && <Button label={loopLabel} onPress={onLoopFaults} />
     );
 
   return (

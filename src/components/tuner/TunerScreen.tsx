@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
 import { isMicrophoneProblem } from '@/hooks/audio/useMicrophone';
+import { useIsLandscape } from '@/hooks/shell/useIsLandscape';
 import { useTuner } from '@/hooks/tuner/useTuner';
 
 import { MicrophoneProblemCard } from '../audio/MicrophoneProblemCard';
@@ -27,9 +28,8 @@ export function TunerScreen({ isTab }: { isTab: boolean }): ReactElement {
   const tuner = useTuner();
   const { store, microphoneStatus, isTonePlaying } = tuner;
   const a4Hz = useStore(store, (state) => state.tuning.a4Hz);
-  const { width, height } = useWindowDimensions();
-  const isCompact = height < COMPACT_WINDOW_HEIGHT;
-  const isLandscape = width > height;
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isLandscape = useIsLandscape();
   const sectionStyle = [styles.section(isCompact), isLandscape && styles.landscapeSection];
   const chips = <ModeChips store={store} onToggleAuto={tuner.toggleAutoMode} />;
 

@@ -46,7 +46,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button(fill), style]}
+      style={[styles.button(fill), variant === 'onHero' && styles.wide, style]}
     >
       {isLoading && <Spinner color={content} />}
       {icon && !isLoading && <Icon icon={icon} size={20} color={content} />}
@@ -65,10 +65,11 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: theme.spacing.sm,
-    paddingHorizontal: theme.spacing.xl,
+    paddingHorizontal: theme.spacing.lg,
     paddingVertical: theme.spacing.sm,
     borderRadius: theme.radii.pill,
     backgroundColor: theme.colors[fill],
   }),
+  wide: { paddingHorizontal: theme.spacing.xl },
   label: { flexShrink: 1 },
 }));

@@ -1,14 +1,19 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
 /** Returns to the previous screen, or to Home when a deep link left no history. */
 export function useGoBack(): () => void {
   const router = useRouter();
+  const navigation = useNavigation();
   return useCallback(() => {
-    if (router.canGoBack()) {
-      router.back();
+    // The second press of a double tap arrives after the screen has been removed.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (navigation.canGoBack()) {
+      navigation.goBack();
     } else {
       router.replace('/');
     }
-  }, [router]);
+  }, [navigation, router]);
 }

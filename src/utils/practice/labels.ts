@@ -1,6 +1,7 @@
 import { computeAccuracy } from '../assessment/accuracy';
 import { SAME_NOTE_CENTS } from '../assessment/targetPitch';
 import { PITCH_TOLERANCE_CENTS } from '../assessment/verdict';
+import type { Score } from '../music/types';
 import { formatBarName, formatBarTitle } from '../text/formatBarName';
 import { formatSignedInteger } from '../text/formatSignedInteger';
 import { getActiveRange, getFullRange } from './barRange';
@@ -89,4 +90,10 @@ export function describeReading(centsOff: number | null): StatusText {
     title: `${formatSignedInteger(centsOff)} ¢`,
     detail: Math.abs(centsOff) <= PITCH_TOLERANCE_CENTS ? 'In tune' : direction,
   };
+}
+
+/** The edition note comes first, because a short screen truncates the text. */
+export function formatScoreFootnote({ editionNote, description, advice }: Score): string {
+  const purpose = [description, advice].filter(Boolean).join('. ');
+  return [editionNote, purpose].filter(Boolean).join(' ');
 }
