@@ -40,7 +40,8 @@ export function measureNote(context: NoteContext): NoteMeasurement {
     if (!isClearlyOtherNote(context, segment)) return UNSURE;
     if (!segment.onset?.hasNewSound) return { kind: 'missed' };
   }
-  return { kind: 'played', cents, frameCents, onsetSec: segment.onset?.timeSec ?? null };
+  const onsetSec = segment.onset && !segment.onset.isMasked ? segment.onset.timeSec : null;
+  return { kind: 'played', cents, frameCents, onsetSec };
 }
 
 function hasEnoughFrames(

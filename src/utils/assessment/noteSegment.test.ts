@@ -1,13 +1,14 @@
 import {
   assessMelody,
   assessSignal,
+  delaySignal,
   generateToneAt,
   getNoteHz,
   listVerdicts,
   SAMPLE_RATE_HZ,
   synthesizeMelody,
 } from '../../../test/support/audio/assessment';
-import { mixSignals } from '../../../test/support/audio/signals';
+import { generateNoise, mixSignals } from '../../../test/support/audio/signals';
 
 /** Onsets are dated to about one hop of 23 ms. */
 const ONSET_PRECISION_MS = 40;
@@ -54,4 +55,24 @@ test('a slow swell is dated from its start', () => {
   );
   const samples = mixSignals(generateToneAt(0, { hz: getNoteHz('D3'), durationSec: 1.05 }), swell);
   expect(listVerdicts(assessSignal('D3 G2', samples))).toBe('inTune inTune');
+});
+
+describe('a punctual note', () => {
+  function assessWithNoise(noiseOptions) {
+    const noise = generateNoise({ sampleRateHz: SAMPLE_RATE_HZ, ...noiseOptions });
+    const tone = generateToneAt(1, { hz: getNoteHz('E3'), durationSec: 1, levelDbfs: -26 });
+    return assessSignal('D3 E3', mixSignals(delaySignal(noise, 0), tone)).noteResults[1];
+  }
+
+  test.each([1, 2, 3])('is on time after loud noise of seed %i', (seed) => {
+    const { onsetErrorMs } = assessWithNoise({ durationSec: 1, levelDbfs: -18, seed });
+    expect(Math.abs(onsetErrorMs ?? Infinity)).toBeLessThan(ONSET_PRECISION_MS);
+  });
+
+  test('is not timed when noise hides its start', () => {
+    expect(assessWithNoise({ durationSec: 1.2, levelDbfs: -14 })).toMatchObject({
+      verdict: 'inTune',
+      onsetErrorMs: null,
+    });
+  });
 });

@@ -18,6 +18,8 @@ export interface NoteOnset {
   timeSec: number;
   /** True after a pitch change or a clear attack. Weaker cues can also be the end of a note. */
   hasNewSound: boolean;
+  /** True when noise may have hidden an earlier start, so that `timeSec` is not assessed. */
+  isMasked?: boolean;
 }
 
 interface OnsetCue {

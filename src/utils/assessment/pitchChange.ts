@@ -1,7 +1,14 @@
 import { computeMedian, computeQuantile } from '../math/statistics';
-import { isPitched, type NoteContext, type NoteFrame, sliceByTime } from './noteContext';
+import {
+  type ExpectedNote,
+  isPitched,
+  type NoteContext,
+  type NoteFrame,
+  sliceByTime,
+} from './noteContext';
 import { findDecisiveAttack, findOnsetCues, type NoteOnset } from './onsetCues';
 import { isSameNote } from './targetPitch';
+import { TIMING_TOLERANCE_SEC } from './verdict';
 
 /** A smaller step is not reliably told from vibrato. */
 const MIN_PITCH_CHANGE_CENTS = 40;
@@ -13,12 +20,17 @@ const MAX_DROPOUT_SEC = 0.1;
 const MAX_LEGATO_TONELESS_FRAME_COUNT = 3;
 
 /** Time from an onset to the first frame at its pitch. Out of silence, that frame can come first. */
-const PITCH_DELAY_SEC = { min: -0.06, typical: 0.09 };
+const PITCH_DELAY_SEC = { min: -0.06, afterNoise: 0.04, typical: 0.09 };
 /** Time from an onset to the last frame that holds the previous tone alone. */
 const PREVIOUS_TONE_OVERLAP_SEC = { typical: 0.01, max: 0.08 };
 const MIN_LONE_TONE_PURITY = 0.92;
 /** A slow release or swell delays cues and nothing advances them, so the earlier ones weigh more. */
 const LEGATO_CUE_QUANTILE = 0.25;
+
+/** Noise masks an onset when it fills most of this time before the tone, at nearly its level. */
+const NOISE_TEST_SEC = 0.2;
+const MIN_NOISY_FRACTION = 0.7;
+const LOUD_NOISE_MARGIN_DB = 10;
 
 export function isPitchChange(fromCents: number | null, toCents: number): boolean {
   return fromCents === null || Math.abs(toCents - fromCents) >= MIN_PITCH_CHANGE_CENTS;
@@ -60,6 +72,9 @@ export function findPitchChangeOnset(context: NoteContext, toneStartSec: number)
     endSec: toneStartSec - PITCH_DELAY_SEC.min,
     expectedSec: note.startSec,
   });
+  if (!cues.hasClearAttack && followsLoudNoise(frames, toneStartSec)) {
+    return dateOnsetInNoise(note, toneStartSec);
+  }
   const hasBreak = containsBreak(sliceByTime(frames, startSec, toneStartSec));
 
   // The other cues mark the previous note's end, which is the onset only when no break follows it.
@@ -75,7 +90,27 @@ export function findPitchChangeOnset(context: NoteContext, toneStartSec: number)
   return { timeSec: decisiveCue?.timeSec ?? estimateSec, hasNewSound: true };
 }
 
+function followsLoudNoise(frames: readonly NoteFrame[], toneStartSec: number): boolean {
+  const earlierFrames = sliceByTime(frames, toneStartSec - NOISE_TEST_SEC, toneStartSec);
+  const laterFrames = sliceByTime(frames, toneStartSec, toneStartSec + NOISE_TEST_SEC);
+  const minNoiseDbfs =
+    Math.max(...laterFrames.map(({ levelDbfs }) => levelDbfs)) - LOUD_NOISE_MARGIN_DB;
+  const noisyFrames = earlierFrames.filter(
+    (frame) => isToneless(frame) && frame.levelDbfs >= minNoiseDbfs,
+  );
+  return noisyFrames.length > MIN_NOISY_FRACTION * earlierFrames.length;
+}
+
+/** Noise imitates weak cues, so only the pitch dates the onset. It can also hide a punctual start. */
+function dateOnsetInNoise(note: ExpectedNote, toneStartSec: number): NoteOnset {
+  const timeSec = toneStartSec - PITCH_DELAY_SEC.afterNoise;
+  return { timeSec, hasNewSound: true, isMasked: timeSec > note.startSec + TIMING_TOLERANCE_SEC };
+}
+
 function containsBreak(frames: readonly NoteFrame[]): boolean {
-  const tonelessFrames = frames.filter(({ cents, isAmbiguous }) => cents === null && !isAmbiguous);
-  return tonelessFrames.length > MAX_LEGATO_TONELESS_FRAME_COUNT;
+  return frames.filter(isToneless).length > MAX_LEGATO_TONELESS_FRAME_COUNT;
+}
+
+function isToneless({ cents, isAmbiguous }: NoteFrame): boolean {
+  return cents === null && !isAmbiguous;
 }
