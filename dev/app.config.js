@@ -10,5 +10,5 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: [...platforms, 'web'],
-  web: { output: 'single', favicon: '../assets/images/icon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/images/icon.png') },
 };
