@@ -46,6 +46,8 @@ function createPhoneProject(platform, testPatterns) {
 module.exports = {
   // A cold Babel transform of the route tree runs inside the first test of each screen suite.
   testTimeout: 120_000,
+  // Each screen suite leaves its module graph on the heap, so a worker is restarted above this.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...commonOptions,

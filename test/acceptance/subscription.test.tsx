@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import { PRO_SONG_PATH } from '../support/screens/proContent';
 import { pressButton, renderApp } from '../support/screens/renderApp';
 
@@ -7,7 +9,7 @@ async function relaunchOfflineAfterPurchase(elapsedDays: number) {
   const app = await renderApp('/paywall');
   await pressButton(/^Subscribe/);
 
-  app.network.setOnline(false);
+  await act(async () => app.network.setOnline(false));
   jest.setSystemTime(Date.now() + elapsedDays * DAY_MS);
   await app.relaunch(PRO_SONG_PATH);
   return app;

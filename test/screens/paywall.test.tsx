@@ -67,8 +67,7 @@ test('an approved pending purchase continues to what the player was opening', as
   const app = await renderWithStore({ purchase: 'pending' }, PRO_SONG_PATH);
   await pressButton(/^Subscribe/);
 
-  app.entitlement.configure({ subscription: 'pro' });
-  await advanceTime(0);
+  await act(async () => app.entitlement.configure({ subscription: 'pro' }));
 
   expect(app.getPathname()).toBe(PRO_SONG_PATH);
 });
@@ -98,8 +97,7 @@ test('the pending notice goes when the purchase is approved', async () => {
   const app = await renderWithStore({ purchase: 'pending' });
   await pressButton(/^Subscribe/);
 
-  app.entitlement.configure({ subscription: 'pro' });
-  await advanceTime(0);
+  await act(async () => app.entitlement.configure({ subscription: 'pro' }));
 
   expect(screen.queryByText(/waiting for approval/)).toBeNull();
 });
@@ -170,8 +168,7 @@ describe('when Pro expires on an open piece', () => {
       isPro: true,
       seedStorage: ({ sessions }) => sessions.saveSessions([session]),
     });
-    app.entitlement.configure({ subscription: 'expired' });
-    await advanceTime(0);
+    await act(async () => app.entitlement.configure({ subscription: 'expired' }));
     return app;
   }
 

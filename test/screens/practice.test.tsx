@@ -136,7 +136,7 @@ describe('stopping early', () => {
       await startPerformance(app.audio, loadBundledScore('stepping-stones'))
     ).advanceToBeat(2.2);
 
-    app.entitlement.configure({ subscription: 'expired' });
+    await act(async () => app.entitlement.configure({ subscription: 'expired' }));
     await appState.setStatus('active');
     await advanceTime(0);
 
