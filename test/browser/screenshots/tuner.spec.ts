@@ -30,6 +30,15 @@ for (const { name, microphone, text } of STATES) {
   });
 }
 
+test('tuner: starting', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () => new Promise(() => undefined);
+  });
+  await openApp(page, '/tuner');
+  await expect(page.getByText('Starting the microphone')).toBeVisible();
+  await captureScreen(page, 'tuner-starting');
+});
+
 test('tuner: an unknown string that is too tight', async ({ page }) => {
   await openApp(page, '/tuner?microphone=170');
   await expect(page.getByText('Which string?')).toBeVisible();
