@@ -12,8 +12,8 @@ steps:
       key: D
   - title: Find F sharp
     text: >-
-      Keep your first finger on E and let the second and third land together. On the cello, each
-      finger is one half step from the next.
+      With your first finger still on E, put the second and third down as a pair. Neighbouring
+      fingers are a half step apart, so the third gives F sharp.
     teaches: [note:F#3, finger:3]
     example:
       abc: 'D, E, F,2 |'
